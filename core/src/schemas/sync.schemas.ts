@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { coachMessageSchema } from './coachMessage.schemas';
+import { localDateSchema, timestampSchema } from './common.schemas';
+import { milestoneSchema, waterLogSchema, weightLogSchema } from './diary.schemas';
+import { foodIdSchema, mealSchema } from './meal.schemas';
+import { datedTargetsSchema, profileSchema } from './profile.schemas';
+import { favouriteSchema, userFoodSchema } from './userFood.schemas';
+
+export const PROFILE_ROW_ID = 'profile';
+export const MAX_PUSH_ROW_COUNT = 200;
+
+function createRowSchema<Name extends string, Data extends z.ZodType>(
+  collection: Name,
+  id: z.ZodType<string, string>,
+  data: Data,
+) {
+  return z.object({
+    collection: z.literal(collection),
+    id,
+    updatedAt: timestampSchema,
+    /** `null` is the deletion marker. */
+    data: data.nullable(),
+  });
+}
+
+/** The unit of sync. A row is identified by its account, `collection` and `id`. */
+export const syncRowSchema = z.discriminatedUnion('collection', [
+  createRowSchema('profile', z.literal(PROFILE_ROW_ID), profileSchema),
+  createRowSchema('targets', localDateSchema, datedTargetsSchema),
+  createRowSchema('meals', z.uuid(), mealSchema),
+  createRowSchema('waterLogs', z.uuid(), waterLogSchema),
+  createRowSchema('weightLogs', localDateSchema, weightLogSchema),
+  createRowSchema('milestones', z.string().regex(/^\d{1,6}$/), milestoneSchema),
+  createRowSchema('coachMessages', z.uuid(), coachMessageSchema),
+  createRowSchema('userFoods', z.uuid(), userFoodSchema),
+  createRowSchema('favourites', foodIdSchema, favouriteSchema),
+]);
+export type SyncRow = z.infer<typeof syncRowSchema>;
+export type Collection = SyncRow['collection'];
+export type RowData<Name extends Collection> = NonNullable<
+  Extract<SyncRow, { collection: Name }>['data']
+>;

@@ -1,0 +1,10 @@
+import { defineProject } from 'vitest/config';
+
+export default defineProject({
+  test: {
+    name: 'browser',
+    setupFiles: ['../support/seedPropertyTests.ts'],
+    testTimeout: 120_000,
+    hookTimeout: 180_000,
+  },
+});
