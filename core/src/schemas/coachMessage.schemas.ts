@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { coachResponseSchema } from './coach.schemas';
 import { localDateSchema, timestampSchema } from './common.schemas';
 
 export const coachMessageSchema = z.object({
@@ -8,5 +9,7 @@ export const coachMessageSchema = z.object({
   state: z.enum(['sending', 'done', 'failed']),
   date: localDateSchema,
   createdAt: timestampSchema,
+  suggestions: coachResponseSchema.shape.suggestions.optional(),
+  relatedQuestions: coachResponseSchema.shape.relatedQuestions.optional(),
 });
 export type CoachMessage = z.infer<typeof coachMessageSchema> & { id: string };
