@@ -10,6 +10,7 @@ export const labelFoodSchema = z.object({
   basis: z.enum(['serving', '100g']),
   nutrients: nutrientsSchema,
 });
+export type LabelFood = z.infer<typeof labelFoodSchema>;
 
 /** A family recipe. Ingredient nutrients are copied from the food table when it is saved. */
 export const familyRecipeSchema = z.object({
@@ -19,6 +20,7 @@ export const familyRecipeSchema = z.object({
   servingCount: z.number().positive().max(100).nullable(),
   cookedGrams: z.number().positive().max(50_000).nullable(),
 });
+export type FamilyRecipe = z.infer<typeof familyRecipeSchema>;
 
 export const userFoodSchema = z.discriminatedUnion('kind', [labelFoodSchema, familyRecipeSchema]);
 export type UserFood = z.infer<typeof userFoodSchema> & { id: string };
