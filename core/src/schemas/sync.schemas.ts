@@ -33,10 +33,40 @@ export const syncRowSchema = z.discriminatedUnion('collection', [
   createRowSchema('milestones', z.string().regex(/^\d{1,6}$/), milestoneSchema),
   createRowSchema('coachMessages', z.uuid(), coachMessageSchema),
   createRowSchema('userFoods', z.uuid(), userFoodSchema),
-  createRowSchema('favourites', foodIdSchema, favouriteSchema),
+  createRowSchema('favourites', foodIdSchema.regex(/^[\w:.-]+$/), favouriteSchema),
 ]);
 export type SyncRow = z.infer<typeof syncRowSchema>;
 export type Collection = SyncRow['collection'];
 export type RowData<Name extends Collection> = NonNullable<
   Extract<SyncRow, { collection: Name }>['data']
 >;
+
+export const syncRequestSchema = z.object({
+  /** The `cursor` of the previous response; 0 pulls the whole diary. */
+  cursor: z.int().min(0).default(0),
+  /** Each row is validated separately against `syncRowSchema`, so an invalid row blocks no other. */
+  rows: z.array(z.unknown()).max(MAX_PUSH_ROW_COUNT).default([]),
+});
+
+export interface SyncRequest {
+  cursor: number;
+  rows: SyncRow[];
+}
+
+export const pushResultSchema = z.discriminatedUnion('status', [
+  // `updatedAt` differs from the pushed value when the phone's clock was in the future.
+  z.object({ status: z.literal('applied'), updatedAt: timestampSchema }),
+  z.object({ status: z.literal('superseded'), row: syncRowSchema }),
+  z.object({ status: z.literal('rejected'), message: z.string() }),
+]);
+export type PushResult = z.infer<typeof pushResultSchema>;
+
+export const syncResponseSchema = z.object({
+  /** One result for each pushed row, in the same order. */
+  results: z.array(pushResultSchema),
+  /** One page of the rows changed since the request's `cursor`, including those just pushed. */
+  rows: z.array(syncRowSchema),
+  cursor: z.int().min(0),
+  hasMore: z.boolean(),
+});
+export type SyncResponse = z.infer<typeof syncResponseSchema>;
