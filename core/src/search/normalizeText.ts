@@ -1,0 +1,40 @@
+import { transliterateWord } from './transliteration';
+
+const NON_ASCII_PATTERN = /[^ -~\s]/;
+const DIACRITIC_PATTERN = /[\u0300-\u036f]/g;
+const INVISIBLE_PATTERN = /\u00ad|[\u200b-\u200f]|\u2060|\ufe0f|\ufeff/g;
+const INDIC_DIGIT_PATTERN = /[०-९০-৯੦-੯૦-૯୦-୯௦-௯౦-౯೦-೯൦-൯]/g;
+const INDIC_WORD_PATTERN = /[\u0900-\u0963\u0970-\u0d7f]+/g;
+
+/** Every Indic block has its zero at a code point that ends in hexadecimal 6. */
+function convertIndicDigit(digit: string): string {
+  return String((digit.charCodeAt(0) % 16) - 6);
+}
+
+/**
+ * Converts `text` to lower case without diacritics, with Indic scripts in Latin letters and all
+ * digits in ASCII. Punctuation and emoji are kept.
+ */
+export function normalizeText(text: string): string {
+  if (!NON_ASCII_PATTERN.test(text)) {
+    return text.toLowerCase();
+  }
+  return text
+    .normalize('NFKD')
+    .replace(DIACRITIC_PATTERN, '')
+    .replace(INVISIBLE_PATTERN, '')
+    .normalize('NFC')
+    .toLowerCase()
+    .replace(/[‘’]/g, "'")
+    .replace(INDIC_DIGIT_PATTERN, convertIndicDigit)
+    .replace(INDIC_WORD_PATTERN, transliterateWord);
+}
+
+/** Returns the normalised words and digit runs of `text`: "McDonald's 7up" gives mcdonalds, 7, up. */
+export function splitWords(text: string): string[] {
+  return (
+    normalizeText(text)
+      .replace(/'/g, '')
+      .match(/[a-z]+|\d+/g) ?? []
+  );
+}
