@@ -6,15 +6,14 @@ import { z } from 'zod';
  * A meal that is not in the diary yet. Drafts stay on the phone and never sync.
  *
  * A photo goes from `queued` through `analysing` to `review` or `failed`. Typed and spoken meals
- * start at `review`. `id` becomes the id of the saved meal, and `eatenAt` starts as the capture time.
+ * start at `review`. `id` addresses the queued photo and becomes the id of the saved meal.
+ * `eatenAt` starts as the capture time.
  */
 export const mealDraftSchema = mealSchema.extend({
   id: z.uuid(),
   status: z.enum(['queued', 'analysing', 'review', 'failed']),
   /** Why the analysis failed, worded for users; `null` unless `status` is `failed`. */
   failureMessage: z.string().nullable(),
-  /** The photo's name in the device's photo files; `null` when the phone holds no photo. */
-  photoFileName: z.string().nullable(),
   /** The photo's note, the typed text or the transcript, depending on `source`. */
   note: z.string(),
   items: z.array(detectedItemSchema),
