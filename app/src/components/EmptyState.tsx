@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { colors } from '../constants/colors';
+import { radii } from '../constants/layout';
+import { AppText } from './AppText';
+import { Column } from './Column';
+import { Icon, type IconName } from './Icon';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  hint: string;
+  /** The buttons for the next step. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, title, hint, children }: EmptyStateProps): ReactElement {
+  return (
+    <Column gap="sm" align="center" style={styles.frame}>
+      <Icon name={icon} size={32} color="accent" />
+      <AppText variant="rowTitle" align="center">
+        {title}
+      </AppText>
+      <AppText variant="detail" color="textMuted" align="center">
+        {hint}
+      </AppText>
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    padding: 20,
+    borderRadius: radii.button,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.borderStrong,
+  },
+});

@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../constants/layout';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+
+interface InnerHeaderProps {
+  title: string;
+  trailing?: ReactNode;
+}
+
+export function InnerHeader({ title, trailing }: InnerHeaderProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Row gap="md" style={styles.header}>
+      <IconButton
+        icon="chevron-left"
+        label="Back"
+        variant="outline"
+        onPress={() => navigation.goBack()}
+      />
+      <AppText role="heading" variant="title" fill>
+        {title}
+      </AppText>
+      {trailing}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xxs },
+});
