@@ -2,86 +2,101 @@ import type { Diet, MealType } from '../schemas/common.schemas';
 import type { Nutrients } from '../schemas/meal.schemas';
 
 /** `portion` is one weighed amount, such as 200 g of paneer; the others are household measures. */
-export type Unit =
-  | 'piece'
-  | 'slice'
-  | 'katori'
-  | 'bowl'
-  | 'plate'
-  | 'cup'
-  | 'glass'
-  | 'tbsp'
-  | 'tsp'
-  | 'ladle'
-  | 'handful'
-  | 'scoop'
-  | 'packet'
-  | 'can'
-  | 'bottle'
-  | 'peg'
-  | 'serving'
-  | 'portion';
+export const UNITS = [
+  'piece',
+  'slice',
+  'katori',
+  'bowl',
+  'plate',
+  'cup',
+  'glass',
+  'tbsp',
+  'tsp',
+  'ladle',
+  'handful',
+  'scoop',
+  'packet',
+  'can',
+  'bottle',
+  'peg',
+  'serving',
+  'portion',
+] as const;
+export type Unit = (typeof UNITS)[number];
 
-export type FoodCategory =
-  | 'bread'
-  | 'rice'
-  | 'dal'
-  | 'sabzi'
-  | 'curry'
-  | 'paneer'
-  | 'egg'
-  | 'chicken'
-  | 'meat'
-  | 'seafood'
-  | 'breakfast'
-  | 'snack'
-  | 'streetFood'
-  | 'sweet'
-  | 'drink'
-  | 'alcohol'
-  | 'indoChinese'
-  | 'western'
-  | 'packaged'
-  | 'fruit'
-  | 'vegetable'
-  | 'nut'
-  | 'dairy'
-  | 'accompaniment'
-  | 'soup'
-  | 'salad'
-  | 'supplement'
-  | 'staple'
-  | 'combination'
-  | 'user';
+export const FOOD_CATEGORIES = [
+  'bread',
+  'rice',
+  'dal',
+  'sabzi',
+  'curry',
+  'paneer',
+  'egg',
+  'chicken',
+  'meat',
+  'seafood',
+  'breakfast',
+  'snack',
+  'streetFood',
+  'sweet',
+  'drink',
+  'alcohol',
+  'indoChinese',
+  'western',
+  'packaged',
+  'fruit',
+  'vegetable',
+  'nut',
+  'dairy',
+  'accompaniment',
+  'soup',
+  'salad',
+  'supplement',
+  'staple',
+  'combination',
+  'user',
+] as const;
+export type FoodCategory = (typeof FOOD_CATEGORIES)[number];
 
 /** What a food contains, derived from its ingredients, for exclusions and intolerances. */
-export type FoodContent =
-  | 'dairy'
-  | 'egg'
-  | 'gluten'
-  | 'peanut'
-  | 'treeNut'
-  | 'soy'
-  | 'sesame'
-  | 'fish'
-  | 'shellfish'
-  | 'chicken'
-  | 'mutton'
-  | 'beef'
-  | 'pork'
-  | 'onion'
-  | 'garlic'
-  | 'rootVegetable'
-  | 'rice'
-  | 'grain'
-  | 'pulse'
-  | 'addedSugar'
-  | 'honey'
-  | 'alcohol'
-  | 'caffeine'
-  | 'deepFried';
+export const FOOD_CONTENTS = [
+  'dairy',
+  'egg',
+  'gluten',
+  'peanut',
+  'treeNut',
+  'soy',
+  'sesame',
+  'fish',
+  'shellfish',
+  'chicken',
+  'mutton',
+  'beef',
+  'pork',
+  'onion',
+  'garlic',
+  'rootVegetable',
+  'rice',
+  'grain',
+  'pulse',
+  'addedSugar',
+  'honey',
+  'alcohol',
+  'caffeine',
+  'deepFried',
+] as const;
+export type FoodContent = (typeof FOOD_CONTENTS)[number];
 
-export type Cuisine = 'north' | 'south' | 'east' | 'west' | 'northEast' | 'panIndian' | 'foreign';
+export const CUISINES = [
+  'north',
+  'south',
+  'east',
+  'west',
+  'northEast',
+  'panIndian',
+  'foreign',
+] as const;
+export type Cuisine = (typeof CUISINES)[number];
 
 export interface Portion {
   unit: Unit;
@@ -106,8 +121,25 @@ export interface Food {
   portions: [Portion, ...Portion[]];
   /** How many of the default unit make a usual serving, such as 3 for idli. */
   servingQuantity: number;
+  /** Bulk density. Absent for a food that is counted and never measured by volume. */
+  gramsPerMl?: number;
   /** The same food in another state or style. */
   variantIds: { raw?: string; cooked?: string; home?: string; restaurant?: string };
   /** Where the figures come from, worded for users. */
   source: string;
+}
+
+export interface Recipe {
+  /** Weights before cooking, heaviest first. Water is not listed. */
+  ingredients: { name: string; grams: number }[];
+  /** The weight of the finished food. */
+  yieldGrams: number;
+}
+
+/** An entry of `recipes.generated.json`. */
+export interface StoredRecipe {
+  gramsByIngredientName: Record<string, number>;
+  yieldGrams: number;
+  /** The oil, ghee and butter in 100 g of the food. Absent when the cook cannot vary them. */
+  cookingFat?: { grams: number; kcal: number; fatG: number };
 }

@@ -1,0 +1,2 @@
+# An alias that several foods list resolves to the food named here.
+{}
