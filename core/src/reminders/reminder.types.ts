@@ -18,3 +18,10 @@ export interface PlannedReminder {
   fireAt: Date;
   repeatsDaily: boolean;
 }
+
+export interface SchedulerLimits {
+  /** At least 48, the number of half-hour slots in a day. */
+  maxPendingCount: number;
+  /** False when a daily reminder starts at the next matching time, whatever its `fireAt`. */
+  supportsDailyStartDate: boolean;
+}
