@@ -1,19 +1,32 @@
 import type { Nutrients } from '../schemas/meal.schemas';
 
+export interface NutrientSum {
+  /** `null` when every part's value is unknown. */
+  value: number | null;
+  /** False when some part's value is unknown, which makes `value` a lower bound. */
+  isComplete: boolean;
+}
+
+export function sumNutrient(parts: readonly Nutrients[], nutrient: keyof Nutrients): NutrientSum {
+  const values = parts.map(part => part[nutrient]).filter(value => value !== null);
+  const isComplete = values.length === parts.length;
+  const total = values.reduce((sum, value) => sum + value, 0);
+  return { value: isComplete || values.length > 0 ? total : null, isComplete };
+}
+
 /** Adds up `parts`. A nutrient that is unknown in any part is unknown in the result. */
-export function combineNutrients(parts: Nutrients[]): Nutrients {
-  const sumNutrient = (name: keyof Nutrients): number | null =>
-    parts.reduce<number | null>((total, part) => {
-      const value = part[name];
-      return total === null || value === null ? null : total + value;
-    }, 0);
+export function combineNutrients(parts: readonly Nutrients[]): Nutrients {
+  const getTotal = (nutrient: keyof Nutrients): number | null => {
+    const { value, isComplete } = sumNutrient(parts, nutrient);
+    return isComplete ? value : null;
+  };
   return {
-    kcal: parts.reduce((total, part) => total + part.kcal, 0),
-    proteinG: sumNutrient('proteinG'),
-    carbsG: sumNutrient('carbsG'),
-    fatG: sumNutrient('fatG'),
-    fiberG: sumNutrient('fiberG'),
-    sugarG: sumNutrient('sugarG'),
-    sodiumMg: sumNutrient('sodiumMg'),
+    kcal: getTotal('kcal') ?? 0,
+    proteinG: getTotal('proteinG'),
+    carbsG: getTotal('carbsG'),
+    fatG: getTotal('fatG'),
+    fiberG: getTotal('fiberG'),
+    sugarG: getTotal('sugarG'),
+    sodiumMg: getTotal('sodiumMg'),
   };
 }

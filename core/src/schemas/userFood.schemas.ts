@@ -1,9 +1,12 @@
 import { z } from 'zod';
-import { MAX_ITEM_GRAMS, MAX_MEAL_ITEM_COUNT } from './limits';
+import { MAX_ITEM_GRAMS, MAX_MEAL_ITEM_COUNT, MAX_MEAL_TEXT_LENGTH } from './limits';
 import { foodAmountSchema, foodIdSchema, nameSchema, nutrientsSchema } from './meal.schemas';
 
+export const MAX_RECIPE_SERVING_COUNT = 100;
+export const MAX_RECIPE_GRAMS = 50_000;
+
 /** A food entered from a packet's label. */
-export const labelFoodSchema = z.object({
+const labelFoodSchema = z.object({
   kind: z.literal('label'),
   name: nameSchema,
   servingGrams: z.number().positive().max(MAX_ITEM_GRAMS),
@@ -12,13 +15,19 @@ export const labelFoodSchema = z.object({
 });
 export type LabelFood = z.infer<typeof labelFoodSchema>;
 
+const ingredientSchema = foodAmountSchema.refine(ingredient => ingredient.grams !== null, {
+  error: 'An ingredient must have grams',
+});
+
 /** A family recipe. Ingredient nutrients are copied from the food table when it is saved. */
-export const familyRecipeSchema = z.object({
+const familyRecipeSchema = z.object({
   kind: z.literal('recipe'),
   name: nameSchema,
-  ingredients: z.array(foodAmountSchema).min(1).max(MAX_MEAL_ITEM_COUNT),
-  servingCount: z.number().positive().max(100).nullable(),
-  cookedGrams: z.number().positive().max(50_000).nullable(),
+  /** The ingredients as the user typed them, for editing. */
+  ingredientsText: z.string().max(MAX_MEAL_TEXT_LENGTH),
+  ingredients: z.array(ingredientSchema).min(1).max(MAX_MEAL_ITEM_COUNT),
+  servingCount: z.number().positive().max(MAX_RECIPE_SERVING_COUNT).nullable(),
+  cookedGrams: z.number().positive().max(MAX_RECIPE_GRAMS).nullable(),
 });
 export type FamilyRecipe = z.infer<typeof familyRecipeSchema>;
 

@@ -1,12 +1,14 @@
 import type { Food, Portion } from '../foods/food.types';
+import { scaleNutrients } from '../foods/scaleNutrients';
+import { DEFAULT_PORTION_SIZES } from '../foods/unitVolumes';
 import { combineNutrients } from '../meals/combineNutrients';
-import { scaleNutrients } from '../meals/scaleNutrients';
 import { mealTypeSchema } from '../schemas/common.schemas';
 import type { FamilyRecipe, LabelFood, UserFood } from '../schemas/userFood.schemas';
+import { estimateCookedGrams } from './estimateCookedGrams';
 
-type FoodFigures = Pick<Food, 'per100g' | 'portions' | 'source'>;
+type FoodFigures = Pick<Food, 'per100g' | 'portions' | 'gramsPerMl' | 'source'>;
 
-const KATORI_PORTION: Portion = { unit: 'katori', grams: 150 };
+const DISH_GRAMS_PER_ML = 1;
 
 function getLabelFigures({ nutrients, basis, servingGrams }: LabelFood): FoodFigures {
   return {
@@ -16,16 +18,17 @@ function getLabelFigures({ nutrients, basis, servingGrams }: LabelFood): FoodFig
   };
 }
 
-function getRecipeFigures(recipe: FamilyRecipe): FoodFigures {
-  const cookedGrams =
-    recipe.cookedGrams ?? recipe.ingredients.reduce((total, { grams }) => total + (grams ?? 0), 0);
+function getRecipeFigures({ ingredients, cookedGrams, servingCount }: FamilyRecipe): FoodFigures {
+  const totalGrams = cookedGrams ?? estimateCookedGrams(ingredients);
+  const portion: Portion =
+    servingCount === null
+      ? { unit: 'katori', grams: DEFAULT_PORTION_SIZES.katoriMl * DISH_GRAMS_PER_ML }
+      : { unit: 'serving', grams: totalGrams / servingCount };
   return {
-    per100g: scaleNutrients(combineNutrients(recipe.ingredients), 100 / cookedGrams),
-    portions:
-      recipe.servingCount === null
-        ? [KATORI_PORTION]
-        : [{ unit: 'serving', grams: cookedGrams / recipe.servingCount }, KATORI_PORTION],
-    source: 'Your family recipe',
+    per100g: scaleNutrients(combineNutrients(ingredients), 100 / totalGrams),
+    portions: [portion],
+    gramsPerMl: DISH_GRAMS_PER_ML,
+    source: `Your family recipe${cookedGrams === null ? ', with an estimated cooked weight' : ''}`,
   };
 }
 

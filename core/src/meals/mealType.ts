@@ -1,0 +1,19 @@
+import type { MealType } from '../schemas/common.schemas';
+
+/** A later day start means shift work. An earlier one only keeps late dinners on the same day. */
+const LATEST_DAYTIME_START_HOUR = 5;
+
+const MEAL_END_HOURS: [MealType, number][] = [
+  ['snack', 4],
+  ['breakfast', 11.5],
+  ['lunch', 15.5],
+  ['snack', 19],
+];
+
+/** Returns the meal that is usually eaten at `instant`. Meal times move with a shift worker's day. */
+export function getMealType(instant: Date, dayStartHour: number): MealType {
+  const clockHour = instant.getHours() + instant.getMinutes() / 60;
+  const hoursSinceDayStart = (clockHour - dayStartHour + 24) % 24;
+  const hour = hoursSinceDayStart + Math.min(dayStartHour, LATEST_DAYTIME_START_HOUR);
+  return MEAL_END_HOURS.find(([, endHour]) => hour < endHour)?.[0] ?? 'dinner';
+}

@@ -1,0 +1,69 @@
+import { getMealSlot, getMealTimeOnDate } from '@katori/core/meals/mealTime';
+import { getMealType } from '@katori/core/meals/mealType';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+
+describe('getMealType', () => {
+  it.each([
+    ['02:00', 0, 'snack'],
+    ['08:20', 0, 'breakfast'],
+    ['11:29', 0, 'breakfast'],
+    ['11:30', 0, 'lunch'],
+    ['17:00', 0, 'snack'],
+    ['19:00', 0, 'dinner'],
+    ['23:45', 0, 'dinner'],
+    ['00:30', 4, 'dinner'],
+    ['08:20', 4, 'breakfast'],
+    ['13:00', 4, 'lunch'],
+    ['18:30', 16, 'breakfast'],
+    ['00:30', 16, 'lunch'],
+    ['04:00', 16, 'snack'],
+    ['08:00', 16, 'dinner'],
+  ])('classifies %s with a day that starts at %i as %s', (time, dayStartHour, expected) => {
+    expect(getMealType(new Date(`2027-01-07T${time}`), dayStartHour)).toBe(expected);
+  });
+});
+
+describe('getMealSlot', () => {
+  const now = new Date('2027-01-07T01:30');
+
+  it('stamps a meal before the day start with the previous date', () => {
+    expect(getMealSlot({ now, dayStartHour: 4 })).toEqual({
+      type: 'dinner',
+      date: '2027-01-06',
+      eatenAt: now.toISOString(),
+    });
+  });
+
+  it('uses the current clock time within a past diary day', () => {
+    expect(getMealSlot({ now, dayStartHour: 4 }, '2027-01-02')).toMatchObject({
+      date: '2027-01-02',
+      eatenAt: new Date('2027-01-03T01:30').toISOString(),
+    });
+  });
+});
+
+describe('getMealTimeOnDate', () => {
+  const now = new Date('2027-01-07T13:00');
+  const times = fc.date({ min: new Date(0), max: new Date('2040-01-01'), noInvalidDate: true });
+  const dayStartHours = fc.integer({ min: 0, max: 23 });
+
+  it('never returns a future instant', () => {
+    fc.assert(
+      fc.property(times, dayStartHours, (time, dayStartHour) => {
+        const { eatenAt } = getMealTimeOnDate('2027-01-07', time, { now, dayStartHour });
+        expect(Date.parse(eatenAt)).toBeLessThanOrEqual(now.getTime());
+      }),
+    );
+  });
+
+  it('keeps a past date for every time and day start', () => {
+    fc.assert(
+      fc.property(times, dayStartHours, (time, dayStartHour) => {
+        expect(getMealTimeOnDate('2027-01-03', time, { now, dayStartHour }).date).toBe(
+          '2027-01-03',
+        );
+      }),
+    );
+  });
+});
