@@ -1,6 +1,6 @@
 import { AccessibilityInfo, Animated } from 'react-native';
 import { Notifier } from 'react-native-notifier';
-import { Toast, type ToastProps } from '../components/Toast';
+import { Toast, type ToastContent } from '../components/Toast';
 import { spacing, TAB_BAR_HEIGHT, TAB_BUTTON_OVERHANG } from '../constants/layout';
 
 const CONFIRMATION_DURATION_MS = 2000;
@@ -20,16 +20,22 @@ function getContainerStyle(translateY: Animated.Value) {
   };
 }
 
-export function showToast(toast: ToastProps): void {
+export function showToast(toast: ToastContent): void {
   const isConfirmation = toast.tone === 'success' && !toast.action;
+  const hiddenController = new AbortController();
   AccessibilityInfo.announceForAccessibility(toast.message);
   Notifier.showNotification({
     Component: Toast,
-    componentProps: toast,
+    componentProps: { ...toast, hiddenSignal: hiddenController.signal },
+    onHidden: () => hiddenController.abort(),
     duration: isConfirmation ? CONFIRMATION_DURATION_MS : READING_DURATION_MS,
     animationDuration: 180,
     swipeEnabled: false,
     hideOnPress: false,
     containerStyle: getContainerStyle,
   });
+}
+
+export function showUndoToast(message: string, onUndo: () => void): void {
+  showToast({ tone: 'success', message, action: { label: 'Undo', onPress: onUndo } });
 }

@@ -2,7 +2,7 @@ import type { LocalDate } from '@katori/core/schemas/common.schemas';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { MealDraft } from '../types/draft.types';
+import type { MealDraft, PhotoRequest } from '../types/draft.types';
 
 export type LogMode = 'scan' | 'voice' | 'type';
 
@@ -19,7 +19,7 @@ export type MainStackParamList = {
   History: undefined;
   Day: { date: LocalDate };
   AddToDay: { date: LocalDate };
-  Camera: { date?: LocalDate } | undefined;
+  Camera: PhotoRequest;
   Review: { draft: MealDraft; isSavedMeal?: boolean };
   MealDetail: { mealId: string; date: LocalDate };
   MyFoods: undefined;

@@ -1,4 +1,5 @@
 import { detectedItemSchema } from '@katori/core/schemas/analysis.schemas';
+import type { LocalDate } from '@katori/core/schemas/common.schemas';
 import { foodAmountSchema, mealSchema } from '@katori/core/schemas/meal.schemas';
 import { z } from 'zod';
 
@@ -23,3 +24,11 @@ export const mealDraftSchema = mealSchema.extend({
   unmatched: z.array(z.string()),
 });
 export type MealDraft = z.infer<typeof mealDraftSchema>;
+
+/** Describes the draft that the next photo becomes. */
+export interface PhotoRequest {
+  draftId: string;
+  /** Defaults to today. */
+  date?: LocalDate;
+  note: string;
+}
