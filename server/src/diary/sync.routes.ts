@@ -1,0 +1,57 @@
+import type { MealData } from '@katori/core/schemas/meal.schemas';
+import { syncRequestSchema, syncResponseSchema } from '@katori/core/schemas/sync.schemas';
+import type { App } from '../http/http.types';
+import { compilePlainSerializer } from '../http/validation';
+import type { DiaryRepository } from './DiaryRepository';
+import { pushRows } from './pushRows';
+
+const PULL_PAGE_SIZE = 1000;
+/** Holds a full push of the largest valid meals. */
+const MAX_BODY_BYTES = 10 * 1024 * 1024;
+
+interface SyncDependencies {
+  diary: DiaryRepository;
+  /** Called after photo meals or meal deletions (`data` is `null`) are stored. */
+  onMealsChanged?: (
+    accountId: string,
+    meals: { id: string; data: MealData | null }[],
+  ) => Promise<void>;
+}
+
+export function registerSyncRoutes(app: App, { diary, onMealsChanged }: SyncDependencies): void {
+  app.post(
+    '/sync',
+    {
+      bodyLimit: MAX_BODY_BYTES,
+      serializerCompiler: compilePlainSerializer,
+      schema: {
+        summary: 'Push changed rows and pull one page of changes',
+        description: "Pushed rows have the same shape as the response's `rows`.",
+        body: syncRequestSchema,
+        response: { 200: syncResponseSchema },
+      },
+    },
+    async request => {
+      const { accountId, body } = request;
+      const { results, writtenRows } = await pushRows(diary, accountId, body.rows);
+
+      const changedMeals = writtenRows
+        .filter(row => row.collection === 'meals')
+        .filter(meal => meal.data === null || meal.data.photoKey !== null);
+      if (changedMeals.length > 0) {
+        // The rows are committed, so a failure here must not fail the sync.
+        await onMealsChanged?.(accountId, changedMeals).catch((error: unknown) => {
+          request.log.error({ err: error }, 'onMealsChanged failed');
+        });
+      }
+
+      const page = await diary.findChangedRows(accountId, body.cursor, PULL_PAGE_SIZE);
+      return {
+        results,
+        rows: page.map(stored => stored.row),
+        cursor: page.at(-1)?.version ?? body.cursor,
+        hasMore: page.length === PULL_PAGE_SIZE,
+      };
+    },
+  );
+}

@@ -1,0 +1,29 @@
+import pg from 'pg';
+import { pino, type DestinationStream, type Logger } from 'pino';
+import { unwrapQueryError } from './database/databaseErrors';
+
+/**
+ * Keeps only the fields of an error that hold no user data. Drizzle's message lists the query's
+ * parameters, and PostgreSQL's detail, and its message for a data exception (class 22), quote values.
+ */
+function serialiseError(thrownValue: unknown): object {
+  const error = unwrapQueryError(thrownValue);
+  if (!(error instanceof Error)) {
+    return { type: typeof error };
+  }
+  if (error instanceof pg.DatabaseError) {
+    const { code, table, routine, message } = error;
+    return { code, table, routine, message: code?.startsWith('22') ? 'Data exception' : message };
+  }
+  return {
+    type: error.name,
+    code: 'code' in error ? error.code : undefined,
+    message: error.message,
+    stack: error.stack,
+    cause: error.cause === undefined ? undefined : serialiseError(error.cause),
+  };
+}
+
+export function createLogger(level: string, destination?: DestinationStream): Logger {
+  return pino({ level, serializers: { err: serialiseError } }, destination);
+}
