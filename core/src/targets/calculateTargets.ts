@@ -1,9 +1,10 @@
-import { isMinor } from '../body/age';
+import { getAge, isMinor } from '../body/age';
 import { calculateBmi, classifyBmi } from '../body/bmi';
 import { clampNumber } from '../numbers/clampNumber';
 import { roundToMultiple } from '../numbers/roundNumber';
+import type { LocalDate } from '../schemas/common.schemas';
 import { RANGES } from '../schemas/limits';
-import type { Goal, Targets } from '../schemas/profile.schemas';
+import type { Goal, Profile, Targets } from '../schemas/profile.schemas';
 import { type BodyMeasurements, predictExpenditure } from './energyExpenditure';
 
 const GOAL_ADJUSTMENT_KCAL: Record<Goal, number> = {
@@ -30,10 +31,22 @@ export interface CalculatedTargets {
   appliedRules: SafetyRule[];
 }
 
-function findNoDeficitRule(inputs: TargetInputs): SafetyRule | undefined {
-  if (inputs.goal !== 'lose') {
-    return undefined;
-  }
+export function getTargetInputs(
+  {
+    sex,
+    birthYear,
+    heightCm,
+    activity,
+    goal,
+  }: Pick<Profile, 'sex' | 'birthYear' | 'heightCm' | 'activity' | 'goal'>,
+  weightKg: number,
+  today: LocalDate,
+): TargetInputs {
+  return { sex, age: getAge(birthYear, today), heightCm, weightKg, activity, goal };
+}
+
+/** Returns the rule that forbids a calorie deficit for this body, if any. */
+export function findNoDeficitRule(inputs: BodyMeasurements): SafetyRule | undefined {
   if (isMinor(inputs.age)) {
     return 'minor';
   }
@@ -41,23 +54,24 @@ function findNoDeficitRule(inputs: TargetInputs): SafetyRule | undefined {
   return category === 'under' ? 'underweight' : undefined;
 }
 
-/** Derives the other targets from `calorieGoal` unrounded, then rounds each once. */
-export function deriveTargets(
+/** Derives fat, carbohydrate and fiber from `calorieGoal` unrounded, then rounds each once. */
+export function deriveMacroTargets(
   calorieGoal: number,
-  { goal, weightKg }: Pick<TargetInputs, 'goal' | 'weightKg'>,
-): Targets {
-  const proteinG = weightKg * (goal === 'muscle' ? 1.6 : 1.2);
+  proteinG: number,
+): Omit<Targets, 'waterGoalMl'> {
   const fatKcal = calorieGoal * FAT_ENERGY_SHARE;
   const carbsG = (calorieGoal - fatKcal - proteinG * 4) / 4;
-  const waterMl = roundToMultiple(weightKg * WATER_ML_PER_KG, WATER_STEP_ML);
   return {
     calorieGoal,
     proteinG: Math.round(proteinG),
     carbsG: clampNumber(Math.round(carbsG), RANGES.carbsG.min, RANGES.carbsG.max),
     fatG: Math.round(fatKcal / 9),
     fiberG: Math.round((calorieGoal * FIBER_G_PER_1000_KCAL) / 1000),
-    waterGoalMl: Math.min(waterMl, MAX_DEFAULT_WATER_ML),
   };
+}
+
+function calculateWaterGoal(weightKg: number): number {
+  return Math.min(roundToMultiple(weightKg * WATER_ML_PER_KG, WATER_STEP_ML), MAX_DEFAULT_WATER_ML);
 }
 
 /** `expenditureKcal` replaces the formula's prediction when the diary gives an estimate. */
@@ -65,7 +79,7 @@ export function calculateTargets(
   inputs: TargetInputs,
   expenditureKcal: number = predictExpenditure(inputs),
 ): CalculatedTargets {
-  const noDeficitRule = findNoDeficitRule(inputs);
+  const noDeficitRule = inputs.goal === 'lose' ? findNoDeficitRule(inputs) : undefined;
   const appliedRules = noDeficitRule ? [noDeficitRule] : [];
   const adjustmentKcal = noDeficitRule ? 0 : GOAL_ADJUSTMENT_KCAL[inputs.goal];
   const adjustedKcal = Math.round(expenditureKcal + adjustmentKcal);
@@ -73,5 +87,7 @@ export function calculateTargets(
     appliedRules.push('calorieFloor');
   }
   const calorieGoal = clampNumber(adjustedKcal, RANGES.calorieGoal.min, RANGES.calorieGoal.max);
-  return { targets: deriveTargets(calorieGoal, inputs), appliedRules };
+  const proteinG = inputs.weightKg * (inputs.goal === 'muscle' ? 1.6 : 1.2);
+  const waterGoalMl = calculateWaterGoal(inputs.weightKg);
+  return { targets: { ...deriveMacroTargets(calorieGoal, proteinG), waterGoalMl }, appliedRules };
 }
