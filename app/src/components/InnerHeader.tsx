@@ -9,9 +9,11 @@ import { Row } from './Row';
 interface InnerHeaderProps {
   title: string;
   trailing?: ReactNode;
+  /** Replaces the default of going back one screen. */
+  onBack?: () => void;
 }
 
-export function InnerHeader({ title, trailing }: InnerHeaderProps): ReactElement {
+export function InnerHeader({ title, trailing, onBack }: InnerHeaderProps): ReactElement {
   const navigation = useNavigation();
   return (
     <Row gap="md" style={styles.header}>
@@ -19,7 +21,7 @@ export function InnerHeader({ title, trailing }: InnerHeaderProps): ReactElement
         icon="chevron-left"
         label="Back"
         variant="outline"
-        onPress={() => navigation.goBack()}
+        onPress={onBack ?? (() => navigation.goBack())}
       />
       <AppText role="heading" variant="title" fill>
         {title}

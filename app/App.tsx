@@ -1,0 +1,42 @@
+import { type ReactElement, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { NotifierWrapper } from 'react-native-notifier';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { StartUpGate } from './src/components/Account/StartUpGate';
+import { showToast } from './src/helpers/toast.helper';
+import { ServicesContext } from './src/hooks/useServices';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import { ErrorScreen } from './src/screens/ErrorScreen';
+import { createAppStore } from './src/store/appStore';
+import type { Services } from './src/types/services.types';
+
+export function App({ services }: { services: Services }): ReactElement {
+  const [store] = useState(() =>
+    createAppStore({
+      ...services,
+      getNow: () => new Date(),
+      showError: message => showToast({ tone: 'error', message }),
+    }),
+  );
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar barStyle="dark-content" />
+        <ServicesContext value={services}>
+          <Provider store={store}>
+            <NotifierWrapper>
+              <ErrorBoundary FallbackComponent={ErrorScreen}>
+                <StartUpGate>
+                  <RootNavigator />
+                </StartUpGate>
+              </ErrorBoundary>
+            </NotifierWrapper>
+          </Provider>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

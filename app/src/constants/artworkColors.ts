@@ -1,0 +1,22 @@
+/** The fills of the thali on the Welcome screen. */
+export const artworkColors = {
+  shadow: 'rgba(2, 44, 34, 0.22)',
+  steel: '#E2E8F0',
+  steelHighlight: '#F8FAFC',
+  steelEdge: '#CBD5E1',
+  dal: '#F5B82E',
+  rajma: '#B4451F',
+  rajmaBean: '#7C2D12',
+  palak: '#2F8F46',
+  paneer: '#FFF7E0',
+  curd: '#FFFDF5',
+  chilli: '#DC2626',
+  coriander: '#16A34A',
+  roti: '#EFCF94',
+  rotiEdge: '#DDB36B',
+  rotiSpot: '#B9813A',
+  rice: '#FFFFFF',
+  riceGrain: '#DDD6C3',
+  lemon: '#FACC15',
+  lemonPulp: '#FEF9C3',
+} as const;

@@ -1,0 +1,28 @@
+import type { Account } from '@katori/core/schemas/account.schemas';
+
+interface EmailTask {
+  title: string;
+  introduction: string;
+}
+
+/** Words what the user can do next with the e-mail address of `account`. */
+export function getEmailTask(account: Account | null): EmailTask {
+  if (!account?.email) {
+    return {
+      title: 'Add e-mail',
+      introduction:
+        "Add an address to sign in with. We'll send it a code to check that it's yours.",
+    };
+  }
+  if (account.isEmailVerified) {
+    return {
+      title: 'Change e-mail',
+      introduction: `Enter your new address. You keep ${account.email} until you enter the code we send.`,
+    };
+  }
+  return {
+    title: 'Verify e-mail',
+    introduction:
+      'Only a verified address gets you back to your diary if you forget your password. If it has a typo, correct it here.',
+  };
+}

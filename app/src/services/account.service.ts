@@ -1,0 +1,16 @@
+import { accountSchema, codeDeliverySchema } from '@katori/core/schemas/account.schemas';
+import { z } from 'zod';
+import type { HttpClient } from '../config/HttpClient';
+import type { AccountApi } from '../types/api.types';
+
+export function createAccountService(client: HttpClient): AccountApi {
+  return {
+    getAccount: () => client.sendRequest(accountSchema, { url: '/account' }),
+    requestEmailCode: email =>
+      client.postJson(codeDeliverySchema, '/account/email/code', { email }),
+    verifyEmail: request => client.postJson(accountSchema, '/account/email/verify', request),
+    async deleteAccount() {
+      await client.sendRequest(z.unknown(), { method: 'DELETE', url: '/account' });
+    },
+  };
+}

@@ -1,0 +1,22 @@
+import {
+  codeDeliverySchema,
+  sessionSchema,
+  signInMethodsSchema,
+} from '@katori/core/schemas/account.schemas';
+import { z } from 'zod';
+import type { HttpClient } from '../config/HttpClient';
+import type { AuthApi } from '../types/api.types';
+
+export function createAuthService(client: HttpClient): AuthApi {
+  return {
+    getSignInMethods: () => client.sendRequest(signInMethodsSchema, { url: '/auth/methods' }),
+    signUp: credentials => client.postJson(sessionSchema, '/auth/sign-up', credentials),
+    signIn: credentials => client.postJson(sessionSchema, '/auth/sign-in', credentials),
+    requestCode: recipient => client.postJson(codeDeliverySchema, '/auth/code', recipient),
+    signInWithCode: request => client.postJson(sessionSchema, '/auth/code/sign-in', request),
+    resetPassword: request => client.postJson(sessionSchema, '/auth/password-reset', request),
+    async signOut() {
+      await client.postJson(z.unknown(), '/auth/sign-out', {});
+    },
+  };
+}

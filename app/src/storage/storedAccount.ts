@@ -1,0 +1,18 @@
+import { type Account, accountSchema } from '@katori/core/schemas/account.schemas';
+import type { KeyValueStorage } from '../types/services.types';
+import { readRecords, serialiseRecords } from './chunks';
+
+const ACCOUNT_KEY = 'signedInAccount';
+
+/** Returns undefined for a corrupt value too: signing in again reopens the account's tables. */
+export async function loadStoredAccount(storage: KeyValueStorage): Promise<Account | undefined> {
+  return (await readRecords(storage, ACCOUNT_KEY, accountSchema)).records[0];
+}
+
+export function saveStoredAccount(storage: KeyValueStorage, account: Account): Promise<void> {
+  return storage.setMany(serialiseRecords(ACCOUNT_KEY, [account]));
+}
+
+export function deleteStoredAccount(storage: KeyValueStorage): Promise<void> {
+  return storage.removeItem(ACCOUNT_KEY);
+}

@@ -1,0 +1,42 @@
+import type { Account, EmailCode } from '@katori/core/schemas/account.schemas';
+import { saveStoredAccount } from '../storage/storedAccount';
+import { setAccount } from './sessionSlice';
+import { endSession } from './sessionThunks';
+import type { AppThunk } from './store.types';
+
+/** Ignores an `account` whose session ended during the request. */
+function updateAccount(account: Account): AppThunk {
+  return (dispatch, getState, { sessionMutex, storage }) =>
+    sessionMutex.runExclusive(async () => {
+      if (getState().session.account?.id === account.id) {
+        dispatch(setAccount(account));
+        await saveStoredAccount(storage, account);
+      }
+    });
+}
+
+/** Keeps the stored account on failure; the next resume or reconnect tries again. */
+export function refreshAccount(): AppThunk {
+  return (dispatch, _getState, { api }) =>
+    api
+      .getAccount()
+      .then(account => dispatch(updateAccount(account)))
+      .catch(() => undefined);
+}
+
+export function verifyEmail(request: EmailCode): AppThunk {
+  return async (dispatch, _getState, { api }) => {
+    await dispatch(updateAccount(await api.verifyEmail(request)));
+  };
+}
+
+/** Wipes the phone only after the server confirms the deletion. */
+export function deleteAccount(): AppThunk {
+  return async (dispatch, _getState, { api, session }) => {
+    // A concurrent sync would get a 401 and end the session as expired, which keeps pending rows.
+    await session?.syncMutex.runExclusive(async () => {
+      await api.deleteAccount();
+      await dispatch(endSession(session, 'accountDeleted'));
+    });
+  };
+}
