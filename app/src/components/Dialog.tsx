@@ -8,7 +8,8 @@ import { Overlay } from './Overlay';
 import { Row } from './Row';
 
 interface DialogProps {
-  title: string;
+  /** May be omitted when `children` holds a heading. */
+  title?: string;
   message?: string;
   children?: ReactNode;
   confirmLabel: string;
@@ -40,9 +41,11 @@ export function Dialog({
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}
         >
-          <AppText role="heading" variant="title">
-            {title}
-          </AppText>
+          {title !== undefined && (
+            <AppText role="heading" variant="title">
+              {title}
+            </AppText>
+          )}
           {message !== undefined && <AppText color="textMuted">{message}</AppText>}
           {children}
         </ScrollView>

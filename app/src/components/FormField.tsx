@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 import { TextField, type TextFieldProps } from './TextField';
 
-interface FormFieldProps<Input extends FieldValues, Output> extends TextFieldProps {
+export interface FormFieldProps<Input extends FieldValues, Output> extends TextFieldProps {
   control: Control<Input, unknown, Output>;
   name: FieldPath<Input>;
 }

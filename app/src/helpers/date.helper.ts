@@ -29,3 +29,13 @@ export function formatRelativeDate(date: LocalDate, today: LocalDate): string {
 export function formatTime(instant: Date): string {
   return format(instant, 'h:mm aaa');
 }
+
+/** Places `clockTime` (`HH:mm`) on a date that has no daylight saving change in any time zone. */
+export function parseClockTime(clockTime: string): Date {
+  return new Date(`2001-01-10T${clockTime}:00`);
+}
+
+/** Formats `13:30` as "1:30 pm". */
+export function formatClockTime(clockTime: string): string {
+  return formatTime(parseClockTime(clockTime));
+}

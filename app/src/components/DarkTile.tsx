@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { colors } from '../constants/colors';
+import { radii, spacing } from '../constants/layout';
+import { AppText } from './AppText';
+import { Column } from './Column';
+
+/** The window width, at a font scale of 1, below which four tiles no longer fit in one row. */
+const MIN_FOUR_COLUMN_WIDTH = 360;
+
+interface DarkTileProps {
+  label: string;
+  value: string;
+  children?: ReactNode;
+}
+
+/** One of four macro tiles in a wrapping row on the dark card. */
+export function DarkTile({ label, value, children }: DarkTileProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const flexBasis = width / fontScale < MIN_FOUR_COLUMN_WIDTH ? '40%' : '20%';
+  return (
+    <Column
+      accessible
+      role="group"
+      aria-label={`${label} ${value}`}
+      gap="xxs"
+      style={[styles.tile, { flexBasis }]}
+    >
+      <AppText variant="label" color="textOnDark" align="center">
+        {label}
+      </AppText>
+      {children && <Column style={styles.content}>{children}</Column>}
+      <AppText variant="caption" color="textOnDark" align="center">
+        {value}
+      </AppText>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.button,
+    borderWidth: 1,
+    borderColor: colors.darkBorder,
+    backgroundColor: colors.darkTile,
+  },
+  content: { paddingHorizontal: spacing.xs },
+});

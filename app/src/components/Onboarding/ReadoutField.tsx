@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { colors } from '../../constants/colors';
+import { radii } from '../../constants/layout';
+import { MAX_FIXED_FONT_SCALE, textVariants } from '../../constants/typography';
+import { FormField, type FormFieldProps } from '../FormField';
+
+/** The large, typeable value above a ruler or wheel. */
+export function ReadoutField<Input extends FieldValues, Output>(
+  props: FormFieldProps<Input, Output>,
+): ReactElement {
+  return (
+    <FormField
+      isLabelHidden
+      selectTextOnFocus
+      keyboardType="decimal-pad"
+      maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+      frameStyle={styles.frame}
+      style={styles.input}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    borderRadius: radii.dialog,
+    borderColor: colors.primaryBorder,
+    backgroundColor: colors.primarySurface,
+  },
+  input: {
+    fontFamily: textVariants.readout.fontFamily,
+    fontSize: textVariants.readout.fontSize,
+    color: colors.primary,
+    textAlign: 'center',
+  },
+});
