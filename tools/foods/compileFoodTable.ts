@@ -1,6 +1,7 @@
 import type { Food, FoodCategory, FoodContent, StoredRecipe } from '@katori/core/foods/food.types';
 import { FOOD_CONTENTS } from '@katori/core/foods/food.types';
 import { UNIT_VOLUMES_ML } from '@katori/core/foods/unitVolumes';
+import { roundNumber } from '@katori/core/numbers/roundNumber';
 import type { Diet } from '@katori/core/schemas/common.schemas';
 import type { Nutrients } from '@katori/core/schemas/meal.schemas';
 import { assignAliases } from './aliases';
@@ -148,5 +149,5 @@ function roundNutrients(nutrients: Nutrients): Nutrients {
 }
 
 function roundValue(value: number): number {
-  return Number(value.toFixed(2));
+  return roundNumber(value, 2);
 }

@@ -21,6 +21,7 @@ export interface Ingredient {
 
 /** A nutrient is unknown when ingredients without a value exceed this share of the dry matter. */
 const MAX_UNKNOWN_DRY_MATTER_FRACTION = 0.05;
+const TRACE_CARBS_G = 0.1;
 
 export function createUsdaComposition(
   definition: FoodDefinition,
@@ -32,7 +33,7 @@ export function createUsdaComposition(
   // The abbreviated SR28 file has no alcohol column, so alcohol is computed by difference.
   const remainderG = dryMatterG - row.ashG - (proteinG ?? 0) - (carbsG ?? 0) - (fatG ?? 0);
   return {
-    nutrients: fallbackRow ? fillMissingNutrients(row.per100g, fallbackRow.per100g) : row.per100g,
+    nutrients: fillMissingNutrients(row.per100g, fallbackRow?.per100g),
     dryMatterG,
     alcoholG: definition.contains.includes('alcohol') ? remainderG : 0,
     cookingFat: definition.cookingFat
@@ -75,14 +76,20 @@ export function combineIngredients(ingredients: Ingredient[], yieldGrams: number
 }
 
 /** Missing fiber and sugar take the share of carbohydrate that they have in `fallback`. */
-function fillMissingNutrients(nutrients: Nutrients, fallback: Nutrients): Nutrients {
-  const estimateValue = (fallbackValue: number | null): number | null =>
-    fallbackValue === null || nutrients.carbsG === null || !fallback.carbsG
-      ? null
-      : (fallbackValue * nutrients.carbsG) / fallback.carbsG;
+function fillMissingNutrients(nutrients: Nutrients, fallback?: Nutrients): Nutrients {
+  const carbsG = nutrients.carbsG ?? 0;
+  const estimateValue = (key: 'fiberG' | 'sugarG'): number | null => {
+    if (carbsG < TRACE_CARBS_G) {
+      return 0;
+    }
+    const fallbackValue = fallback?.[key] ?? null;
+    return fallbackValue !== null && fallback?.carbsG
+      ? (fallbackValue * carbsG) / fallback.carbsG
+      : null;
+  };
   return {
     ...nutrients,
-    fiberG: nutrients.fiberG ?? estimateValue(fallback.fiberG),
-    sugarG: nutrients.sugarG ?? estimateValue(fallback.sugarG),
+    fiberG: nutrients.fiberG ?? estimateValue('fiberG'),
+    sugarG: nutrients.sugarG ?? estimateValue('sugarG'),
   };
 }

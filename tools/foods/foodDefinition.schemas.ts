@@ -37,6 +37,7 @@ export const foodDefinitionSchema = z
     density: z.number().positive().optional(),
     usda: z.int().optional(),
     usdaFallback: z.int().optional(),
+    energyAdjustment: z.number().default(0),
     contains: listSchema.pipe(z.array(z.enum(FOOD_CONTENTS))).default([]),
     recipe: weightListSchema.optional(),
     yield: z.number().positive().optional(),

@@ -51,10 +51,14 @@ const SERVING_KCAL_RANGE: Range = [0, 1400];
 
 /** Returns one message for each value of `food` that is outside its plausible range. */
 export function findPlausibilityErrors(food: Food, resolvedFood: ResolvedFood): string[] {
-  const { composition, recipe } = resolvedFood;
+  const { definition, composition, recipe } = resolvedFood;
   const { kcal } = food.per100g;
   const checks: [label: string, value: number, range: Range][] = [
-    ['kcal per 100 g, given the macros,', kcal, getEnergyRange(composition)],
+    [
+      'kcal per 100 g, given the macros,',
+      kcal,
+      getEnergyRange(composition, definition.energyAdjustment),
+    ],
     ['kcal per serving', (kcal * getServingGrams(food)) / 100, SERVING_KCAL_RANGE],
   ];
   for (const { unit, grams } of food.portions) {
@@ -82,9 +86,10 @@ export function findPlausibilityErrors(food: Food, resolvedFood: ResolvedFood): 
  * SR28 uses an Atwater factor specific to each food, so its energy lies between the general
  * 4-4-9-7 sum without fiber and the sum with it, give or take a margin.
  */
-function getEnergyRange({ nutrients, alcoholG }: Composition): Range {
+function getEnergyRange({ nutrients, alcoholG }: Composition, adjustmentKcal: number): Range {
   const { proteinG, carbsG, fatG, fiberG } = nutrients;
-  const kcalWithFiber = 4 * (proteinG ?? 0) + 4 * (carbsG ?? 0) + 9 * (fatG ?? 0) + 7 * alcoholG;
+  const kcalWithFiber =
+    4 * (proteinG ?? 0) + 4 * (carbsG ?? 0) + 9 * (fatG ?? 0) + 7 * alcoholG + adjustmentKcal;
   const kcalWithoutFiber = kcalWithFiber - 4 * (fiberG ?? 0);
   return [Math.floor(kcalWithoutFiber * 0.8) - 3, Math.ceil(kcalWithFiber * 1.07) + 3];
 }
