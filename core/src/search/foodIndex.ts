@@ -1,27 +1,114 @@
 import type { Food } from '../foods/food.types';
 import { getAllFoods } from '../foods/foodTable';
 import { splitWords } from './normalizeText';
+import { getPhoneticKey } from './phoneticKey';
+import { getSingular } from './wordForms';
+import { createWordSet } from './wordList';
+
+/** Words that a dish name may have or omit, as in "gajar ka halwa". */
+export const LINKING_WORDS = createWordSet(
+  'ka, ki, ke, wala, wali, wale, vala, vali, vale, waala, waali, chi, nu, ni, da, di',
+);
+/** Maps each conjunction that occurs inside names to its usual spelling. */
+export const CONJUNCTIONS: ReadonlyMap<string, string> = new Map([
+  ['and', 'and'],
+  ['n', 'and'],
+  ['aur', 'and'],
+  ['with', 'with'],
+  ['in', 'with'],
+  [',', ','],
+]);
 
 /** A food's name or alias. */
 export interface FoodName {
   food: Food;
+  /** Singular words, without linking words and conjunctions. */
   words: string[];
+  /** The text may have this conjunction between the words; any other ends the name. */
+  conjunction: string | undefined;
+  isAlias: boolean;
+}
+
+export interface IndexedWord {
+  word: string;
+  key: string;
 }
 
 export interface FoodIndex {
-  names: FoodName[];
+  namesByWord: Map<string, FoodName[]>;
+  /** Keyed by `getNameKey`, which ignores the spaces in a name. */
+  namesByKey: Map<string, FoodName[]>;
+  /** Keyed by the first letter of the phonetic key. */
+  wordsByInitial: Map<string, IndexedWord[]>;
 }
 
-function createNames(foods: readonly Food[]): FoodName[] {
-  return foods.flatMap(food =>
-    [food.name, ...food.aliases].map(name => ({ food, words: splitWords(name) })),
-  );
+function appendValue<Value>(map: Map<string, Value[]>, key: string, value: Value): void {
+  const values = map.get(key);
+  if (values) {
+    values.push(value);
+  } else {
+    map.set(key, [value]);
+  }
+}
+
+/** Reduces normalised `words` to the form in which names are indexed. */
+export function getNameWords(words: string[]): string[] {
+  const nameWords = words.filter(word => !LINKING_WORDS.has(word) && !CONJUNCTIONS.has(word));
+  return (nameWords.length > 0 ? nameWords : words).map(getSingular);
+}
+
+export function getNameKey(nameWords: string[]): string {
+  return getPhoneticKey(nameWords.join(''));
+}
+
+function createIndex(foods: readonly Food[]): FoodIndex {
+  const index: FoodIndex = {
+    namesByWord: new Map(),
+    namesByKey: new Map(),
+    wordsByInitial: new Map(),
+  };
+  for (const food of foods) {
+    for (const text of [food.name, ...food.aliases]) {
+      const allWords = splitWords(text.replace('&', ' and '));
+      const conjunction = allWords.find(word => CONJUNCTIONS.has(word)) ?? text.match(',')?.[0];
+      const name: FoodName = {
+        food,
+        words: getNameWords(allWords),
+        conjunction: conjunction && CONJUNCTIONS.get(conjunction),
+        isAlias: text !== food.name,
+      };
+      appendValue(index.namesByKey, getNameKey(name.words), name);
+      name.words.forEach(word => appendValue(index.namesByWord, word, name));
+    }
+  }
+  for (const word of index.namesByWord.keys()) {
+    const key = getPhoneticKey(word);
+    appendValue(index.wordsByInitial, key.charAt(0), { word, key });
+  }
+  return index;
+}
+
+function mergeMaps<Value>(
+  first: Map<string, Value[]>,
+  second: Map<string, Value[]>,
+): Map<string, Value[]> {
+  const merged = new Map(second);
+  first.forEach((values, key) => merged.set(key, [...values, ...(second.get(key) ?? [])]));
+  return merged;
 }
 
 let tableIndex: FoodIndex | undefined;
 
-/** Returns the index of the food table, built on first use, extended with `userFoods`. */
+/** Returns the index of the food table, which is built on first use, extended with `userFoods`. */
 export function getFoodIndex(userFoods: readonly Food[] = []): FoodIndex {
-  tableIndex ??= { names: createNames(getAllFoods()) };
-  return { names: [...createNames(userFoods), ...tableIndex.names] };
+  tableIndex ??= createIndex(getAllFoods());
+  if (userFoods.length === 0) {
+    return tableIndex;
+  }
+  const userIndex = createIndex(userFoods);
+  return {
+    namesByWord: mergeMaps(userIndex.namesByWord, tableIndex.namesByWord),
+    namesByKey: mergeMaps(userIndex.namesByKey, tableIndex.namesByKey),
+    wordsByInitial: mergeMaps(userIndex.wordsByInitial, tableIndex.wordsByInitial),
+  };
 }

@@ -1,0 +1,150 @@
+import { getUnitGrams } from '../foods/portions';
+import { isCountable } from './foodTraits';
+import { hasExplicitCount, isBareCount, isMetric } from './mergeAmounts';
+import type { AmountTerm, Mention, StatedAmount, Term } from './term.types';
+import { hasRole, isMention, splitClauses, splitTerms } from './termQueries';
+
+const MAX_TRAILING_AMOUNT_COUNT = 3;
+
+/** Amounts go to the foods of a clause in the way that has the lowest total of these costs. */
+const COSTS = { wrongSide: 10, conflict: 4, noAmount: 1, unsuitableUnit: 0.6, trailing: 0.3 };
+
+/** One way to give amounts to a clause's first mentions. */
+interface Assignment {
+  cost: number;
+  amounts: AmountTerm[];
+  /** The amounts after the last of those mentions that are left for the next one. */
+  remaining: AmountTerm[];
+  previous?: Assignment;
+}
+
+function isAmount(term: Term): term is AmountTerm {
+  return term.kind === 'amount';
+}
+
+function isSuitable({ food }: Mention, amount: StatedAmount): boolean {
+  if (!food || amount.unit === 'spoon') {
+    return !food || !isCountable(food);
+  }
+  if (amount.ml !== undefined) {
+    return food.gramsPerMl !== undefined;
+  }
+  return amount.unit
+    ? getUnitGrams(food, amount.unit) !== undefined
+    : !isBareCount(amount) || isCountable(food);
+}
+
+function getTrailingCost({ target, amount }: AmountTerm): number {
+  if (target === 'next') {
+    return COSTS.wrongSide;
+  }
+  // A unit without a count usually completes the food before it, as in "2 bread slices".
+  return amount.unit && !hasExplicitCount(amount) && !isMetric(amount) && !amount.count
+    ? -COSTS.noAmount * 2
+    : COSTS.trailing;
+}
+
+function getCost(mention: Mention, leading: AmountTerm[], trailing: AmountTerm[]): number {
+  const amounts = [...leading, ...trailing].map(({ amount }) => amount);
+  const conflictCount = [hasExplicitCount, isMetric].filter(
+    test => amounts.filter(test).length > 1,
+  ).length;
+  return (
+    (amounts.length === 0 ? COSTS.noAmount : 0) +
+    conflictCount * COSTS.conflict +
+    amounts.filter(amount => !isSuitable(mention, amount)).length * COSTS.unsuitableUnit +
+    leading.filter(({ target }) => target === 'previous').length * COSTS.wrongSide +
+    trailing.reduce((cost, term) => cost + getTrailingCost(term), 0)
+  );
+}
+
+function getCheapest(assignments: Assignment[]): Assignment {
+  return assignments.reduce((best, assignment) =>
+    assignment.cost < best.cost ? assignment : best,
+  );
+}
+
+/** Reads both "2 roti 1 bowl dal" and "roti 2 dal 1 bowl", and any mixture of the two orders. */
+function assignWithinClause(clause: Term[], mentions: Mention[]): void {
+  const [firstGap = [], ...gaps] = splitTerms(clause, isMention).map(terms =>
+    terms.filter(isAmount),
+  );
+  const leading = firstGap.filter(
+    ({ target, amount }) => target !== 'previous' || !isBareCount(amount),
+  );
+  let assignments: Assignment[] = [{ cost: 0, amounts: [], remaining: leading }];
+
+  mentions.forEach((mention, position) => {
+    const isLast = position === mentions.length - 1;
+    const gap = (gaps[position] ?? []).filter(({ target }) => !isLast || target !== 'next');
+    const maxCount = Math.min(gap.length, MAX_TRAILING_AMOUNT_COUNT);
+    const trailingCounts = isLast
+      ? [gap.length]
+      : Array.from({ length: maxCount + 1 }, (_, count) => count);
+    const previousAssignments = assignments;
+    assignments = trailingCounts.map(count =>
+      getCheapest(
+        previousAssignments.map(previous => ({
+          cost: previous.cost + getCost(mention, previous.remaining, gap.slice(0, count)),
+          amounts: [...previous.remaining, ...gap.slice(0, count)],
+          remaining: gap.slice(count),
+          previous,
+        })),
+      ),
+    );
+  });
+
+  let assignment = assignments[0];
+  for (const mention of [...mentions].reverse()) {
+    mention.amounts.push(...(assignment?.amounts ?? []));
+    assignment = assignment?.previous;
+  }
+}
+
+/** An amount in a clause without food, as in "rice, about 200 g", describes a neighbouring food. */
+function getDetachedAmounts(clause: Term[]): AmountTerm[] {
+  const isAboutSomethingElse =
+    clause.some(term => hasRole(term, 'context', 'counted')) &&
+    !clause.some(term => hasRole(term, 'eating'));
+  return clause.filter(isAmount).filter(({ amount }) => {
+    if (isBareCount(amount)) {
+      return hasExplicitCount(amount) && (!isAboutSomethingElse || amount.isAdditional);
+    }
+    return (
+      amount.count !== undefined ||
+      isMetric(amount) ||
+      amount.times !== undefined ||
+      clause.length <= 2
+    );
+  });
+}
+
+/** Gives each amount of `terms` to the mention that it measures. */
+export function assignAmounts(terms: Term[]): void {
+  let previousMention: Mention | undefined;
+  let pendingAmounts: AmountTerm[] = [];
+  for (const clause of splitClauses(terms)) {
+    const mentions = clause.filter(isMention);
+    const [firstMention] = mentions;
+    if (firstMention) {
+      assignWithinClause(clause, mentions);
+      if (firstMention.amounts.length === 0) {
+        firstMention.amounts = pendingAmounts;
+      }
+      pendingAmounts = [];
+      previousMention = mentions.at(-1);
+    } else {
+      (previousMention?.amounts ?? pendingAmounts).push(...getDetachedAmounts(clause));
+    }
+  }
+}
+
+/** Copies the amount of "dal and rice, 1 bowl each" to the `mentions` of its sentence that have none. */
+export function distributeEachAmount(mentions: Mention[]): void {
+  const shared = mentions.find(({ amounts }) => amounts.length === 1 && amounts[0]?.amount.isEach);
+  for (const mention of mentions) {
+    if (shared && mention.amounts.length === 0) {
+      mention.amounts = shared.amounts;
+    }
+  }
+}

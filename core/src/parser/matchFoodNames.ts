@@ -1,0 +1,176 @@
+import {
+  CONJUNCTIONS,
+  type FoodIndex,
+  type FoodName,
+  getNameKey,
+  getNameWords,
+  LINKING_WORDS,
+} from '../search/foodIndex';
+import { matchWord, SPELLING_VARIANT_COST, type WordMatches } from '../search/matchWord';
+import { getSingular } from '../search/wordForms';
+import { findKeyword, isFamiliarWord, matchKeyword } from './keywords';
+import type { FoodMatch, Keyword, Token } from './term.types';
+import { findAdditive } from './vocabulary/dishWords';
+
+/** A word that is a whole name has no neighbour to confirm it, so it must be a closer match. */
+const MAX_SINGLE_WORD_COST = 0.24;
+const MAX_NAME_COST = 0.55;
+const REORDERED_COST = 0.06;
+const RESPACED_COST = 0.02;
+const MAX_RESPACED_WORD_COUNT = 4;
+
+export interface NameMatch extends FoodMatch {
+  tokenCount: number;
+}
+
+/** A token with everything that the name matcher needs to know about it. */
+export interface NameToken {
+  word: string;
+  keyword: Keyword | undefined;
+  matches: WordMatches;
+  maxSingleWordCost: number;
+  /** True for the "ghee" of "bina ghee ki roti", which must not become part of "ghee roti". */
+  isNegatedAdditive: boolean;
+}
+
+function isNegatedAdditive(tokens: Token[], position: number): boolean {
+  if (!findAdditive(tokens[position]?.word ?? '')) {
+    return false;
+  }
+  const next = matchKeyword(tokens, position + 1)?.keyword;
+  return (
+    /^(without|bina|bagair)$/.test(tokens[position - 1]?.word ?? '') ||
+    (next?.kind === 'negation' && next.target === 'previous')
+  );
+}
+
+/** "Rise" is an ordinary word, except in "1 bowl of rise". */
+function getMaxSingleWordCost(tokens: Token[], position: number, word: string): number {
+  const previousPosition = tokens[position - 1]?.word === 'of' ? position - 2 : position - 1;
+  const followsUnit = findKeyword(tokens[previousPosition]?.word ?? '')?.kind === 'unit';
+  return isFamiliarWord(word) && !followsUnit ? SPELLING_VARIANT_COST - 0.01 : MAX_SINGLE_WORD_COST;
+}
+
+export function createNameTokens(tokens: Token[], index: FoodIndex): NameToken[] {
+  const matchesByWord = new Map<string, WordMatches>();
+  return tokens.map(({ word }, position) => {
+    const keyword = findKeyword(word);
+    const isLiteral = keyword !== undefined && keyword.kind !== 'style';
+    const singular = getSingular(word);
+    const matches =
+      matchesByWord.get(word) ??
+      (isLiteral ? new Map([[singular, 0]]) : matchWord(index, singular));
+    matchesByWord.set(word, matches);
+    return {
+      word,
+      keyword,
+      matches,
+      maxSingleWordCost: getMaxSingleWordCost(tokens, position, word),
+      isNegatedAdditive: isNegatedAdditive(tokens, position),
+    };
+  });
+}
+
+function isSkippable(word: string): boolean {
+  return LINKING_WORDS.has(word) || word === '(' || word === ')';
+}
+
+/** Amounts are never part of a name out of order: "noodles 1 cup" are not cup noodles. */
+function isReorderable({ keyword }: NameToken): boolean {
+  return keyword === undefined || keyword.kind === 'style' || keyword.kind === 'filler';
+}
+
+/** Matches the words of `name`, in any order, to consecutive tokens from `start`. */
+function matchName(name: FoodName, tokens: NameToken[], start: number): NameMatch | undefined {
+  const remainingWords = [...name.words];
+  const match: NameMatch = { food: name.food, words: [], cost: 0, tokenCount: 0 };
+  while (remainingWords.length > 0) {
+    const token = tokens[start + match.tokenCount++];
+    if (!token || match.tokenCount > name.words.length * 2 + 1) {
+      return undefined;
+    }
+    const word = remainingWords.find(remainingWord => token.matches.has(remainingWord));
+    if (word !== undefined) {
+      remainingWords.splice(remainingWords.indexOf(word), 1);
+      match.words.push(word);
+      match.cost += token.matches.get(word) ?? 0;
+    } else if (name.conjunction && CONJUNCTIONS.get(token.word) === name.conjunction) {
+      match.conjunction = name.conjunction;
+    } else if (!isSkippable(token.word)) {
+      return undefined;
+    }
+  }
+  if (match.words.every((word, position) => word === name.words[position])) {
+    return match;
+  }
+  const canReorder =
+    name.food.category !== 'combination' &&
+    !name.conjunction &&
+    tokens.slice(start, start + match.tokenCount).every(isReorderable);
+  return canReorder
+    ? { ...match, cost: match.cost + REORDERED_COST, isReordered: true }
+    : undefined;
+}
+
+/** Matches names that are spaced differently from the text, such as "panipuri" or "ras malai". */
+function matchRespacedNames(tokens: NameToken[], start: number, index: FoodIndex): NameMatch[] {
+  const matches: NameMatch[] = [];
+  const window = tokens.slice(start, start + MAX_RESPACED_WORD_COUNT);
+  for (let tokenCount = 1; tokenCount <= window.length; tokenCount++) {
+    const span = window.slice(0, tokenCount);
+    const words = getNameWords(span.map(({ word }) => word));
+    if (words.length < tokenCount || span.some(({ keyword, word }) => keyword && word.length < 3)) {
+      break;
+    }
+    for (const name of index.namesByKey.get(getNameKey(words)) ?? []) {
+      const isSameSpelling = name.words.join('') === words.join('');
+      if (
+        name.words.length !== tokenCount &&
+        (isSameSpelling || span.every(({ keyword }) => !keyword))
+      ) {
+        const cost = RESPACED_COST + (isSameSpelling ? 0 : SPELLING_VARIANT_COST);
+        matches.push({ food: name.food, words: name.words, cost, tokenCount });
+      }
+    }
+  }
+  return matches;
+}
+
+function isAcceptable(match: NameMatch, span: NameToken[]): boolean {
+  const [first] = span;
+  if (match.food.category === 'user' && match.cost === 0) {
+    return span.some(({ keyword, word }) => keyword?.kind !== 'number' && !/^\d/.test(word));
+  }
+  if (first && span.length === 1) {
+    return !first.keyword && match.cost <= first.maxSingleWordCost;
+  }
+  return match.cost <= MAX_NAME_COST && !span.some(token => token.isNegatedAdditive);
+}
+
+/** Breaks ties in favour of the user's own foods, then of popular ones. */
+function getRank({ cost, food }: NameMatch): number {
+  return cost - (food.category === 'user' ? 0.01 : food.popularity * 0.001);
+}
+
+/** Returns the best food name of each length that starts at `tokens[start]`. */
+export function matchFoodNames(tokens: NameToken[], start: number, index: FoodIndex): NameMatch[] {
+  const candidates = matchRespacedNames(tokens, start, index);
+  for (const word of tokens[start]?.matches.keys() ?? []) {
+    for (const name of index.namesByWord.get(word) ?? []) {
+      const match = matchName(name, tokens, start);
+      if (match) {
+        candidates.push(match);
+      }
+    }
+  }
+
+  const bestByLength = new Map<number, NameMatch>();
+  for (const match of candidates) {
+    const best = bestByLength.get(match.tokenCount);
+    const isBetter = !best || getRank(match) < getRank(best);
+    if (isBetter && isAcceptable(match, tokens.slice(start, start + match.tokenCount))) {
+      bestByLength.set(match.tokenCount, match);
+    }
+  }
+  return [...bestByLength.values()];
+}

@@ -1,0 +1,103 @@
+import type { Food, Unit } from '../foods/food.types';
+import { createFoodAmount } from '../foods/foodAmount';
+import { getUnitGrams } from '../foods/portions';
+import { changeGrams } from '../meals/editAmount';
+import { MAX_ITEM_QUANTITY } from '../schemas/limits';
+import type { FoodAmount } from '../schemas/meal.schemas';
+import type { PortionSizes } from '../schemas/profile.schemas';
+import { hasStatedUnit, isBasicIngredient, isCountable } from './foodTraits';
+import { hasExplicitCount, isBareCount, isMetric } from './mergeAmounts';
+import type { StatedAmount } from './term.types';
+
+/** Used when the table has no piece weight for a dish, as in "3 pieces of paneer curry". */
+const PIECES_PER_SERVING = 3;
+const COUNTED_UNITS: Unit[] = ['piece', 'slice'];
+
+interface Measurement {
+  foodAmount: FoodAmount;
+  /** True when the table has no weight for the stated unit, or the text lacks a needed unit. */
+  isEstimate: boolean;
+}
+
+function getUnit(food: Food, { unit, count }: StatedAmount): Unit {
+  const defaultUnit = food.portions[0].unit;
+  if (unit === 'spoon') {
+    return defaultUnit === 'tsp' ? 'tsp' : 'tbsp';
+  }
+  if (count === undefined) {
+    return defaultUnit;
+  }
+  // "1 momos" and "half pani puri" order by the plate.
+  const isOrder =
+    count <= 1 && ['plate', 'packet', 'serving'].includes(defaultUnit) && !isBasicIngredient(food);
+  const countsPieces = isCountable(food) && hasStatedUnit(food, 'piece') && !isOrder;
+  return unit ?? (countsPieces ? 'piece' : defaultUnit);
+}
+
+function measureMetric(food: Food, amount: StatedAmount, portionSizes?: PortionSizes): FoodAmount {
+  const { grams, ml = 0, count = 1, times = 1 } = amount;
+  const stated = createFoodAmount(food, grams === undefined ? { ml } : { grams });
+  const statedGrams = stated.grams ?? 0;
+  if (!hasExplicitCount(amount) && !amount.isPerUnit) {
+    return changeGrams(stated, statedGrams * times);
+  }
+
+  // "2 glasses of milk 500 ml" gives a total and "2 beers 330 ml" a size: the table tells which.
+  const unit = getUnit(food, amount);
+  const unitGrams = getUnitGrams(food, unit, portionSizes) ?? food.portions[0].grams;
+  const isCloserToOneUnit =
+    Math.abs(Math.log(statedGrams / unitGrams)) <
+    Math.abs(Math.log(statedGrams / count / unitGrams));
+  const isPerUnit =
+    amount.isPerUnit ||
+    amount.isEach ||
+    (isCloserToOneUnit && (grams === undefined || unit === 'packet'));
+  const total = changeGrams(stated, statedGrams * times * (isPerUnit ? count : 1));
+  return count * times > MAX_ITEM_QUANTITY ? total : { ...total, qty: count * times, unit };
+}
+
+function measureHousehold(
+  food: Food,
+  amount: StatedAmount,
+  portionSizes?: PortionSizes,
+): Measurement {
+  const { times = 1, sizeFactor = 1, servingFactor = 1 } = amount;
+  // "A few" counts only what can be counted.
+  const isVague =
+    amount.isCountImplicit && amount.count !== 1 && !amount.unit && !isCountable(food);
+  const count = isVague ? undefined : amount.count;
+  const unit = getUnit(food, { ...amount, count });
+  const qty = (count ?? food.servingQuantity * servingFactor) * times;
+
+  const isEstimate = getUnitGrams(food, unit, portionSizes) === undefined;
+  const measured = createFoodAmount(
+    food,
+    { qty, unit: isEstimate ? 'serving' : unit },
+    portionSizes,
+  );
+  if (isEstimate && COUNTED_UNITS.includes(unit)) {
+    const pieces = changeGrams(measured, ((measured.grams ?? 0) * sizeFactor) / PIECES_PER_SERVING);
+    return { foodAmount: qty > MAX_ITEM_QUANTITY ? pieces : { ...pieces, unit }, isEstimate };
+  }
+  // A small peg is the standard 30 ml, and a large one is two of them.
+  const factor = unit === 'peg' ? Math.ceil(sizeFactor) : sizeFactor;
+  return { foodAmount: changeGrams(measured, (measured.grams ?? 0) * factor), isEstimate };
+}
+
+/** Computes the weight and nutrients of `amount`. The caller checks the result against the limits. */
+export function measureFood(
+  food: Food,
+  amount: StatedAmount,
+  portionSizes?: PortionSizes,
+): Measurement {
+  if (isMetric(amount)) {
+    return { foodAmount: measureMetric(food, amount, portionSizes), isEstimate: false };
+  }
+  // "200 rice" lacks its unit; nobody eats 200 katoris.
+  const isCountedInBulk =
+    isCountable(food) && (food.portions[0].unit !== 'serving' || isBasicIngredient(food));
+  if (isBareCount(amount) && (amount.count ?? 0) > MAX_ITEM_QUANTITY && !isCountedInBulk) {
+    return { foodAmount: measureMetric(food, { grams: amount.count }), isEstimate: true };
+  }
+  return measureHousehold(food, amount, portionSizes);
+}

@@ -1,0 +1,106 @@
+import type { FoodCategory } from '../../foods/food.types';
+import { createWordSet, splitList } from '../../search/wordList';
+
+/** Kinds of main dish that are named after their main ingredient, as in "tinda sabzi". */
+export const PREPARATION_WORDS = createWordSet(`
+  curry, gravy, masala, sabzi, sabji, subzi, bhaji, bhaaji, shaak, tarkari, fry, roast, poriyal, palya,
+  thoran, kootu, kuzhambu, pulusu, vepudu, kura, koora, jhol, bhaja, salan, korma, kurma, stew
+`);
+
+/** Words that end a dish name and decide what kind of dish it is, as in "beetroot halwa". */
+export const DISH_TYPE_WORDS = createWordSet(`
+  paratha, parantha, naan, kulcha, thepla, puri, bhakri, dosa, idli, uttapam, upma, poha, chilla, cheela,
+  dhokla, vada, biryani, pulao, khichdi, kofta, kebab, kabab, tikka, tikki, cutlet, pakora, pakoda, bajji,
+  bonda, samosa, kachori, chaat, momo, roll, wrap, frankie, sandwich, burger, pizza, pasta, noodle, maggi,
+  manchurian, soup, rasam, omelette, bhurji, bharta, halwa, kheer, payasam, ladoo, laddu, barfi, burfi,
+  peda, chikki, kulfi, cake, pastry, muffin, pancake, pudding, pie, porridge, cookie, biscuit, chip,
+  khakhra, juice, shake, milkshake, smoothie, lassi, sharbat, sauce, jam, oil, flour, powder, syrup
+`);
+
+/** Dish types that are as often a separate side dish: "paneer roti" is two foods, "ragi roti" one. */
+export const SIDE_DISH_WORDS = createWordSet(`
+  roti, chapati, rice, bread, dal, sambar, salad, raita, chutney, pickle, achar, tea, chai, water
+`);
+
+/** Dish types that are named after another dish, their filling, as in "butter chicken pizza". */
+export const FILLED_DISH_WORDS = createWordSet(
+  'roll, wrap, frankie, sandwich, sub, burger, pizza, shake, smoothie',
+);
+
+/** An unknown word after one of these is the dish eaten with it, not a part of its name. */
+export const STAPLE_WORDS = createWordSet(
+  'roti, chapati, phulka, rice, chawal, bhat, bhaat, idli, dosa, puri, paratha, naan',
+);
+
+export const PROTEIN_WORDS = createWordSet(`
+  chicken, murgh, mutton, gosht, lamb, keema, beef, pork, fish, prawn, crab, egg, anda, paneer, tofu,
+  soya, mushroom
+`);
+
+/** Foods that also begin dish names, although the table reads the bare word as a finished dish. */
+export const INGREDIENT_WORDS = createWordSet(`
+  aloo, potato, gobi, cauliflower, cabbage, palak, spinach, methi, matar, pea, lauki, baingan, brinjal,
+  bhindi, karela, bean, pumpkin, corn, veg, vegetable, veggie, cheese, butter, ghee, malai, chocolate, oreo,
+  oat, quinoa, millet, ragi, bajra, jowar, moong, chana, sprout, sabudana, sattu
+`);
+
+/** Foods whose names are also ordinary words, as in "what is the date". */
+export const AMBIGUOUS_WORDS = createWordSet(`
+  date, roll, wrap, toast, chip, jam, mint, nut, orange, apple, water, oil, salt, cream, ham, chat, pan,
+  dim, dose, sweet, mixture, puff, shake, boost, sprite, slice, perk, gem, soda, bun, lime, pulse, sub,
+  fish, ice, tea, more, pal, bar, goat, rum, gin, port, cone, chop, stew, kiwi, turkey, duck
+`);
+
+/** Everyday English words that name something edible, so they are reported when the table lacks them. */
+export const EDIBLE_WORDS = createWordSet(`
+  bacon, beefsteak, berry, blackberry, blueberry, brain, bran, buffalo, butterscotch, camel, candy, catfish,
+  cereal, cherry, cocoa, cod, cracker, cranberry, custard, deer, duck, frog, fudge, gingerbread, goose,
+  gooseberry, grain, grapefruit, gravy, gum, ham, hare, jelly, lard, lettuce, liver, loaf, maple, meat, nut,
+  pepper, peppermint, pie, pigeon, powder, prune, rabbit, rib, roast, rye, sausage, seed, snail, squash,
+  steak, turkey, fry, chop, dip, spread, paste, shake, roll, puff, chip, sweet, leaf
+`);
+
+const MAIN_DISHES: FoodCategory[] = ['dal', 'sabzi', 'curry', 'paneer', 'meat', 'seafood'];
+
+const CATEGORIES_BY_CLASS_WORDS: [string, FoodCategory[]][] = [
+  ['curry, gravy, masala, sabzi, sabji, subzi, bhaji, vegetable, shaak', MAIN_DISHES],
+  ['bread, flatbread, roti, chapati', ['bread']],
+  ['biscuit, cookie, chip, noodle, chocolate, namkeen, cereal', ['packaged']],
+  ['noodle, pasta', ['indoChinese', 'western']],
+  ['rice', ['rice']],
+  ['dal, lentil, bean', ['dal']],
+  ['fruit', ['fruit']],
+  ['nut, seed', ['nut']],
+  ['fish', ['seafood']],
+  ['meat', ['meat', 'chicken']],
+  ['sweet, sweets, mithai', ['sweet']],
+  ['chaat', ['streetFood']],
+  ['juice, soda, sharbat', ['drink']],
+  ['powder, shake, protein', ['supplement']],
+];
+
+/** Words that only restate the category of the food before them, as in "naan bread". */
+export function isClassWord(word: string, category: FoodCategory): boolean {
+  return CATEGORIES_BY_CLASS_WORDS.some(
+    ([words, categories]) => categories.includes(category) && splitList(words).includes(word),
+  );
+}
+
+const WORDS_BY_ADDITIVE = {
+  sugar: createWordSet(
+    'sugar, suger, chini, cheeni, shakkar, shakar, sakkarai, sakkare, sakhar, panchasara, chakkera, khand',
+  ),
+  milk: createWordSet('milk, doodh, dudh, paal'),
+  fat: createWordSet('oil, tel, ghee, ghi, butter, makhan, makkhan'),
+  other: createWordSet(
+    'salt, namak, cheese, cream, malai, mayo, onion, pyaz, garlic, ice, egg, yolk, masala, aloo, potato',
+  ),
+};
+
+/** Something that a dish can be made with or without. */
+export type Additive = keyof typeof WORDS_BY_ADDITIVE;
+
+export function findAdditive(word: string): Additive | undefined {
+  const additives = Object.keys(WORDS_BY_ADDITIVE) as Additive[];
+  return additives.find(additive => WORDS_BY_ADDITIVE[additive].has(word));
+}

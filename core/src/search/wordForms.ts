@@ -1,0 +1,36 @@
+import { createWordSet } from './wordList';
+
+/** Words whose singular names something else: "fries" are not a "fry". */
+const INVARIANT_WORDS = createWordSet('fries, greens, lays, sweets, meals, ras, plus');
+
+const ENGLISH_PLURALS: [RegExp, string][] = [
+  [/(lea|loa|hal)ves$/, '$1f'],
+  [/(err|rr|str|nd|tt|av)ies$/, '$1y'],
+  [/(ook|own|ooth|gg|nk|^p)ies$/, '$1ie'],
+  [/(i|o|ch|sh|ss|x)es$/, '$1'],
+  [/([^s])s$/, '$1'],
+];
+
+/** Hindi, Marathi, Telugu, Tamil, Kannada, Malayalam and Bengali plural and case endings. */
+const INDIC_INFLECTIONS: [RegExp, string][] = [
+  [/i?yaa?n?$|iyon$/, 'i'],
+  [/(e|ey|on|ai)$/, 'a'],
+  [/(lu|galu|kal|gal|um|yum|vum|er|ta)$/, ''],
+  [/([aiou])r$/, '$1'],
+];
+
+/** Returns the singular of a normalised English `word`, or `word` itself. */
+export function getSingular(word: string): string {
+  if (word.length < 4 || !word.endsWith('s') || INVARIANT_WORDS.has(word)) {
+    return word;
+  }
+  const rule = ENGLISH_PLURALS.find(([pattern]) => pattern.test(word));
+  return rule ? word.replace(...rule) : word;
+}
+
+/** Returns what `word` could be an inflection of, such as "roti" for "rotiyan". */
+export function getIndicStems(word: string): string[] {
+  return INDIC_INFLECTIONS.filter(([pattern]) => pattern.test(word))
+    .map(rule => word.replace(...rule))
+    .filter(stem => stem.length >= 3);
+}
