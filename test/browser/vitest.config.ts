@@ -3,6 +3,8 @@ import { defineProject } from 'vitest/config';
 export default defineProject({
   test: {
     name: 'browser',
+    env: { TZ: 'Asia/Kolkata' },
+    globalSetup: ['./support/buildPreview.ts'],
     setupFiles: ['../support/seedPropertyTests.ts'],
     testTimeout: 120_000,
     hookTimeout: 180_000,
