@@ -1,6 +1,7 @@
 import { getLocalDate } from '@katori/core/days/localDate';
 import type { PlannedReminder, SchedulerLimits } from '@katori/core/reminders/reminder.types';
 import { planReminders } from '@katori/core/reminders/reminderPlan';
+import { Mutex } from 'async-mutex';
 import { createId } from '../helpers/createId';
 import type { PermissionControl, Reminders, ReminderSchedule } from '../types/device.types';
 import {
@@ -30,12 +31,7 @@ export interface NotificationScheduler extends PermissionControl {
  */
 export function createReminders(scheduler: NotificationScheduler): Reminders {
   const listeners = new Set<() => void>();
-  let lastOperation = Promise.resolve();
-
-  function runSerially(operation: () => Promise<void>): Promise<void> {
-    lastOperation = lastOperation.then(operation, operation);
-    return lastOperation;
-  }
+  const mutex = new Mutex();
 
   async function applySchedule(schedule: ReminderSchedule): Promise<void> {
     await saveSchedule(schedule);
@@ -65,13 +61,13 @@ export function createReminders(scheduler: NotificationScheduler): Reminders {
     await applySchedule({ ...schedule, progress: { ...progress, date, waterMl } });
   }
 
-  scheduler.setWaterActionHandler(() => runSerially(recordWaterAction));
+  scheduler.setWaterActionHandler(() => mutex.runExclusive(recordWaterAction));
 
   return {
     getPermission: scheduler.getPermission,
     requestPermission: scheduler.requestPermission,
-    scheduleReminders: schedule => runSerially(() => applySchedule(schedule)),
-    clearReminders: () => runSerially(clearReminders),
+    scheduleReminders: schedule => mutex.runExclusive(() => applySchedule(schedule)),
+    clearReminders: () => mutex.runExclusive(clearReminders),
     getWaterActions: loadWaterActions,
     deleteWaterAction,
     subscribeToWaterActions(listener) {
