@@ -22,7 +22,7 @@ export type MainStackParamList = {
   Camera: PhotoRequest;
   Review: { draft: MealDraft; isSavedMeal?: boolean };
   MealDetail: { mealId: string; date: LocalDate };
-  MyFoods: undefined;
+  MyFoods: { date?: LocalDate } | undefined;
   CustomFood: { userFoodId?: string; name?: string } | undefined;
   FamilyRecipe: { userFoodId?: string } | undefined;
   Weights: undefined;

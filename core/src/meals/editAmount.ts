@@ -43,7 +43,7 @@ export function changeUnit<Amount extends FoodAmount>(
     return { ...amount, qty: 1, unit };
   }
   const unitGrams = getUnitGrams(food, unit, portionSizes);
-  if (unitGrams === undefined) {
+  if (unitGrams === undefined || unit === amount.unit) {
     return amount;
   }
   const isQuantityKept =

@@ -8,6 +8,8 @@ import { searchFoods } from '../search/searchFoods';
 export interface FoodSuggestion {
   /** The food in the amount that was typed before it, or else its usual serving. */
   amount: FoodAmount;
+  /** The phrases before the one that is being typed. */
+  precedingText: string;
   /** The whole text, with the unfinished words replaced by the food's name. */
   completedText: string;
 }
@@ -33,6 +35,7 @@ export function suggestFoods(text: string, options: ParseOptions, limit: number)
         const completedPhrase = phrase.slice(0, offset) + food.name;
         return {
           amount: getSuggestedAmount(food, completedPhrase, options),
+          precedingText,
           completedText: precedingText + completedPhrase,
         };
       });

@@ -1,4 +1,4 @@
-import type { Food, Portion } from '../foods/food.types';
+import type { Food, Portion, Recipe } from '../foods/food.types';
 import { scaleNutrients } from '../foods/scaleNutrients';
 import { DEFAULT_PORTION_SIZES } from '../foods/unitVolumes';
 import { combineNutrients } from '../meals/combineNutrients';
@@ -18,14 +18,23 @@ function getLabelFigures({ nutrients, basis, servingGrams }: LabelFood): FoodFig
   };
 }
 
-function getRecipeFigures({ ingredients, cookedGrams, servingCount }: FamilyRecipe): FoodFigures {
-  const totalGrams = cookedGrams ?? estimateCookedGrams(ingredients);
+/** Gives a family recipe the shape of a food table recipe. */
+export function convertFamilyRecipe({ ingredients, cookedGrams }: FamilyRecipe): Recipe {
+  return {
+    ingredients: ingredients.map(({ name, grams }) => ({ name, grams: grams ?? 0 })),
+    yieldGrams: cookedGrams ?? estimateCookedGrams(ingredients),
+  };
+}
+
+function getRecipeFigures(recipe: FamilyRecipe): FoodFigures {
+  const { ingredients, cookedGrams, servingCount } = recipe;
+  const { yieldGrams } = convertFamilyRecipe(recipe);
   const portion: Portion =
     servingCount === null
       ? { unit: 'katori', grams: DEFAULT_PORTION_SIZES.katoriMl * DISH_GRAMS_PER_ML }
-      : { unit: 'serving', grams: totalGrams / servingCount };
+      : { unit: 'serving', grams: yieldGrams / servingCount };
   return {
-    per100g: scaleNutrients(combineNutrients(ingredients), 100 / totalGrams),
+    per100g: scaleNutrients(combineNutrients(ingredients), 100 / yieldGrams),
     portions: [portion],
     gramsPerMl: DISH_GRAMS_PER_ML,
     source: `Your family recipe${cookedGrams === null ? ', with an estimated cooked weight' : ''}`,

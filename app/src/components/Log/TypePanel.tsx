@@ -1,0 +1,150 @@
+import { createMeal } from '@katori/core/meals/createMeal';
+import { getMealSlot } from '@katori/core/meals/mealTime';
+import { parseQuickAdd } from '@katori/core/meals/quickAdd';
+import type { LocalDate } from '@katori/core/schemas/common.schemas';
+import { MAX_MEAL_TEXT_LENGTH } from '@katori/core/schemas/limits';
+import type { FoodAmount } from '@katori/core/schemas/meal.schemas';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback, useRef, useState } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
+import { createId } from '../../helpers/createId';
+import { formatKcal } from '../../helpers/number.helper';
+import type { AutoSavedMeal } from '../../hooks/useAutoSavedMeal';
+import { useDiaryClock } from '../../hooks/useDiaryClock';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useMainNavigation } from '../../hooks/useMainNavigation';
+import { useMealActions } from '../../hooks/useMealActions';
+import { type MealText, OFFLINE_MESSAGES } from '../../hooks/useMealText';
+import { Button } from '../Button';
+import { QuickAddDialog } from '../Foods/QuickAddDialog';
+import { IconButton } from '../IconButton';
+import { Notice } from '../Notice';
+import { Row } from '../Row';
+import { TextField } from '../TextField';
+import { FoodSuggestions } from './FoodSuggestions';
+import { FrequentFoods } from './FrequentFoods';
+
+interface TypePanelProps {
+  date: LocalDate | undefined;
+  typedMeal: MealText;
+  autoSavedMeal: AutoSavedMeal;
+}
+
+export function TypePanel({ date, typedMeal, autoSavedMeal }: TypePanelProps): ReactElement {
+  const navigation = useMainNavigation();
+  const isOnline = useIsOnline();
+  const readClock = useDiaryClock();
+  const { addMeals } = useMealActions();
+  const inputRef = useRef<TextInput>(null);
+  const [isQuickAddOpen, setIsQuickAddOpen] = useState(false);
+  const { text, changeText } = typedMeal;
+  const hasText = text.trim() !== '';
+  const quickAdd = parseQuickAdd(text);
+
+  // `autoFocus` acts only on mount, and a tab stays mounted.
+  useFocusEffect(
+    useCallback(() => {
+      const input = inputRef.current;
+      const frame = requestAnimationFrame(() => input?.focus());
+      return () => {
+        cancelAnimationFrame(frame);
+        input?.blur();
+      };
+    }, []),
+  );
+
+  function saveQuickAdd(amount: FoodAmount): Promise<boolean> {
+    return addMeals([createMeal([amount], getMealSlot(readClock(), date), createId)]);
+  }
+
+  async function submitText(): Promise<void> {
+    if (quickAdd && (await saveQuickAdd(quickAdd))) {
+      changeText('');
+    } else if (hasText && !quickAdd) {
+      await typedMeal.submitText();
+    }
+  }
+
+  return (
+    <>
+      {!isOnline && (
+        <Notice
+          tone="information"
+          icon="wifi-off"
+          message={`${OFFLINE_MESSAGES.text} You can still add foods one by one.`}
+        />
+      )}
+      <TextField
+        ref={inputRef}
+        label="What did you eat?"
+        placeholder={isOnline ? '2 roti and a bowl of dal, or 350 kcal' : 'Search the food list'}
+        multiline
+        autoCorrect={false}
+        autoCapitalize="none"
+        returnKeyType="go"
+        submitBehavior="submit"
+        maxLength={MAX_MEAL_TEXT_LENGTH}
+        value={text}
+        error={typedMeal.errorMessage}
+        trailing={
+          hasText && (
+            <IconButton
+              icon="close-circle"
+              label="Clear text"
+              color="textMuted"
+              onPress={() => changeText('')}
+            />
+          )
+        }
+        onChangeText={changeText}
+        onSubmitEditing={submitText}
+        style={styles.input}
+      />
+      {hasText ? (
+        <>
+          <Button
+            label={quickAdd ? `Quick add ${formatKcal(quickAdd.kcal)}` : 'Review meal'}
+            isBusy={typedMeal.isBusy}
+            onPress={submitText}
+          />
+          {!quickAdd && (
+            <FoodSuggestions
+              text={text}
+              onChangeText={changeText}
+              onAddFood={isOnline ? undefined : autoSavedMeal.addFood}
+            />
+          )}
+        </>
+      ) : (
+        <>
+          <Row align="stretch">
+            <Button
+              label="Quick add"
+              icon="lightning-bolt"
+              variant="outline"
+              size="small"
+              fill
+              onPress={() => setIsQuickAddOpen(true)}
+            />
+            <Button
+              label="My foods"
+              icon="notebook-outline"
+              variant="outline"
+              size="small"
+              fill
+              onPress={() => navigation.navigate('MyFoods', { date })}
+            />
+          </Row>
+          <FrequentFoods autoSavedMeal={autoSavedMeal} />
+        </>
+      )}
+      {isQuickAddOpen && (
+        <QuickAddDialog onSave={saveQuickAdd} onClose={() => setIsQuickAddOpen(false)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { minHeight: 64, maxHeight: 140 },
+});

@@ -1,0 +1,118 @@
+import { clampNumber } from '@katori/core/numbers/clampNumber';
+import type { AnalysePointRequest, DetectedItem } from '@katori/core/schemas/analysis.schemas';
+import type { Region } from '@katori/core/schemas/meal.schemas';
+import { type ReactElement, useRef, useState } from 'react';
+import {
+  type GestureResponderEvent,
+  Pressable,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { spacing } from '../../constants/layout';
+import { formatTotalKcal } from '../../helpers/meal.helper';
+import { showToast } from '../../helpers/toast.helper';
+import { useMealRequest } from '../../hooks/useMealRequest';
+import type { ReviewDraft } from '../../hooks/useReviewDraft';
+import { useServices } from '../../hooks/useServices';
+import { Badge } from '../Badge';
+import { PhotoFrame } from '../Meal/PhotoFrame';
+import { Notice } from '../Notice';
+import { Touchable } from '../Touchable';
+import { ItemMarker, MARKER_SIZE } from './ItemMarker';
+
+interface ReviewPhotoProps {
+  review: ReviewDraft;
+  markedItems: DetectedItem[];
+}
+
+const COLLAPSED_ASPECT_RATIO = 2;
+
+function getMarkerPosition({ x, y, width, height }: Region): ViewStyle {
+  return { left: `${(x + width / 2) * 100}%`, top: `${(y + height / 2) * 100}%` };
+}
+
+/** The photo with numbered markers. It unfolds to its full height for tapping a missed food. */
+export function ReviewPhoto({ review, markedItems }: ReviewPhotoProps): ReactElement {
+  const { api } = useServices();
+  const { isBusy, errorMessage, sendRequest } = useMealRequest(
+    'Recognising a spot needs a connection. You can still add the food by name.',
+  );
+  const [isExpanded, setIsExpanded] = useState(false);
+  const surfaceRef = useRef<View>(null);
+  const { items, photoKey } = review.draft;
+  const isPointing = isExpanded && photoKey !== null;
+
+  function recognisePoint(request: AnalysePointRequest): Promise<void> {
+    return sendRequest(async signal => {
+      const { item } = await api.analysePoint(request, signal);
+      if (!item) {
+        return "Couldn't find food there. Tap the middle of it, or add it by name.";
+      }
+      review.addItems([item]);
+      showToast({ tone: 'success', message: `${item.name} added` });
+    });
+  }
+
+  function handlePress({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
+    if (!isPointing) {
+      setIsExpanded(!isExpanded);
+      return;
+    }
+    surfaceRef.current?.measure((_x, _y, width, height, left, top) => {
+      const x = clampNumber((pageX - left) / width, 0, 1);
+      const y = clampNumber((pageY - top) / height, 0, 1);
+      void recognisePoint({ photoKey, x, y });
+    });
+  }
+
+  const hint = isBusy ? 'Looking at that spot…' : 'Tap a food in the photo to add it.';
+  return (
+    <>
+      {isPointing && (
+        <Notice
+          tone={errorMessage ? 'warning' : 'information'}
+          icon="gesture-tap"
+          message={errorMessage ?? hint}
+        />
+      )}
+      <View>
+        <PhotoFrame
+          meal={review.draft}
+          aspectRatio={isExpanded ? undefined : COLLAPSED_ASPECT_RATIO}
+          kcalLabel={formatTotalKcal(items)}
+        >
+          {/* Pointing needs sight; screen reader users add a food by name. */}
+          <Pressable
+            ref={surfaceRef}
+            aria-hidden
+            accessible={false}
+            tabIndex={-1}
+            onPress={handlePress}
+            style={StyleSheet.absoluteFill}
+          />
+          {markedItems.map(({ id, region }, index) => (
+            <ItemMarker
+              key={id}
+              number={index + 1}
+              style={[styles.marker, region && getMarkerPosition(region)]}
+            />
+          ))}
+        </PhotoFrame>
+        {photoKey !== null && (
+          <Touchable onPress={() => setIsExpanded(!isExpanded)} style={styles.toggle}>
+            <Badge
+              icon={isExpanded ? 'check' : 'gesture-tap'}
+              label={isExpanded ? 'Done' : 'Missed a food?'}
+            />
+          </Touchable>
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  marker: { position: 'absolute', margin: -MARKER_SIZE / 2 },
+  toggle: { position: 'absolute', right: 0, bottom: 2, paddingHorizontal: spacing.md },
+});

@@ -1,0 +1,18 @@
+import { type ReactElement, useState } from 'react';
+import { InnerHeader } from '../components/InnerHeader';
+import { MealLogger } from '../components/Log/MealLogger';
+import { formatShortDate } from '../helpers/date.helper';
+import type { LogMode, MainScreenProps } from '../navigation/navigation.types';
+
+export function AddToDayScreen({ route }: MainScreenProps<'AddToDay'>): ReactElement {
+  const { date } = route.params;
+  const [mode, setMode] = useState<LogMode>('type');
+  return (
+    <MealLogger
+      header={<InnerHeader title={`Add to ${formatShortDate(date)}`} />}
+      date={date}
+      mode={mode}
+      onModeChange={setMode}
+    />
+  );
+}

@@ -1,0 +1,102 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { MAX_ITEM_GRAMS } from '@katori/core/schemas/limits';
+import type { LabelFood, UserFood } from '@katori/core/schemas/userFood.schemas';
+import { findLabelError } from '@katori/core/userFoods/validateUserFood';
+import type { ReactElement } from 'react';
+import { FormProvider, useController, useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { Button } from '../components/Button';
+import { Card } from '../components/Card';
+import { NutrientFields } from '../components/Foods/NutrientFields';
+import { FormField } from '../components/FormField';
+import { FormScreen } from '../components/FormScreen';
+import { SegmentedControl } from '../components/SegmentedControl';
+import {
+  createFoodNameSchema,
+  getNutrientFieldValues,
+  nutrientFieldsSchema,
+} from '../helpers/foodForm.helper';
+import { createNumberFieldSchema } from '../helpers/numberField.helper';
+import { useUserFoodEditor } from '../hooks/useUserFoodEditor';
+import type { MainScreenProps } from '../navigation/navigation.types';
+import type { Option } from '../types/option.types';
+
+const BASIS_OPTIONS: Option<LabelFood['basis']>[] = [
+  { value: '100g', label: 'Per 100 g' },
+  { value: 'serving', label: 'Per serving' },
+];
+
+function createFormSchema(otherFoods: UserFood[]) {
+  return nutrientFieldsSchema
+    .extend({
+      name: createFoodNameSchema(otherFoods),
+      servingGrams: createNumberFieldSchema({
+        label: 'A serving',
+        range: { min: 0.1, max: MAX_ITEM_GRAMS },
+        unit: 'g',
+      }),
+      basis: z.enum(['serving', '100g']),
+    })
+    .transform(({ name, servingGrams, basis, ...nutrients }, context) => {
+      const food: LabelFood = { kind: 'label', name, servingGrams, basis, nutrients };
+      const error = findLabelError(food);
+      if (error) {
+        context.addIssue({ code: 'custom', path: [error.field], message: error.message });
+      }
+      return food;
+    });
+}
+
+export function CustomFoodScreen({ route }: MainScreenProps<'CustomFood'>): ReactElement {
+  const editor = useUserFoodEditor(route.params?.userFoodId);
+  const savedFood = editor.savedFood?.kind === 'label' ? editor.savedFood : undefined;
+  const form = useForm({
+    resolver: zodResolver(createFormSchema(editor.otherFoods)),
+    defaultValues: {
+      name: savedFood?.name ?? route.params?.name ?? '',
+      servingGrams: String(savedFood?.servingGrams ?? ''),
+      basis: savedFood?.basis ?? '100g',
+      ...getNutrientFieldValues(savedFood?.nutrients),
+    },
+  });
+  const { control, formState } = form;
+  const { field: basisField } = useController({ control, name: 'basis' });
+
+  return (
+    <FormScreen
+      title={savedFood ? 'Edit custom food' : 'New custom food'}
+      hasUnsavedChanges={formState.isDirty && !editor.isFinished}
+      onSave={form.handleSubmit(food => editor.saveFood({ ...food, id: editor.id }))}
+    >
+      <Card>
+        <FormField control={control} name="name" label="Name" placeholder="Almond protein bar" />
+        <FormField
+          control={control}
+          name="servingGrams"
+          label="One serving"
+          unit="g or ml"
+          inputMode="decimal"
+        />
+      </Card>
+      <Card title="On the label">
+        <SegmentedControl
+          label="The label’s figures are"
+          options={BASIS_OPTIONS}
+          value={basisField.value}
+          onChange={basisField.onChange}
+        />
+        <FormProvider {...form}>
+          <NutrientFields hasSugarAndSodium />
+        </FormProvider>
+      </Card>
+      {savedFood && (
+        <Button
+          label="Delete this food"
+          icon="trash-can-outline"
+          variant="neutral"
+          onPress={() => editor.deleteFood(savedFood)}
+        />
+      )}
+    </FormScreen>
+  );
+}
