@@ -1,7 +1,7 @@
+import { MAX_ENTERED_KCAL } from '@katori/core/meals/quickAdd';
 import { MAX_ITEM_GRAMS, MAX_NAME_LENGTH } from '@katori/core/schemas/limits';
 import type { Nutrients } from '@katori/core/schemas/meal.schemas';
 import type { UserFood } from '@katori/core/schemas/userFood.schemas';
-import { MAX_ENTERED_KCAL } from '@katori/core/meals/quickAdd';
 import { z } from 'zod';
 import { createNumberFieldSchema, createOptionalNumberFieldSchema } from './numberField.helper';
 

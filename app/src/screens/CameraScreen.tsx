@@ -69,6 +69,7 @@ export function CameraScreen({ navigation, route }: MainScreenProps<'Camera'>): 
           style={styles.galleryButton}
         />
         <Touchable
+          accessibilityRole="button"
           aria-label="Take photo"
           disabled={isQueueing || hasCameraFailed}
           onPress={() => submitPhoto(async () => viewfinderRef.current?.capturePhoto())}

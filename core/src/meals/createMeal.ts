@@ -1,10 +1,10 @@
+import type { LocalDate } from '../schemas/common.schemas';
 import {
   type FoodAmount,
   foodAmountSchema,
   type Meal,
   type MealItem,
 } from '../schemas/meal.schemas';
-import type { LocalDate } from '../schemas/common.schemas';
 import { type DiaryClock, getMealTimeOnDate, type MealSlot } from './mealTime';
 
 /** Creates an item for a food that the user chose. Fields of an earlier item are left behind. */

@@ -1,7 +1,7 @@
+import { sumNutrients } from '../nutrition/totals';
 import { MAX_ITEM_GRAMS } from '../schemas/limits';
 import type { Nutrients } from '../schemas/meal.schemas';
 import type { FamilyRecipe, LabelFood } from '../schemas/userFood.schemas';
-import { sumNutrients } from '../nutrition/totals';
 import { convertFamilyRecipe } from './convertUserFood';
 
 interface FieldError<Field> {

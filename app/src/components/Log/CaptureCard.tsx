@@ -46,6 +46,7 @@ export function CaptureCard({
         {hint}
       </AppText>
       <Touchable
+        accessibilityRole="button"
         aria-label={buttonLabel}
         aria-busy={isBusy}
         disabled={disabled || isBusy}

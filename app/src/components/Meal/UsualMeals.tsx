@@ -46,6 +46,7 @@ export function UsualMeals(): ReactElement | null {
     >
       {usualMeals.map(({ id, type, amounts }) => (
         <Touchable
+          accessibilityRole="button"
           key={id}
           aria-label={`Log usual ${type}: ${formatMealTitle(amounts)}, ${formatTotalKcal(amounts)}`}
           onPress={() =>

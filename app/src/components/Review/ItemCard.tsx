@@ -72,6 +72,7 @@ export function ItemCard({ item, review, markerNumber, onSearch }: ItemCardProps
       <Row>
         <AmountStepper editor={editor} />
         <Touchable
+          accessibilityRole="button"
           aria-label={`Options for ${item.name}, ${formatAmount(item)}`}
           aria-expanded={isExpanded}
           onPress={() => setIsExpanded(!isExpanded)}

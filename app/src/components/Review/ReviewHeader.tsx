@@ -17,10 +17,12 @@ import type { ReviewDraft } from '../../hooks/useReviewDraft';
 import { useToday } from '../../hooks/useToday';
 import { AppText } from '../AppText';
 import { Column } from '../Column';
+import { DateField } from '../DateField';
 import { FieldError } from '../FieldError';
 import { Icon } from '../Icon';
 import { InnerHeader } from '../InnerHeader';
 import { Row } from '../Row';
+import { TimeField } from '../TimeField';
 import { Touchable } from '../Touchable';
 
 interface ReviewHeaderProps {
@@ -54,6 +56,7 @@ export function ReviewHeader({
 
   const timePill = (
     <Touchable
+      accessibilityRole="button"
       aria-label={`Change date and time, ${dateLabel}, ${formatTime(eatenAt)}`}
       aria-expanded={isExpanded}
       onPress={() => setIsExpanded(!isExpanded)}
