@@ -1,8 +1,7 @@
-import { execFile } from 'node:child_process';
+import { execFileSync } from 'node:child_process';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { promisify } from 'node:util';
 import type { TestProject } from 'vitest/node';
 
 declare module 'vitest' {
@@ -15,10 +14,15 @@ declare module 'vitest' {
 export default async function buildPreview(project: TestProject) {
   const previewDirectory = await mkdtemp(path.join(tmpdir(), 'katori-preview-'));
   // A child process, because Vitest's NODE_ENV of "test" selects React's development build.
-  await promisify(execFile)('npx', ['vite', 'build', 'dev/web', '--outDir', previewDirectory], {
-    cwd: path.resolve(import.meta.dirname, '../../..'),
-    env: { ...process.env, NODE_ENV: 'production' },
-  });
+  execFileSync(
+    'npx',
+    ['vite', 'build', 'dev/web', '--logLevel', 'error', '--outDir', previewDirectory],
+    {
+      stdio: 'inherit',
+      cwd: path.resolve(import.meta.dirname, '../../..'),
+      env: { ...process.env, NODE_ENV: 'production' },
+    },
+  );
   project.provide('previewDirectory', previewDirectory);
   return () => rm(previewDirectory, { recursive: true });
 }

@@ -48,7 +48,7 @@ function seedLocalApi(page: Page, email: string, rows: SyncRow[]) {
 
 /**
  * Starts the real server, the preview and Chromium for one test file. A test fails if a page
- * throws an uncaught error or requests another origin.
+ * throws or logs an error, or requests another origin.
  */
 export function setUpBrowserTests(suiteOptions: SuiteOptions = {}) {
   let server: TestServer;
@@ -67,7 +67,12 @@ export function setUpBrowserTests(suiteOptions: SuiteOptions = {}) {
     browser = await launchChromium(suiteOptions.microphonePath);
   });
 
-  afterEach(async () => {
+  afterEach(async ({ task }) => {
+    if (task.result?.state === 'fail') {
+      for (const page of browser.contexts().flatMap(context => context.pages())) {
+        console.log(`Screen at the failure:\n${await page.locator('body').ariaSnapshot()}`);
+      }
+    }
     await Promise.all(browser.contexts().map(context => context.close()));
     expect(pageErrors.splice(0)).toEqual([]);
   });
@@ -80,6 +85,12 @@ export function setUpBrowserTests(suiteOptions: SuiteOptions = {}) {
 
   function collectPageErrors(context: BrowserContext, previewUrl: string) {
     context.on('weberror', event => pageErrors.push(event.error().stack || String(event.error())));
+    context.on('console', message => {
+      // Chromium logs every failed request, which offline and error tests cause on purpose.
+      if (message.type() === 'error' && !message.text().startsWith('Failed to load resource')) {
+        pageErrors.push(message.text());
+      }
+    });
     context.on('request', request => {
       if (request.url().startsWith('http') && !request.url().startsWith(previewUrl)) {
         pageErrors.push(`Request to another origin: ${request.url()}`);
