@@ -67,7 +67,7 @@ export function compileFoodTable(data: FoodData, usdaTable: UsdaTable): FoodTabl
     };
     errors.push(...findPlausibilityErrors(food, resolvedFood));
     table.foods.push(food);
-    if (recipe) {
+    if (recipe && definition.derivation === undefined) {
       table.recipes[food.id] = {
         gramsByIngredientName: sumGramsByName(recipe.ingredients),
         yieldGrams: recipe.yieldGrams,
@@ -100,15 +100,23 @@ function deriveDensity({ portions }: FoodDefinition): number | undefined {
 }
 
 function describeSource(definition: FoodDefinition, usdaTable: UsdaTable): string {
-  const { usda, usdaFallback, note } = definition;
-  const sentences = [
-    usda === undefined
-      ? "Calculated from Katori's recipe and USDA SR28 ingredients."
-      : `USDA SR28 no. ${String(usda).padStart(5, '0')}: ${getUsdaRow(usdaTable, usda).description}.`,
-    usdaFallback && 'Sugar or fiber is estimated from a similar food.',
-    note,
-  ];
-  return sentences.filter(Boolean).join(' ');
+  const { usda, usdaFallback, derivation, note } = definition;
+  const sentences: string[] = [];
+  if (usda !== undefined) {
+    const { description } = getUsdaRow(usdaTable, usda);
+    sentences.push(`USDA SR28 no. ${String(usda).padStart(5, '0')}: ${description}.`);
+  } else if (derivation !== undefined) {
+    sentences.push('Calculated from USDA SR28.', derivation);
+  } else {
+    sentences.push("Katori's recipe, calculated from USDA SR28.");
+  }
+  if (usdaFallback !== undefined) {
+    sentences.push('Sugar or fiber is estimated from a similar food.');
+  }
+  if (note !== undefined) {
+    sentences.push(note);
+  }
+  return sentences.join(' ');
 }
 
 /** A restaurant version has no oil levels, because its recipe already has the extra fat. */

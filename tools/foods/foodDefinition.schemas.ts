@@ -44,6 +44,7 @@ export const foodDefinitionSchema = z
     saltPercent: z.number().min(0).max(3).default(0),
     raw: idSchema.optional(),
     home: idSchema.optional(),
+    derivation: z.string().optional(),
     note: z.string().optional(),
     cookingFat: z.boolean().default(false),
     ingredientOnly: z.boolean().default(false),

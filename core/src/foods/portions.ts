@@ -1,8 +1,10 @@
 import type { PortionSizes } from '../schemas/profile.schemas';
-import type { Food, Unit } from './food.types';
+import type { Food, FoodCategory, Unit } from './food.types';
 import { DEFAULT_PORTION_SIZES, UNIT_VOLUMES_ML } from './unitVolumes';
 
 const ROTI_FOOD_IDS = new Set(['roti', 'ghee_roti', 'multigrain_roti']);
+/** A pour of wine or a scoop of powder is the same in a glass of any size. */
+const FIXED_GLASS_CATEGORIES: FoodCategory[] = ['alcohol', 'supplement'];
 const DRINK_UNITS: Unit[] = ['cup', 'glass'];
 const SPOON_UNITS: Unit[] = ['tsp', 'tbsp'];
 const DISH_UNITS: Unit[] = ['katori', 'bowl', 'cup', 'tbsp'];
@@ -60,7 +62,9 @@ function findStatedGrams(food: Food, unit: Unit): number | undefined {
 
 function findVolumeGrams(food: Food, unit: Unit): number | undefined {
   const volumeMl = UNIT_VOLUMES_ML[unit];
-  if (volumeMl === undefined || food.gramsPerMl === undefined) {
+  // A plate of a counted food, such as gulab jamun, is its usual serving and not a full plate.
+  const isCountedPlate = unit === 'plate' && food.portions[0].unit === 'piece';
+  if (volumeMl === undefined || food.gramsPerMl === undefined || isCountedPlate) {
     return undefined;
   }
   return volumeMl * food.gramsPerMl;
@@ -71,7 +75,11 @@ function getSizeFactor(food: Food, unit: Unit, portionSizes: PortionSizes): numb
   if (unit === 'katori' && katoriMl !== undefined) {
     return katoriMl / DEFAULT_PORTION_SIZES.katoriMl;
   }
-  if (unit === 'glass' && glassMl !== undefined && food.category !== 'alcohol') {
+  if (
+    unit === 'glass' &&
+    glassMl !== undefined &&
+    !FIXED_GLASS_CATEGORIES.includes(food.category)
+  ) {
     return glassMl / DEFAULT_PORTION_SIZES.glassMl;
   }
   if (unit === 'piece' && rotiGrams !== undefined && ROTI_FOOD_IDS.has(food.id)) {

@@ -5,8 +5,8 @@ masala: onion 48, tomato 43, ginger_garlic 5, spices 4
 tempering: mustard_seeds 2, urad 2, split_chana 1, green_chilli 2
 vegetables: carrot 25, french_beans 25, peas 20, cauliflower 15, potato 15
 stir_fry: cabbage 35, carrot 20, capsicum 20, onion 22, garlic 3
-makhani: tomato 62, onion 15, cream 12, cashews 5, ginger_garlic 3, spices 2, sugar 1
-korma: onion 48, curd 30, cashews 9, cream 7, ginger_garlic 4, spices 2
+makhani: tomato 57, onion 14, cream 15, cashews 7, ginger_garlic 3, spices 2, sugar 2
+korma: onion 45, curd 28, cashews 12, cream 9, ginger_garlic 4, spices 2
 coconut_masala: onion 40, coconut 30, tomato 20, ginger_garlic 5, spices 5
 marinade: curd 75, ginger_garlic 11, spices 8, lemon_juice 6
 chilli_base: onion 36, capsicum 32, soy_sauce 8, ketchup 10, ginger_garlic 8, cornflour 6

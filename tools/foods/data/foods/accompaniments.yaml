@@ -41,6 +41,12 @@
       usda: 16158
       usdaFallback: 16137
       contains: pulse, sesame, garlic
+    cheese_dip:
+      aliases: cheesy dip, cheese sauce
+      cuisine: foreign
+      portions: tbsp 15
+      serving: 2
+      recipe: cheese_spread 6, mayonnaise 7, milk 2
 
 - category: accompaniment
   meals: breakfast, lunch, dinner
@@ -66,7 +72,7 @@
       popularity: 3
       recipe: green_chutney 34, coconut_chutney 33, tomato_chutney 33
       yield: 100
-      note: The average of green, coconut and tomato chutney.
+      derivation: Derived as the average of green, coconut and tomato chutney.
     tomato_chutney:
       aliases: red chutney, kara chutney, onion chutney, tamatar chutney, टमाटर चटनी
       popularity: 2
@@ -204,4 +210,4 @@
       recipe: sugar 5.5, lettuce 2.5
       saltPercent: 0
       density: 1.4
-      note: Leaves replace rose petals, which USDA does not list.
+      derivation: Approximated by its sugar, with leaves in place of rose petals.

@@ -1,7 +1,7 @@
 - category: alcohol
   cuisine: foreign
   meals: dinner
-  portions: peg 28, bottle 700
+  portions: peg 28, glass 56, bottle 700
   density: 0.94
   foods:
     whisky:
@@ -83,7 +83,7 @@
       cuisine: south
       portions: glass 250
       recipe: vodka 26, sugar 8
-      note: Approximated by its alcohol and residual sugar.
+      derivation: Approximated by its alcohol and residual sugar.
     breezer:
       aliases: alcopop
       portions: bottle 275
@@ -96,7 +96,8 @@
       portions: glass 240
       recipe: rum 56, cola 184
     mojito:
-      aliases: cocktail
+      name: Rum mojito
+      aliases: cocktail, mojito
       portions: glass 250
       recipe: rum 45, sugar 18, lemon_juice 20, mint_leaves 2
     margarita_cocktail:

@@ -5,11 +5,11 @@
   saltPercent: 0.4
   foods:
     roti:
-      aliases: chapati, chapathi, chappati, tawa roti, plain roti, wheat roti, rotli, poli, ruti, sukhi roti, roti without ghee, रोटी, चपाती, रोटियां
+      aliases: chapati, chapathi, chappati, tawa roti, plain roti, wheat roti, rotli, poli, ruti, sukhi roti, roti without ghee, रोटी, चपाती, रोटियां, पोळी, রুটি, રોટલી, ਰੋਟੀ, சப்பாத்தி
       popularity: 3
       cuisine: panIndian
       portions: piece 40
-      recipe: atta 31, oil 0.5
+      recipe: atta 32
     phulka:
       aliases: fulka, pulka, phulka roti, फुल्का
       popularity: 3
@@ -18,7 +18,7 @@
       serving: 3
       recipe: atta 23
     ghee_roti:
-      aliases: roti with ghee, ghee chapati, chapati with ghee, butter roti, butter chapati, chupdi roti, घी रोटी
+      aliases: roti with ghee, ghee chapati, chapati with ghee, butter roti, butter chapati, chupdi roti, घी रोटी, butter tawa roti, butter phulka, ghee phulka
       popularity: 3
       cuisine: panIndian
       portions: piece 43
@@ -108,6 +108,11 @@
       portions: piece 28
       serving: 3
       recipe: rice_flour 15
+    bejar_roti:
+      aliases: bejad roti
+      cuisine: west
+      portions: piece 55
+      recipe: atta 14, besan 13, jowar_flour 12
 
 - category: bread
   meals: breakfast, snack
@@ -207,7 +212,7 @@
       portions: piece 125
       recipe: naan 90, cheese 30, butter 5
     stuffed_naan:
-      aliases: aloo naan, paneer naan, chur chur naan
+      aliases: aloo naan, chur chur naan
       portions: piece 150
       recipe: naan 90, potato 45, paneer 12, butter 7
     keema_naan:
@@ -319,6 +324,16 @@
       aliases: kashmiri roti
       portions: piece 70
       recipe: maida 50, ghee 1
+    paneer_naan:
+      portions: piece 140
+      recipe: naan 90, paneer 40, onion 6, butter 6
+    kombdi_vade:
+      name: Malvani vade
+      aliases: kombdi vade
+      cuisine: west
+      portions: piece 35
+      serving: 4
+      recipe: rice_flour 15, jowar_flour 4, urad 3, frying_oil 5.5
 
 - category: bread
   cuisine: north
@@ -385,7 +400,7 @@
       portions: piece 90
       recipe: atta 40, split_chana 14, oil 8
     sattu_paratha:
-      aliases: सत्तू पराठा
+      aliases: सत्तू पराठा, sattu roti
       cuisine: east
       portions: piece 100
       recipe: atta 40, sattu 20, onion 8, mustard_oil 9

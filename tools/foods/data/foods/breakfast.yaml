@@ -4,13 +4,13 @@
   saltPercent: 0.7
   foods:
     idli:
-      aliases: idly, iddli, rice idli, plain idli, इडली, இட்லி
+      aliases: idly, iddli, rice idli, plain idli, इडली, இட்லி, ಇಡ್ಲಿ, ఇడ్లీ, ഇഡ്ഡലി
       popularity: 3
       portions: piece 40
       serving: 3
       recipe: dosa_grains 15
     dosa:
-      aliases: plain dosa, sada dosa, dosai, dose, dosha, thosai, डोसा, दोसा, தோசை
+      aliases: plain dosa, sada dosa, dosai, dosha, thosai, डोसा, दोसा, தோசை, attu, ದೋಸೆ, దోశ, ദോശ
       popularity: 3
       portions: piece 80
       recipe: dosa_grains 35, oil 4
@@ -166,7 +166,7 @@
       recipe: raw_rice 22, coconut 5, sugar 1.5
       saltPercent: 0.4
     idiyappam:
-      aliases: string hoppers, noolappam, nool puttu, rice sevai
+      aliases: string hoppers, noolappam, nool puttu, rice sevai, sevai
       popularity: 2
       portions: piece 45
       serving: 3
@@ -242,7 +242,7 @@
       cuisine: south
       recipe: suji 50, onion 20, vegetables 15, oil 9, tempering 3
     vermicelli_upma:
-      aliases: semiya upma, semiya, vermicelli, shavige bath, namkeen seviyan, sevai upma
+      aliases: semiya upma, semiya, vermicelli, shavige bath, namkeen seviyan, sevai upma, sevai
       popularity: 2
       cuisine: south
       portions: plate 190, katori 115
@@ -269,7 +269,7 @@
       recipe: raw_dalia 42, vegetables 50, onion 12, oil 4
       raw: raw_dalia
     sabudana_khichdi:
-      aliases: sabudana, sago khichdi, साबूदाना खिचड़ी
+      aliases: sabudana, sago khichdi, साबूदाना खिचड़ी, sabudana khichadi
       popularity: 2
       cuisine: west
       portions: plate 190, katori 120
@@ -364,7 +364,7 @@
       portions: bowl 235
       recipe: muesli 45, milk 190
     sweet_dalia:
-      aliases: milk dalia, doodh dalia, meetha dalia
+      aliases: milk dalia, doodh dalia, meetha dalia, dalia
       popularity: 2
       cuisine: north
       recipe: raw_dalia 30, milk 160, sugar 12

@@ -27,7 +27,7 @@
       popularity: 2
       recipe: raw_chicken 90, capsicum 18, masala 50, oil 11
     chicken_korma:
-      aliases: mughlai chicken, chicken mughlai, shahi chicken, chicken kurma
+      aliases: mughlai chicken, chicken mughlai, shahi chicken, chicken kurma, korma
       popularity: 2
       recipe: raw_chicken 85, korma 58, ghee 9
     chicken_do_pyaza:
@@ -51,7 +51,7 @@
     chicken_kali_mirch:
       recipe: raw_chicken 88, korma 52, black_pepper 1.5, oil 8
     chicken_keema:
-      aliases: chicken mince, minced chicken
+      aliases: chicken mince, minced chicken, keema
       popularity: 2
       portions: katori 140
       recipe: raw_chicken 110, masala 45, oil 8
@@ -73,7 +73,7 @@
       cuisine: south
       recipe: raw_chicken 85, masala 38, coconut_milk 25, coconut_oil 6
     andhra_chicken_curry:
-      aliases: andhra chicken, guntur chicken, gongura chicken, chicken hyderabadi, natu kodi pulusu
+      aliases: andhra chicken, guntur chicken, chicken hyderabadi, natu kodi pulusu
       cuisine: south
       recipe: raw_chicken 90, masala 48, poppy_seeds 2, chilli_powder 1.5, oil 10
     chicken_stew:
@@ -98,6 +98,25 @@
       cuisine: panIndian
       portions: katori 120
       recipe: raw_liver 120, masala 38, oil 8
+    achari_chicken:
+      aliases: achari murgh
+      recipe: raw_chicken 88, masala 40, curd 18, mustard_oil 10
+    murgh_musallam:
+      aliases: chicken musallam
+      recipe: raw_chicken 80, boiled_egg 14, korma 45, ghee 10
+    dum_ka_chicken:
+      aliases: dum ka murgh
+      cuisine: south
+      recipe: raw_chicken 88, korma 48, dry_coconut 2, oil 9
+    gongura_chicken:
+      cuisine: south
+      recipe: raw_chicken 86, spinach 32, masala 30, oil 10
+      note: Spinach replaces gongura, which USDA does not list.
+    duck_curry:
+      aliases: duck, duck roast, haah mangxo
+      cuisine: northEast
+      recipe: raw_duck 90, ash_gourd 20, masala 38, mustard_oil 10
+      raw: raw_duck
 
 - category: chicken
   cuisine: south
@@ -106,7 +125,7 @@
   saltPercent: 1
   foods:
     chicken_fry:
-      aliases: chicken vepudu, dry chicken, chicken roast, चिकन फ्राई
+      aliases: chicken vepudu, dry chicken, chicken roast, चिकन फ्राई, chicken varuval
       popularity: 2
       cuisine: panIndian
       recipe: raw_chicken 140, marinade 14, cornflour 4, oil 12
@@ -138,9 +157,9 @@
     tandoori_chicken:
       aliases: chicken tandoori, tandoori murgh, तंदूरी चिकन
       popularity: 3
-      portions: piece 110, plate 260
+      portions: piece 95, plate 260
       serving: 2
-      recipe: raw_chicken_thigh 140, marinade 16, oil 4
+      recipe: raw_chicken_thigh 122, marinade 14, oil 3.5
     chicken_tikka:
       aliases: murgh tikka, achari chicken tikka, चिकन टिक्का
       popularity: 3

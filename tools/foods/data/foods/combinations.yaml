@@ -121,7 +121,7 @@
       recipe: butter_tandoori_roti 118, jeera_rice 130, dal_makhani 120, paneer_butter_masala 110, mixed_veg 100, raita 100, salad 51, papad 11, gulab_jamun 40
       home: thali
     south_indian_meals:
-      aliases: south indian thali, meals, full meals, andhra meals, sadya
+      aliases: south indian thali, full meals, andhra meals, sadya
       popularity: 2
       cuisine: south
       portions: plate 850

@@ -89,7 +89,7 @@
       cuisine: north
       recipe: peas 65, masala 50, cream 6, oil 7
     mushroom_masala:
-      aliases: mushroom curry, mushroom, mushroom sabzi, kadai mushroom, मशरूम मसाला, मशरूम
+      aliases: mushroom curry, mushroom, mushroom sabzi, मशरूम मसाला, मशरूम
       popularity: 2
       cuisine: north
       recipe: mushroom 85, masala 55, cashews 3, oil 8
@@ -112,42 +112,44 @@
       aliases: kofta, veg kofta, lauki kofta, kofta curry, कोफ्ता
       popularity: 2
       cuisine: north
+      portions: katori 150, piece 50
       recipe: bottle_gourd 50, besan 14, frying_oil 6, masala 48, oil 5
     malai_kofta:
       aliases: paneer kofta, मलाई कोफ्ता
       popularity: 2
       cuisine: north
-      recipe: paneer 20, potato 25, cornflour 4, frying_oil 6, makhani 70, butter 6
+      portions: katori 150, piece 70
+      recipe: paneer 22, potato 25, cornflour 4, frying_oil 7, makhani 75, cream 6, butter 7
     navratan_korma:
       aliases: navratna korma
       cuisine: north
-      recipe: vegetables 55, paneer 10, pineapple 8, raisins 3, korma 55, ghee 6
+      recipe: vegetables 55, paneer 10, pineapple 8, raisins 3, cashews 3, korma 58, ghee 8
     methi_matar_malai:
       aliases: methi malai matar
       cuisine: north
-      recipe: peas 40, methi_leaves 20, korma 45, cream 20, butter 6
+      recipe: peas 42, methi_leaves 20, korma 50, cream 26, butter 8
     veg_kolhapuri:
       aliases: vegetable kolhapuri
       popularity: 2
       cuisine: west
-      recipe: vegetables 75, masala 45, dry_coconut 4, oil 10
+      recipe: vegetables 75, masala 52, dry_coconut 5, oil 13
     kadai_veg:
       aliases: veg kadai, kadai vegetable, veg jalfrezi, veg jaipuri, restaurant mixed veg
       popularity: 2
       cuisine: north
-      recipe: vegetables 65, capsicum 18, masala 48, cream 5, oil 10
+      recipe: vegetables 70, capsicum 18, masala 55, cashews 3, cream 6, oil 13
       home: mixed_veg
     veg_handi:
       aliases: diwani handi, veg hyderabadi
       cuisine: north
-      recipe: vegetables 68, korma 35, tomato 25, oil 9
+      recipe: vegetables 70, korma 42, tomato 28, oil 12
     veg_makhanwala:
       aliases: veg makhani
       cuisine: north
-      recipe: vegetables 65, makhani 70, butter 9
+      recipe: vegetables 65, makhani 78, butter 10, oil 3
     baby_corn_masala:
       cuisine: north
-      recipe: baby_corn 65, makhani 40, masala 30, oil 8
+      recipe: baby_corn 65, makhani 42, masala 34, oil 11
     corn_palak:
       aliases: palak corn
       cuisine: north
@@ -157,7 +159,7 @@
       cuisine: north
       recipe: cashews 26, makhani 75, oil 9
     gatte_ki_sabzi:
-      aliases: gatta curry, besan gatte, गट्टे की सब्जी
+      aliases: gatta curry, besan gatte, गट्टे की सब्जी, gatta masala
       popularity: 2
       cuisine: west
       recipe: besan 28, curd 42, oil 9, spices 2
@@ -218,3 +220,18 @@
       aliases: thai green curry, thai red curry, thai curry
       cuisine: foreign
       recipe: vegetables 55, coconut_milk 60, ginger_garlic 3, oil 3, sugar 2
+    kadai_mushroom:
+      aliases: mushroom kadai, mushroom do pyaza
+      cuisine: north
+      recipe: mushroom 82, capsicum 20, masala 55, cream 6, oil 12
+    corn_masala:
+      aliases: corn curry, corn capsicum masala
+      cuisine: north
+      recipe: sweet_corn 55, capsicum 15, makhani 35, masala 28, oil 8
+    pineapple_pachadi:
+      aliases: pineapple gojju
+      cuisine: south
+      recipe: pineapple 60, curd 45, coconut 14, sugar 5, coconut_oil 2
+    beetroot_pachadi:
+      cuisine: south
+      recipe: beetroot 50, curd 70, coconut 10, coconut_oil 2

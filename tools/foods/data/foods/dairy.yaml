@@ -13,7 +13,7 @@
       popularity: 2
       recipe: buffalo_milk 75, milk 25
       yield: 100
-      note: Derived as buffalo and cow milk blended to 6% fat.
+      derivation: Derived as buffalo and cow milk blended to 6% fat.
     buffalo_milk:
       aliases: bhains ka doodh, भैंस का दूध
       popularity: 2
@@ -25,7 +25,7 @@
       popularity: 2
       recipe: milk 45, skimmed_milk 55
       yield: 100
-      note: Derived as whole and skimmed milk blended to 1.5% fat.
+      derivation: Derived as whole and skimmed milk blended to 1.5% fat.
     skimmed_milk:
       aliases: skim milk, fat free milk, slim milk
       popularity: 2
@@ -66,7 +66,7 @@
       popularity: 3
       portions: serving 100, piece 15, katori 100, slice 25, packet 200
       recipe: milk 700, whey -600
-      note: Derived as 700 g of whole milk less 600 g of drained whey.
+      derivation: Derived as 700 g of whole milk less 600 g of drained whey.
 
 - category: dairy
   meals: breakfast, snack
@@ -106,7 +106,7 @@
       popularity: 2
       portions: serving 100, piece 15, katori 100, packet 200
       recipe: double_toned_milk 640, whey -540
-      note: Derived as 640 g of double toned milk less 540 g of drained whey.
+      derivation: Derived as 640 g of double toned milk less 540 g of drained whey.
     tofu:
       aliases: soya paneer, टोफू
       popularity: 2
@@ -158,8 +158,9 @@
       aliases: fresh cream, amul cream, क्रीम
       popularity: 2
       portions: tbsp 15
-      usda: 01050
-      contains: dairy
+      recipe: light_cream 50, malai 50
+      yield: 100
+      derivation: Derived as light and whipping cream blended to 25% fat.
     malai:
       aliases: milk cream, whipped cream, मलाई
       portions: tbsp 15

@@ -4,7 +4,7 @@
   saltPercent: 0.65
   foods:
     dal:
-      aliases: daal, dhal, toor dal, arhar dal, tuvar dal, yellow dal, plain dal, lentils, lentil curry, cooked dal, paruppu, pappu, दाल, अरहर दाल
+      aliases: daal, dhal, toor dal, arhar dal, tuvar dal, yellow dal, plain dal, lentils, lentil curry, cooked dal, paruppu, pappu, दाल, अरहर दाल, डाळ, ডাল, દાળ, ਦਾਲ
       popularity: 3
       recipe: toor 30, masala 22, oil 4
       raw: toor
@@ -79,7 +79,7 @@
       home: dal_makhani
       saltPercent: 0.9
     dal_palak:
-      aliases: palak dal, spinach dal, palakura pappu, keerai paruppu, methi dal, दाल पालक
+      aliases: palak dal, spinach dal, palakura pappu, keerai paruppu, दाल पालक
       popularity: 2
       recipe: toor 24, spinach 40, masala 18, oil 4
     lauki_chana_dal:
@@ -127,7 +127,7 @@
       recipe: toor 14, drumstick 10, pumpkin 15, onion 12, tomato 15, tamarind 3, spices 2, oil 3
       meals: breakfast, lunch, dinner
     kala_chana:
-      aliases: kala chana curry, black chana, black chickpeas, kale chane, काला चना
+      aliases: kala chana curry, black chana, black chickpeas, kale chane, काला चना, chana
       popularity: 2
       cuisine: north
       recipe: chickpeas 33, masala 38, oil 5
@@ -184,3 +184,20 @@
       popularity: 2
       cuisine: south
       recipe: moong 14, chayote 70, coconut 9, oil 2, tempering 1
+    dalitoy:
+      aliases: dalithoy, konkani dal
+      cuisine: west
+      recipe: toor 22, coconut_oil 2.5, tempering 1.5
+    sabut_masoor_dal:
+      aliases: kali masoor dal, whole masoor, akkha masoor, brown lentil curry
+      cuisine: north
+      recipe: masoor 31, masala 34, oil 5
+      raw: masoor
+    methi_dal:
+      aliases: dal methi, menthikura pappu
+      recipe: toor 26, methi_leaves 22, masala 18, oil 4
+    sukhi_moong_dal:
+      aliases: dry moong dal, sukhi dal
+      cuisine: north
+      portions: katori 120
+      recipe: moong 42, masala 18, oil 5

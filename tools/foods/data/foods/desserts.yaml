@@ -3,7 +3,7 @@
   meals: snack
   foods:
     ice_cream:
-      aliases: icecream, vanilla ice cream, butterscotch ice cream, softy, आइसक्रीम
+      aliases: icecream, vanilla ice cream, softy, आइसक्रीम
       popularity: 3
       portions: scoop 60, cup 70, piece 70, bowl 130
       usda: 19095
@@ -82,7 +82,7 @@
       recipe: fruit_salad 78, malai 50, sugar 12
     cake:
       name: Cream cake
-      aliases: cake, pastry, birthday cake, pineapple cake, pineapple pastry, vanilla cake, butterscotch cake, strawberry cake, केक, पेस्ट्री
+      aliases: cake, pastry, birthday cake, vanilla cake, strawberry cake, केक, पेस्ट्री
       popularity: 3
       portions: slice 85
       recipe: sponge_cake 48, malai 25, sugar 9
@@ -126,7 +126,7 @@
       portions: serving 140
       recipe: brownie 60, ice_cream 60, chocolate_syrup 20
     choco_lava_cake:
-      aliases: lava cake
+      aliases: lava cake, choco lava
       popularity: 2
       portions: piece 85
       recipe: dark_chocolate 22, butter 12, sugar 19, maida 15, milk 22
@@ -158,3 +158,16 @@
     cinnamon_roll:
       portions: piece 85
       recipe: maida 38, sugar 17, butter 12, milk 20, cinnamon 1
+    pineapple_pastry:
+      aliases: pineapple cake
+      popularity: 2
+      portions: slice 90
+      recipe: sponge_cake 44, malai 25, pineapple 12, sugar 9
+    butterscotch_pastry:
+      aliases: butterscotch cake
+      portions: slice 90
+      recipe: sponge_cake 48, malai 24, toffee 11, cashews 3, sugar 4
+    butterscotch_ice_cream:
+      portions: scoop 60, cup 70, piece 70, bowl 130
+      recipe: ice_cream 54, toffee 4.5, cashews 1.5
+      density: 0.56

@@ -200,7 +200,7 @@
       popularity: 2
       recipe: milk 235, malt_drink_powder 20, sugar 5
     flavoured_milk:
-      aliases: rose milk, amul kool, chocolate milk
+      aliases: amul kool, chocolate milk
       portions: bottle 190, glass 260
       recipe: double_toned_milk 174, sugar 16
     thandai:
@@ -247,7 +247,7 @@
       portions: glass 300
       recipe: milk 170, mango 112, sugar 15
     chocolate_shake:
-      aliases: chocolate milkshake, oreo shake, oreo milkshake, kitkat shake, brownie shake
+      aliases: chocolate milkshake, kitkat shake, brownie shake
       popularity: 2
       cuisine: foreign
       portions: glass 300
@@ -309,7 +309,7 @@
       popularity: 2
       recipe: watermelon 250, sugar 5
     muskmelon_juice:
-      aliases: papaya juice
+      aliases: shamam juice
       recipe: muskmelon 200, sugar 12
     mango_juice:
       aliases: aam ka juice
@@ -319,7 +319,7 @@
       aliases: ganne ka juice, ganne ka ras, cane juice, गन्ने का रस
       popularity: 2
       recipe: sugar 36, molasses 4, lemon_juice 3
-      note: Approximated by its sugar content.
+      derivation: Approximated by its sugar content.
     vegetable_juice:
       aliases: abc juice, beetroot juice
       recipe: carrot_juice 90, beetroot 50, apple_juice 70
@@ -331,7 +331,7 @@
       portions: serving 30, glass 250
       recipe: amla 18
     packaged_juice:
-      aliases: real juice, tropicana, tetra pack juice, guava juice, litchi juice
+      aliases: real juice, tropicana, tetra pack juice, litchi juice
       popularity: 2
       portions: glass 260, packet 208
       recipe: apple_juice 120, sugar 22
@@ -341,7 +341,7 @@
       portions: glass 260, packet 155, bottle 620
       recipe: mango 45, sugar 33
     nimbu_pani:
-      aliases: lemonade, shikanji, lime water, fresh lime juice, nimbu sharbat, fresh lime water, mint lime juice, नींबू पानी, शिकंजी
+      aliases: lemonade, shikanji, lime water, fresh lime juice, nimbu sharbat, fresh lime water, mint lime juice, नींबू पानी, शिकंजी, fresh lime, masala lemonade
       popularity: 3
       recipe: lemon_juice 18, sugar 18, salt 0.6
     lemon_water:
@@ -370,7 +370,7 @@
       aliases: salt lime soda
       recipe: lemon_juice 18, soda 240, salt 1.2
     virgin_mojito:
-      aliases: mocktail, blue lagoon, fruit punch, mint cooler
+      aliases: mocktail, blue lagoon, fruit punch, mint cooler, mojito, mint mojito
       cuisine: foreign
       portions: glass 290
       recipe: lemon_juice 18, sugar 28, mint_leaves 2, soda 200
@@ -399,6 +399,19 @@
       cuisine: foreign
       portions: bottle 68
       recipe: skimmed_milk 24, sugar 10.5
+    oreo_shake:
+      aliases: oreo milkshake, cookie shake
+      cuisine: foreign
+      portions: glass 310
+      recipe: milk 195, ice_cream 65, oreo 35, chocolate_syrup 12
+    papaya_juice:
+      recipe: papaya 180, sugar 12
+    guava_juice:
+      recipe: guava 90, sugar 20
+    rose_milk:
+      aliases: rose milkshake
+      cuisine: south
+      recipe: milk 230, sugar 22
 
 - category: drink
   cuisine: foreign

@@ -189,7 +189,7 @@
       portions: piece 220, katori 110
       recipe: kiwi 92
       yield: 100
-      note: Approximated by kiwi fruit, because USDA does not list it.
+      derivation: Approximated by kiwi fruit, because USDA does not list it.
     ice_apple:
       aliases: nungu, tadgola, taal shash
       cuisine: south
@@ -197,7 +197,7 @@
       serving: 3
       recipe: litchi 55
       yield: 100
-      note: Approximated by diluted litchi, because USDA does not list it.
+      derivation: Approximated by diluted litchi, because USDA does not list it.
     fruit_salad:
       aliases: fruit, fruits, mixed fruit, fruit bowl, cut fruits, fruit platter, phal, फल
       popularity: 3

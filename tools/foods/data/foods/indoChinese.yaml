@@ -29,11 +29,11 @@
       popularity: 2
       recipe: raw_rice 84, stir_fry 55, schezwan_sauce 25, oil 15
     chicken_schezwan_fried_rice:
-      aliases: schezwan chicken fried rice, triple schezwan rice
+      aliases: schezwan chicken fried rice, triple schezwan rice, chicken schezwan rice
       recipe: raw_rice 74, raw_chicken 55, raw_egg 20, stir_fry 28, schezwan_sauce 25, oil 15
     noodles:
       name: Veg hakka noodles
-      aliases: noodles, hakka noodles, veg noodles, chowmein, chow mein, veg chowmein, नूडल्स, चाउमीन
+      aliases: noodles, hakka noodles, veg noodles, chowmein, chow mein, veg chowmein, नूडल्स, चाउमीन, soft noodles, veg soft noodles
       popularity: 3
       portions: plate 280, katori 105
       recipe: raw_noodles 82, stir_fry 75, soy_sauce 8, oil 17
@@ -57,10 +57,11 @@
       portions: plate 290, katori 105
       recipe: raw_noodles 73, raw_chicken 58, stir_fry 45, schezwan_sauce 26, oil 15
     paneer_noodles:
+      aliases: paneer chowmein
       portions: plate 290, katori 105
       recipe: raw_noodles 75, paneer 45, stir_fry 52, soy_sauce 8, oil 16
     american_chopsuey:
-      aliases: chopsuey, chop suey
+      aliases: chopsuey, chop suey, veg american chopsuey, veg chopsuey
       portions: plate 320
       recipe: raw_noodles 60, frying_oil 22, stir_fry 90, ketchup 40, cornflour 8, sugar 8, oil 6
     pad_thai:
@@ -86,6 +87,27 @@
       recipe: dry_instant_noodles 70, cheese 22, butter 3
       meals: breakfast, snack
       density: 0.93
+    mutton_fried_rice:
+      recipe: raw_rice 76, raw_mutton 55, raw_egg 22, stir_fry 28, soy_sauce 6, oil 16
+    egg_schezwan_fried_rice:
+      aliases: schezwan egg fried rice
+      recipe: raw_rice 78, raw_egg 52, stir_fry 32, schezwan_sauce 25, oil 15
+    manchurian_fried_rice:
+      aliases: veg manchurian fried rice, gobi fried rice, manchurian rice
+      portions: plate 330, katori 120
+      recipe: fried_rice 240, dry_manchurian 90
+    prawn_noodles:
+      portions: plate 290, katori 105
+      recipe: raw_noodles 75, raw_prawns 62, raw_egg 15, stir_fry 45, soy_sauce 8, oil 17
+    chinese_bhel:
+      cuisine: west
+      portions: plate 170, katori 60
+      recipe: raw_noodles 48, frying_oil 18, stir_fry 70, schezwan_sauce 18, ketchup 15
+      meals: snack
+    chicken_chopsuey:
+      aliases: chicken american chopsuey
+      portions: plate 340
+      recipe: raw_noodles 58, frying_oil 21, raw_chicken 55, raw_egg 25, stir_fry 55, ketchup 38, cornflour 8, sugar 7, oil 6
 
 - category: indoChinese
   meals: snack, dinner
@@ -114,22 +136,23 @@
       portions: plate 170, katori 85, piece 17
       recipe: cauliflower 160, coating 34, marinade 14, frying_oil 21
     chilli_paneer:
-      aliases: paneer chilli, paneer manchurian, schezwan paneer, चिली पनीर
+      aliases: paneer chilli, schezwan paneer, चिली पनीर, dragon paneer
       popularity: 2
       recipe: paneer 110, coating 14, frying_oil 9, chilli_base 85, oil 6
     paneer_65:
       name: Paneer 65
+      aliases: paneer majestic, crispy paneer, paneer crispy
       cuisine: south
       portions: plate 180, katori 100, piece 20
       recipe: paneer 130, coating 22, marinade 18, frying_oil 13
     chilli_mushroom:
-      aliases: mushroom chilli, mushroom manchurian, mushroom pepper dry, mushroom 65
+      aliases: mushroom chilli
       recipe: mushroom 150, coating 30, frying_oil 17, chilli_base 65, oil 5
     chilli_baby_corn:
-      aliases: baby corn manchurian, baby corn chilli, crispy baby corn
+      aliases: baby corn manchurian, baby corn chilli
       recipe: baby_corn 120, coating 32, frying_oil 17, chilli_base 62, oil 5
     chilli_potato:
-      aliases: honey chilli potato
+      aliases: honey chilli potato, potato chilli, aloo 65
       popularity: 2
       recipe: potato 185, coating 20, frying_oil 19, chilli_base 45, honey 10, oil 4
     crispy_corn:
@@ -172,7 +195,7 @@
       aliases: prawn chilli, prawn manchurian, garlic prawns
       recipe: raw_prawns 160, coating 18, frying_oil 12, chilli_base 68, oil 5
     chilli_egg:
-      aliases: egg chilli, egg manchurian
+      aliases: egg chilli, egg manchurian, egg 65
       recipe: boiled_egg 125, coating 16, frying_oil 10, chilli_base 68, oil 5
     vegetables_in_garlic_sauce:
       aliases: veg in hot garlic sauce, sweet and sour vegetables
@@ -188,3 +211,36 @@
       portions: piece 58, plate 175
       serving: 2
       recipe: maida 15, raw_chicken 20, stir_fry 20, oil 1.5, frying_oil 5.5
+    paneer_manchurian:
+      aliases: paneer manchurian dry
+      popularity: 2
+      recipe: paneer 105, coating 24, frying_oil 12, chilli_base 68, oil 5
+    mushroom_manchurian:
+      aliases: mushroom manchurian dry
+      recipe: mushroom 145, coating 34, frying_oil 19, chilli_base 55, oil 5
+    dry_chicken_manchurian:
+      name: Chicken manchurian dry
+      recipe: raw_chicken 155, coating 26, frying_oil 15, chilli_base 60, oil 5
+    chilli_paneer_gravy:
+      aliases: paneer chilli gravy, paneer manchurian gravy
+      portions: katori 150, plate 300, piece 30
+      recipe: paneer 48, coating 9, frying_oil 4, chilli_base 40, oil 4
+    gobi_manchurian_gravy:
+      portions: katori 150, plate 300, piece 30
+      recipe: cauliflower 58, coating 17, frying_oil 8, chilli_base 30, oil 3
+    mushroom_65:
+      name: Mushroom 65
+      cuisine: south
+      portions: plate 160, katori 85, piece 15
+      recipe: mushroom 165, coating 32, marinade 14, frying_oil 19
+    baby_corn_65:
+      name: Baby corn 65
+      aliases: golden fried baby corn, crispy baby corn
+      cuisine: south
+      portions: plate 160, katori 85, piece 15
+      recipe: baby_corn 135, coating 32, marinade 14, frying_oil 18
+    mushroom_pepper_fry:
+      aliases: mushroom pepper dry, mushroom fry
+      cuisine: south
+      portions: plate 180, katori 110
+      recipe: mushroom 210, onion 45, black_pepper 3, oil 14

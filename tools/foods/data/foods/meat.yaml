@@ -11,7 +11,7 @@
       recipe: raw_mutton 85, masala 50, oil 8
       raw: raw_mutton
     restaurant_mutton_curry:
-      aliases: kadai mutton, mutton handi, champaran mutton, mutton do pyaza
+      aliases: mutton do pyaza
       recipe: raw_mutton 88, masala 55, oil 15
       home: mutton_curry
     rogan_josh:
@@ -47,7 +47,7 @@
       cuisine: west
       recipe: raw_mutton 85, masala 45, potato_chips 9, jaggery 2, oil 7
     mutton_chettinad:
-      aliases: mutton kuzhambu, mutton kolhapuri
+      aliases: mutton kuzhambu
       cuisine: south
       recipe: raw_mutton 86, coconut_masala 46, oil 8
     mutton_stew:
@@ -113,12 +113,21 @@
     pork_with_bamboo_shoot:
       aliases: naga pork, smoked pork
       cuisine: northEast
-      recipe: raw_pork 98, cabbage 25, ginger_garlic 5, green_chilli 4
-      note: Cabbage replaces bamboo shoot, which has the same energy.
+      recipe: raw_pork 98, bamboo_shoots 28, ginger_garlic 5, green_chilli 4
     dohneiiong:
       aliases: pork with black sesame
       cuisine: northEast
       recipe: raw_pork 92, sesame 8, onion 25, ginger_garlic 4
+    kadai_mutton:
+      aliases: mutton kadai, mutton karahi
+      recipe: raw_mutton 90, capsicum 12, masala 52, oil 13
+    champaran_mutton:
+      aliases: ahuna mutton, mutton handi
+      cuisine: east
+      recipe: raw_mutton 92, onion 55, garlic 7, spices 3, mustard_oil 14
+    mutton_kolhapuri:
+      cuisine: west
+      recipe: raw_mutton 85, masala 42, dry_coconut 6, oil 11
 
 - category: meat
   cuisine: north
@@ -145,7 +154,7 @@
       aliases: mutton tikka, burra kebab
       portions: piece 25, plate 180
       serving: 6
-      recipe: raw_mutton 35, marinade 4, oil 1
+      recipe: lean_goat 34, marinade 4, oil 1.5
     mutton_chops:
       aliases: lamb chops, mutton chaap
       portions: piece 60

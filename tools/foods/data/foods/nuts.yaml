@@ -120,7 +120,7 @@
       aliases: coconut malai
       portions: serving 60
       recipe: coconut 14, coconut_water 46
-      note: Derived as mature coconut diluted with its water.
+      derivation: Derived as mature coconut diluted with its water.
     chia_seeds:
       aliases: chia, sabja, basil seeds
       popularity: 2
@@ -160,4 +160,4 @@
       portions: bowl 20, handful 5
       recipe: seed_starch 38, lotus_seeds 64
       yield: 100
-      note: Derived as popped lotus seed with added starch, because fox nuts have less protein.
+      derivation: Derived as popped lotus seed with added starch, because fox nuts have less protein.

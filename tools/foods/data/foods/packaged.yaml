@@ -7,7 +7,7 @@
       popularity: 3
       portions: piece 5, packet 75
       serving: 4
-      recipe: maida 72, sugar 21, vanaspati 10, milk_powder 2, salt 0.8
+      recipe: maida 72, sugar 21, palm_oil 10, milk_powder 2, salt 0.8
       yield: 100
     biscuits:
       name: Biscuit
@@ -15,28 +15,28 @@
       popularity: 3
       portions: piece 8, packet 75
       serving: 3
-      recipe: maida 60, sugar 24, vanaspati 19, milk_powder 2, salt 0.8
+      recipe: maida 60, sugar 24, palm_oil 19, milk_powder 2, salt 0.8
       yield: 100
     glucose_biscuit:
       aliases: parle g, parleg, parle g biscuit, parle, tiger biscuit, milk bikis, पारले जी
       popularity: 3
       portions: piece 5, packet 55
       serving: 4
-      recipe: maida 66, sugar 26, vanaspati 12.5, milk_powder 1, salt 0.7
+      recipe: maida 66, sugar 26, palm_oil 12.5, milk_powder 1, salt 0.7
       yield: 100
     butter_cookie:
-      aliases: good day, good day biscuit, cookie, cookies, cashew cookie, butter biscuit, osmania biscuit
+      aliases: good day biscuit, cookie, cookies, cashew cookie, butter biscuit, osmania biscuit
       popularity: 2
       portions: piece 9, packet 70
       serving: 3
-      recipe: maida 56, sugar 23, vanaspati 19, butter 3, cashews 4, salt 0.6
+      recipe: maida 56, sugar 23, palm_oil 19, butter 3, cashews 4, salt 0.6
       yield: 100
     cream_biscuit:
-      aliases: bourbon biscuit, jim jam, dark fantasy
+      aliases: bourbon biscuit, jim jam, dark fantasy, bourbon
       popularity: 2
       portions: piece 12, packet 60
       serving: 2
-      recipe: maida 46, sugar 36, vanaspati 20, cocoa_powder 2, salt 0.4
+      recipe: maida 46, sugar 36, palm_oil 20, cocoa_powder 2, salt 0.4
       yield: 100
     oreo:
       aliases: oreo biscuit, oreo cookie
@@ -56,7 +56,7 @@
       popularity: 2
       portions: piece 12, packet 100
       serving: 2
-      recipe: atta 68, sugar 16, vanaspati 20, salt 1.1
+      recipe: atta 68, sugar 16, palm_oil 20, salt 1.1
       yield: 100
     salted_biscuit:
       aliases: monaco, krackjack, crackers, namkeen biscuit, jeera biscuit
@@ -70,14 +70,14 @@
       popularity: 3
       portions: piece 12
       serving: 2
-      recipe: maida 74, sugar 21, vanaspati 9, milk_powder 2, salt 0.6
+      recipe: maida 74, sugar 21, palm_oil 9, milk_powder 2, salt 0.6
       yield: 100
     khari:
       aliases: khari biscuit, fan biscuit
       cuisine: west
       portions: piece 9
       serving: 3
-      recipe: maida 66, vanaspati 37, salt 1.5
+      recipe: maida 66, palm_oil 37, salt 1.5
       yield: 100
     potato_chips:
       aliases: chips, lays, wafers, crisps, aloo chips, pringles, bingo, uncle chipps, चिप्स
@@ -163,7 +163,7 @@
       contains: addedSugar
     choco_pie:
       portions: piece 28
-      recipe: maida 8, sugar 11, vanaspati 3, milk_chocolate 5
+      recipe: maida 8, sugar 11, palm_oil 3, milk_chocolate 5
 
 - category: packaged
   meals: breakfast

@@ -1,7 +1,7 @@
 - category: paneer
   cuisine: north
   meals: lunch, dinner
-  portions: katori 150
+  portions: katori 150, piece 40
   saltPercent: 0.8
   foods:
     paneer_curry:
@@ -61,6 +61,22 @@
       portions: katori 125
       recipe: paneer 75, masala 48, oil 5
       meals: breakfast, lunch, dinner
+    khoya_paneer:
+      recipe: paneer 48, khoa 18, masala 52, cashews 3, oil 7
+    mushroom_paneer:
+      aliases: paneer mushroom masala
+      recipe: paneer 36, mushroom 42, masala 52, cream 5, oil 8
+    paneer_angara:
+      aliases: paneer toofani, paneer chatpata
+      recipe: paneer 52, makhani 38, masala 38, oil 10
+    achari_paneer:
+      recipe: paneer 52, masala 45, curd 20, mustard_oil 9
+    paneer_hyderabadi:
+      cuisine: south
+      recipe: paneer 50, spinach 30, korma 45, oil 9
+    cheese_butter_masala:
+      cuisine: west
+      recipe: cheese 42, makhani 82, butter 7
 
 - category: paneer
   cuisine: north

@@ -3,7 +3,7 @@
   portions: katori 125, plate 250
   foods:
     rice:
-      aliases: chawal, white rice, plain rice, steamed rice, steam rice, boiled rice, cooked rice, basmati rice, bhaat, bhat, sadam, annam, choru, चावल, भात
+      aliases: chawal, white rice, plain rice, steamed rice, steam rice, boiled rice, cooked rice, basmati rice, bhaat, bhat, sadam, annam, choru, चावल, भात, ভাত, சாதம், అన్నం, ಅನ್ನ, ചോറ്, ભાત
       popularity: 3
       portions: katori 130, plate 260
       usda: 20445
@@ -119,11 +119,11 @@
       cuisine: south
       recipe: raw_rice 40, raw_mango 18, peanuts 4, oil 5, tempering 2
     pudina_rice:
-      aliases: mint rice, coriander rice
+      aliases: mint rice
       cuisine: south
       recipe: raw_rice 41, mint_leaves 10, onion 10, oil 5
     palak_rice:
-      aliases: spinach rice, methi rice, palak pulao
+      aliases: spinach rice, palak pulao
       recipe: raw_rice 38, spinach 35, onion 10, oil 4
     vangi_bath:
       aliases: brinjal rice, vangi bhath
@@ -138,6 +138,17 @@
       aliases: samak rice, bhagar, vrat ke chawal, barnyard millet, moraiyo
       cuisine: north
       recipe: raw_millet 30, potato 20, peanuts 3, ghee 3
+    curry_leaf_rice:
+      aliases: karuveppilai sadam
+      cuisine: south
+      recipe: raw_rice 41, curry_leaves 5, peanuts 3, tempering 3, oil 5
+    coriander_rice:
+      aliases: kothamalli sadam
+      cuisine: south
+      recipe: raw_rice 41, coriander_leaves 14, onion 10, oil 5
+    methi_rice:
+      aliases: methi pulao, menthya bath
+      recipe: raw_rice 38, methi_leaves 22, masala 16, oil 5
 
 - category: rice
   meals: lunch, dinner
@@ -196,6 +207,11 @@
       portions: bowl 250
       recipe: raw_rice 42, curd 30
       saltPercent: 0.3
+    galho:
+      cuisine: northEast
+      portions: bowl 280, katori 150
+      recipe: raw_rice 50, mustard_greens 50, raw_pork 45, ginger_garlic 4
+      density: 1
 
 - category: rice
   meals: lunch, dinner
@@ -212,7 +228,7 @@
       popularity: 3
       recipe: raw_rice 82, raw_mutton 105, onion 35, marinade 25, oil 12, ghee 8
     veg_biryani:
-      aliases: vegetable biryani, veg dum biryani, hyderabadi veg biryani, वेज बिरयानी
+      aliases: vegetable biryani, veg dum biryani, hyderabadi veg biryani, वेज बिरयानी, biryani, veg hyderabadi biryani
       popularity: 3
       recipe: raw_rice 85, vegetables 85, onion 30, marinade 22, oil 11, ghee 6
     egg_biryani:

@@ -257,7 +257,7 @@
       portions: katori 150
       recipe: mustard_greens 105, spinach 45, makki_atta 5, masala 20, ghee 7
     palak_sabzi:
-      aliases: palak, spinach, palak saag, palak bhaji, cooked spinach, greens, leafy vegetables, पालक
+      aliases: palak, spinach, palak saag, palak bhaji, cooked spinach, greens, leafy vegetables, पालक, saag
       popularity: 2
       recipe: spinach 165, onion 18, garlic 2, oil 5
       raw: spinach
@@ -329,3 +329,12 @@
     tofu_bhurji:
       aliases: tofu scramble
       recipe: tofu 85, masala 40, oil 5
+    keerai_masiyal:
+      aliases: keerai kadayal, mashed greens
+      cuisine: south
+      portions: katori 140
+      recipe: amaranth_leaves 130, moong 6, onion 14, garlic 3, oil 3
+    bengena_pitika:
+      cuisine: northEast
+      portions: katori 135
+      recipe: brinjal 160, onion 18, green_chilli 2, mustard_oil 4

@@ -29,6 +29,7 @@
       recipe: moong 30
       saltPercent: 0
       meals: breakfast, snack
+      note: Home sprouts weigh about 2.8 times their dry moong.
     sprouts_salad:
       aliases: sprouts chaat, sprout bhel, moong salad
       popularity: 2

@@ -115,7 +115,7 @@
       portions: plate 118, katori 70
       recipe: raw_anchovies 135, rice_flour 10, spices 3, frying_oil 13
     amritsari_fish:
-      aliases: fish pakora, fish amritsari, apollo fish, fish koliwada
+      aliases: fish pakora, fish amritsari, fish koliwada
       cuisine: north
       portions: piece 35, plate 200
       serving: 5
@@ -181,3 +181,32 @@
       cuisine: south
       portions: katori 100, plate 160
       recipe: raw_squid 125, rice_flour 8, spices 2, frying_oil 10
+    bombil_fry:
+      aliases: bombil, bombay duck
+      cuisine: west
+      portions: piece 50
+      serving: 3
+      recipe: raw_basa 32, suji 7, spices 1, oil 5
+      note: Diluted catfish replaces Bombay duck, which USDA does not list.
+    fish_kabiraji:
+      aliases: kabiraji
+      cuisine: east
+      portions: piece 150
+      recipe: raw_basa 70, raw_egg 55, breadcrumbs 14, frying_oil 20
+    bhapa_chingri:
+      aliases: chingri bhape
+      cuisine: east
+      portions: katori 140, piece 30
+      recipe: raw_prawns 95, coconut 15, mustard_seeds 6, mustard_oil 9
+    fish_65:
+      name: Fish 65
+      aliases: apollo fish
+      cuisine: south
+      portions: plate 180, piece 22, katori 100
+      recipe: raw_basa 180, marinade 18, coating 20, frying_oil 17
+    prawn_65:
+      name: Prawn 65
+      aliases: loose prawns
+      cuisine: south
+      portions: plate 160, piece 12, katori 100
+      recipe: raw_prawns 170, marinade 16, coating 22, frying_oil 17

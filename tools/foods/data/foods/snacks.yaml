@@ -8,7 +8,7 @@
       usda: 08066
       contains: rice, grain
     french_fries:
-      aliases: fries, finger chips, peri peri fries, masala fries, फ्रेंच फ्राइज
+      aliases: fries, finger chips, peri peri fries, masala fries, फ्रेंच फ्राइज, chips, salted fries, masala french fries
       popularity: 3
       cuisine: foreign
       portions: serving 115, plate 150, piece 5
@@ -189,7 +189,7 @@
       recipe: peanuts 68, besan 18, frying_oil 13
       yield: 100
     roasted_chana:
-      aliases: bhuna chana, bhune chane, roasted gram, roasted chickpeas, pottukadalai, chana jor garam, भुना चना
+      aliases: bhuna chana, bhune chane, roasted gram, roasted chickpeas, pottukadalai, chana jor garam, भुना चना, chana
       popularity: 3
       portions: handful 28, katori 85, tbsp 9
       recipe: chickpeas 105
@@ -298,3 +298,15 @@
       recipe: raw_brown_rice 104
       yield: 100
       saltPercent: 0.3
+    chorafali:
+      aliases: cholafali
+      cuisine: west
+      portions: handful 10, katori 25, packet 50
+      recipe: besan 48, urad 20, frying_oil 33
+      yield: 100
+    farsi_puri:
+      cuisine: west
+      portions: piece 12
+      serving: 3
+      recipe: maida 68, suji 5, ghee 9, frying_oil 20
+      yield: 100

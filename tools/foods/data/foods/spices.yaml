@@ -66,7 +66,7 @@
       portions: tsp 3
       recipe: maida 100
       yield: 100
-      note: Compounded hing is mostly flour.
+      derivation: Approximated by flour, the main part of compounded hing.
     poppy_seeds:
       aliases: khus khus, खसखस
       portions: tsp 3, tbsp 9
@@ -80,14 +80,14 @@
       portions: tsp 3
       recipe: mango 560
       yield: 100
-      note: Derived as mango less its water.
+      derivation: Derived as mango less its water.
     jaggery:
       aliases: gur, gud, vellam, bellam, jaggery powder, गुड़
       popularity: 2
       portions: piece 10, tsp 6, tbsp 18
       recipe: brown_sugar 88, molasses 14
       yield: 100
-      note: Derived as brown sugar with cane molasses.
+      derivation: Derived as brown sugar with cane molasses.
     brown_sugar:
       aliases: khand, coconut sugar
       portions: tsp 4.2, tbsp 12.5
@@ -159,9 +159,9 @@
       portions: serving 50, tbsp 15
       recipe: full_cream_milk 430
       yield: 100
-      note: Derived as 430 g of full cream milk boiled down to 100 g.
+      derivation: Derived as 430 g of full cream milk boiled down to 100 g.
     chhena:
       aliases: chenna, chena, छेना
       portions: serving 100, katori 130
       recipe: milk 560, whey -460
-      note: Derived as 560 g of whole milk less 460 g of drained whey.
+      derivation: Derived as 560 g of whole milk less 460 g of drained whey.

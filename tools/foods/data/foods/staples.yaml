@@ -49,7 +49,7 @@
       aliases: ragi, ragi atta, nachni, finger millet, mandua, रागी
       recipe: raw_millet 62, millet_starch 25, millet_bran 7
       yield: 103
-      note: Derived as millet with added starch and bran, because ragi has less protein and fat and more fiber.
+      derivation: Derived as millet with added starch and bran, because ragi has less protein and fat and more fiber.
     makki_atta:
       aliases: maize flour, cornmeal, मक्की का आटा
       usda: 20016
@@ -63,10 +63,10 @@
     sattu:
       aliases: sattu powder, chana sattu, roasted gram flour, सत्तू
       popularity: 2
-      portions: tbsp 10, cup 95
+      portions: tbsp 10, cup 95, glass 30
       recipe: chickpeas 105
       yield: 100
-      note: Derived as chickpeas less the water lost in roasting.
+      derivation: Derived as chickpeas less the water lost in roasting.
     breadcrumbs:
       aliases: bread crumbs
       portions: tbsp 8
@@ -121,7 +121,7 @@
       portions: cup 70, handful 20
       recipe: raw_rice 97
       yield: 100
-      note: Derived as milled rice with slightly more moisture.
+      derivation: Derived as milled rice with slightly more moisture.
     raw_brown_rice:
       aliases: uncooked brown rice, raw red rice
       usda: 20036
@@ -275,6 +275,11 @@
     seed_starch:
       name: Plain starch
       usda: 20027
+    palm_oil:
+      usda: 04055
+    light_cream:
+      usda: 01050
+      contains: dairy
 
 - category: staple
   meals: breakfast
@@ -322,11 +327,11 @@
     raw_mutton:
       aliases: raw goat meat, uncooked mutton, raw lamb
       recipe: lean_goat 90, lamb_fat 10
-      note: Derived as lean goat with the fat of a curry cut.
+      derivation: Derived as lean goat with the fat of a curry cut.
     raw_keema:
       aliases: raw mince, raw minced meat
       recipe: lean_goat 86, lamb_fat 14
-      note: Derived as lean goat with the fat of a butcher's mince.
+      derivation: Derived as lean goat with the fat of a butcher's mince.
     raw_beef:
       aliases: uncooked beef
       usda: 23562
@@ -396,6 +401,9 @@
       portions: serving 20
       usda: 15018
       contains: fish
+    raw_duck:
+      usda: 05141
+      contains: chicken
 
 - category: staple
   meals: lunch, snack

@@ -72,7 +72,7 @@
       recipe: puffed_rice 32, roasted_peanuts 9, sev 8, raw_salad 30, mustard_oil 4
     chaat:
       name: Papdi chaat
-      aliases: chaat, chat, papri chaat, dahi papdi chaat, चाट, पापड़ी चाट
+      aliases: chaat, papri chaat, dahi papdi chaat, चाट, पापड़ी चाट
       popularity: 2
       cuisine: north
       portions: plate 200, katori 125
@@ -118,7 +118,7 @@
       portions: piece 120
       recipe: pav 42, batata_vada 65, garlic_chutney 4, chutneys 8
     batata_vada:
-      aliases: aloo bonda, bonda, aloo vada, aloo chop, बटाटा वड़ा
+      aliases: aloo bonda, bonda, aloo vada, aloo chop, बटाटा वड़ा, vada
       popularity: 2
       cuisine: west
       portions: piece 55
@@ -132,6 +132,7 @@
       recipe: pav 80, butter 10, bhaji_for_pav 220, onion 10
     bhaji_for_pav:
       name: Pav bhaji without pav
+      aliases: bhaji
       cuisine: west
       portions: katori 150
       recipe: potato 55, vegetables 30, capsicum 10, masala 45, butter 8
@@ -167,7 +168,7 @@
       recipe: ragda 165, kulcha 115, raw_salad 20
     pakora:
       name: Onion pakora
-      aliases: pakora, pakoda, pakode, bhajiya, bhajji, kanda bhaji, onion pakoda, onion bhaji, veg pakora, piyaji, पकौड़ा, पकौड़े
+      aliases: pakora, pakoda, pakode, bhajiya, bhajji, kanda bhaji, onion pakoda, onion bhaji, veg pakora, piyaji, पकौड़ा, पकौड़े, bhaji, bajji
       popularity: 3
       portions: piece 22, plate 130, katori 70
       serving: 5
@@ -226,7 +227,7 @@
       serving: 6
       recipe: moong 7, frying_oil 2.4
     masala_vada:
-      aliases: dal vada, paruppu vadai, parippu vada, ambode
+      aliases: dal vada, paruppu vadai, parippu vada, ambode, vadai
       popularity: 2
       cuisine: south
       portions: piece 35
@@ -423,3 +424,25 @@
       portions: piece 20
       recipe: gulkand 8, fennel_seeds 2, dry_coconut 2, dates 3, lettuce 4
       saltPercent: 0
+    cheese_vada_pav:
+      cuisine: west
+      portions: piece 140
+      recipe: vada_pav 120, cheese 20
+    paneer_pav_bhaji:
+      cuisine: west
+      portions: plate 355
+      recipe: pav_bhaji 320, paneer 35
+    samosa_pav:
+      cuisine: west
+      portions: piece 128
+      recipe: pav 42, samosa 75, chutneys 10
+    lilva_kachori:
+      cuisine: west
+      portions: piece 35
+      serving: 3
+      recipe: maida 12, peas 15, coconut 1.5, oil 2, frying_oil 4.5
+    egg_bhurji_pav:
+      aliases: bhurji pav, anda pav
+      cuisine: west
+      portions: plate 225
+      recipe: egg_bhurji 140, pav 80, butter 5

@@ -5,19 +5,19 @@
     whey_protein:
       aliases: whey, protein powder, whey protein powder, whey concentrate, whey isolate, व्हे प्रोटीन
       popularity: 3
-      portions: scoop 32, tbsp 8
+      portions: scoop 32, tbsp 8, glass 32
       usda: 14066
       contains: dairy
     protein_shake:
       aliases: whey shake, protein shake with water, protein drink
       popularity: 2
-      portions: glass 280
+      portions: glass 280, scoop 280
       recipe: whey_protein 32
       density: 1.03
     protein_shake_with_milk:
       aliases: protein milkshake
       popularity: 2
-      portions: glass 290
+      portions: glass 290, scoop 290
       recipe: whey_protein 32, milk 258
       density: 1.05
     plant_protein:
@@ -55,7 +55,7 @@
       cuisine: panIndian
       portions: tbsp 6, tsp 2
       recipe: millet_bran 6
-      note: Approximated by bran, because USDA does not list psyllium.
+      derivation: Approximated by bran, because USDA does not list psyllium.
     malt_drink_powder:
       aliases: horlicks powder, bournvita powder, boost powder
       cuisine: panIndian

@@ -77,7 +77,7 @@
       portions: piece 18
       recipe: puffed_rice 7, jaggery 11
     barfi:
-      aliases: burfi, milk barfi, khoya barfi, mawa barfi, mithai, sweet, sweets, बर्फी, मिठाई
+      aliases: burfi, milk barfi, khoya barfi, mawa barfi, mithai, sweets, बर्फी, मिठाई
       popularity: 3
       cuisine: panIndian
       portions: piece 30
@@ -98,7 +98,7 @@
       portions: piece 32
       recipe: besan 11, ghee 7.5, sugar 11, khoa 2
     coconut_barfi:
-      aliases: nariyal barfi, kopra pak
+      aliases: nariyal barfi, kopra pak, coconut vadi, naralachi vadi
       cuisine: panIndian
       portions: piece 30
       recipe: coconut 17, sugar 13, milk 8
@@ -122,7 +122,7 @@
       portions: piece 22
       recipe: khoa 16.5, sugar 7
     soan_papdi:
-      aliases: son papdi, patisa, सोन पापड़ी
+      aliases: son papdi, patisa, सोन पापड़ी, sohan papdi
       popularity: 2
       cuisine: panIndian
       portions: piece 22
@@ -155,7 +155,7 @@
       portions: piece 45
       recipe: maida 17, ghee 4.5, frying_oil 5.5, sugar 14
     gujiya:
-      aliases: gujia, chandrakala, गुजिया
+      aliases: gujia, chandrakala, गुजिया, ghughra
       popularity: 2
       portions: piece 45
       recipe: maida 14, khoa 11, sugar 9, nuts 2.5, frying_oil 7
@@ -184,8 +184,8 @@
       name: Sweet boondi
       aliases: boondi, meethi boondi, bundi, बूंदी
       cuisine: panIndian
-      portions: katori 95, handful 28
-      recipe: besan 27, frying_oil 19, sugar 41
+      portions: serving 50, katori 95, handful 28
+      recipe: besan 14, frying_oil 10, sugar 22
     chikki:
       aliases: peanut chikki, groundnut chikki, kadalai mittai, gur patti, चिक्की
       popularity: 2
@@ -349,13 +349,30 @@
       cuisine: panIndian
       portions: piece 15
       recipe: mango 36, sugar 6
+    rasabali:
+      cuisine: east
+      portions: piece 75
+      recipe: chhena 20, frying_oil 3, rabri 45, sugar 4
+    mihidana:
+      aliases: sitabhog
+      cuisine: east
+      portions: serving 50, katori 110
+      recipe: besan 9, rice_flour 4, frying_oil 8, sugar 20
+    mahim_halwa:
+      aliases: ice halwa
+      cuisine: west
+      portions: piece 20
+      recipe: suji 3, sugar 10, ghee 3.5, milk 12
+    bal_mithai:
+      portions: piece 35
+      recipe: khoa 23, sugar 14
 
 - category: sweet
   meals: snack, dinner
   portions: katori 150
   foods:
     kheer:
-      aliases: rice kheer, chawal ki kheer, payasam, payesh, paal payasam, rice pudding, खीर
+      aliases: rice kheer, chawal ki kheer, payasam, payesh, paal payasam, rice pudding, खीर, payokh, paramannam, పాయసం, পায়েস, பாயசம்
       popularity: 3
       recipe: full_cream_milk 150, raw_rice 11, sugar 16, nuts 2
     seviyan_kheer:
@@ -412,7 +429,7 @@
       popularity: 2
       cuisine: west
       portions: serving 100, katori 170
-      recipe: hung_curd 76, cream 6, sugar 30
+      recipe: hung_curd 80, cream 8, sugar 42
     amrakhand:
       aliases: mango shrikhand
       cuisine: west
@@ -484,7 +501,7 @@
       recipe: atta 42, ghee 24, sugar 27, nuts 10
       yield: 100
     sweet_pongal:
-      aliases: sakkarai pongal, chakkara pongali
+      aliases: sakkarai pongal, chakkara pongali, pongal
       cuisine: south
       recipe: raw_rice 24, moong 8, jaggery 36, ghee 11, cashews 3
     zarda:

@@ -218,13 +218,13 @@
       portions: piece 150, slice 15
       recipe: mango 75
       yield: 100
-      note: Derived as ripe mango with a quarter less solids.
+      derivation: Derived as ripe mango with a quarter less solids.
     tender_jackfruit:
       aliases: raw jackfruit, green jackfruit
       portions: katori 95
       recipe: jackfruit 50
       yield: 100
-      note: Derived as ripe jackfruit with half the solids.
+      derivation: Derived as ripe jackfruit with half the solids.
     lotus_stem:
       aliases: kamal kakdi, lotus root
       portions: katori 80
@@ -259,7 +259,7 @@
       portions: piece 10, katori 85
       recipe: sweet_corn 33
       yield: 100
-      note: Derived as sweet corn with a third of the solids.
+      derivation: Derived as sweet corn with a third of the solids.
     olives:
       aliases: black olives, green olives
       portions: piece 4, tbsp 9
@@ -269,6 +269,25 @@
       aliases: lime, nimbu, नींबू
       portions: piece 40, slice 6
       usda: 09150
+    bamboo_shoots:
+      aliases: bamboo shoot, khorisa
+      portions: katori 95
+      usda: 11026
+    celery:
+      cuisine: foreign
+      portions: piece 40, katori 65
+      usda: 11143
+    asparagus:
+      cuisine: foreign
+      portions: piece 16, katori 85
+      serving: 5
+      usda: 11011
+    water_chestnut:
+      aliases: singhara, singhada, सिंघाड़ा
+      portions: piece 10
+      serving: 6
+      usda: 11588
+      note: The USDA row is Chinese water chestnut, the closest listed vegetable.
 
 - category: vegetable
   meals: lunch, snack

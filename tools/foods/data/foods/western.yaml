@@ -9,6 +9,7 @@
       name: Veg pizza
       aliases: pizza, vegetable pizza, farmhouse pizza, veggie pizza, mushroom pizza, पिज़्ज़ा, पिज्जा
       popularity: 3
+      portions: slice 70, piece 280
       recipe: pizza_dough 27, mozzarella 15, tomato 14, capsicum 7, onion 6, oil 1
     margherita_pizza:
       aliases: margherita, cheese pizza, margarita pizza
@@ -242,7 +243,7 @@
       portions: piece 145
       recipe: bread 52, tuna 60, mayonnaise 18, onion 14
     veg_sub:
-      aliases: sub, subway, subway sandwich
+      aliases: subway, subway sandwich
       cuisine: foreign
       portions: piece 230
       recipe: sourdough_bread 75, veg_cutlet 60, raw_salad 55, lettuce 20, mayonnaise 18

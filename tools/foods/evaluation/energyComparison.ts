@@ -1,0 +1,62 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { getFood } from '@katori/core/foods/foodTable';
+import { parse } from 'yaml';
+import { z } from 'zod';
+import { readCsvRows } from './readCsvRows';
+
+interface EnergyComparison {
+  foodId: string;
+  kcal: number;
+  referenceKcal: number;
+  differencePercent: number;
+}
+
+const OUTLIER_PERCENT = 30;
+
+const referenceCodesSchema = z.record(z.string(), z.record(z.string(), z.array(z.coerce.string())));
+const referenceRowSchema = z.object({ code: z.string(), kcal: z.coerce.number() });
+
+/** Prints the median difference in kcal per 100 g from each reference table, and the outliers. */
+export function reportEnergyDifferences(dataDirectory: string): void {
+  const referenceCodes = referenceCodesSchema.parse(
+    parse(readFileSync(new URL('referenceCodes.yaml', import.meta.url), 'utf8')),
+  );
+  for (const [fileName, codesByFoodId] of Object.entries(referenceCodes)) {
+    const comparisons = compareEnergy(join(dataDirectory, fileName), codesByFoodId);
+    const differences = comparisons.map(comparison => comparison.differencePercent);
+    console.log(
+      `${fileName}: ${comparisons.length} foods,`,
+      `median absolute difference ${getMedian(differences.map(Math.abs)).toFixed(1)}%,`,
+      `median signed difference ${getMedian(differences).toFixed(1)}%`,
+    );
+    for (const { foodId, kcal, referenceKcal, differencePercent } of comparisons) {
+      if (Math.abs(differencePercent) > OUTLIER_PERCENT) {
+        console.log(`  ${foodId}: ${kcal.toFixed(0)} kcal, reference ${referenceKcal.toFixed(0)}`);
+      }
+    }
+  }
+}
+
+function compareEnergy(path: string, codesByFoodId: Record<string, string[]>): EnergyComparison[] {
+  const rows = readCsvRows(path, referenceRowSchema);
+  return Object.entries(codesByFoodId).map(([foodId, codes]) => {
+    const matchingRows = rows.filter(row => codes.includes(row.code));
+    if (matchingRows.length !== codes.length) {
+      throw new Error(`${path} lacks one of the codes of ${foodId}: ${codes.join(', ')}`);
+    }
+    const { kcal } = getFood(foodId).per100g;
+    const referenceKcal = getMedian(matchingRows.map(row => row.kcal));
+    return { foodId, kcal, referenceKcal, differencePercent: (kcal / referenceKcal - 1) * 100 };
+  });
+}
+
+function getMedian(values: number[]): number {
+  const sortedValues = values.toSorted((a, b) => a - b);
+  const middleIndex = (values.length - 1) / 2;
+  return (
+    ((sortedValues[Math.floor(middleIndex)] ?? NaN) +
+      (sortedValues[Math.ceil(middleIndex)] ?? NaN)) /
+    2
+  );
+}
