@@ -66,7 +66,7 @@
       portions: serving 115, piece 38
       recipe: egg_white 100, onion 15, tomato 10, oil 3
     vegetable_omelette:
-      aliases: mushroom omelette, veg omelette, spanish omelette
+      aliases: mushroom omelette, spanish omelette
       portions: serving 150, piece 75
       recipe: raw_egg 100, onion 15, capsicum 15, mushroom 15, spinach 15, oil 6
     chicken_omelette:
