@@ -1,10 +1,5 @@
 import { createDiaryCsv } from '@katori/core/export/diaryCsv';
-import {
-  checkImportSize,
-  type DiaryImport,
-  ImportError,
-  parseDiaryExport,
-} from '@katori/core/export/diaryImport';
+import { type DiaryImport, ImportError, readDiaryExport } from '@katori/core/export/diaryImport';
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import type { NoticeTone } from '../constants/colors';
@@ -64,8 +59,7 @@ export function useDataTransfer(): DataTransfer {
   async function selectImport(): Promise<Outcome> {
     const document = await device.documentPicker.pickDocument();
     if (document) {
-      checkImportSize(document.byteCount);
-      setSelectedImport(parseDiaryExport(await document.readText()));
+      setSelectedImport(await readDiaryExport(document));
     }
     return undefined;
   }

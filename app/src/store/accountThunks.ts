@@ -1,7 +1,6 @@
 import type { Account, EmailCode } from '@katori/core/schemas/account.schemas';
 import { saveStoredAccount } from '../storage/storedAccount';
 import { setAccount } from './sessionSlice';
-import { endSession } from './sessionThunks';
 import type { AppThunk } from './store.types';
 
 /** Ignores an `account` whose session ended during the request. */
@@ -27,16 +26,5 @@ export function refreshAccount(): AppThunk {
 export function verifyEmail(request: EmailCode): AppThunk {
   return async (dispatch, _getState, { api }) => {
     await dispatch(updateAccount(await api.verifyEmail(request)));
-  };
-}
-
-/** Wipes the phone only after the server confirms the deletion. */
-export function deleteAccount(): AppThunk {
-  return async (dispatch, _getState, { api, session }) => {
-    // A concurrent sync would get a 401 and end the session as expired, which keeps pending rows.
-    await session?.syncMutex.runExclusive(async () => {
-      await api.deleteAccount();
-      await dispatch(endSession(session, 'accountDeleted'));
-    });
   };
 }

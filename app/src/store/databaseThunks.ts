@@ -1,3 +1,4 @@
+import { ZodError } from 'zod';
 import type { AccountDatabase } from '../storage/AccountDatabase';
 import type { TableDefinition } from '../storage/tableDefinitions';
 import type { Transaction } from '../storage/Transaction';
@@ -5,6 +6,7 @@ import type { AppThunk, ThunkContext } from './store.types';
 
 const WRITE_ERROR_MESSAGE =
   "Couldn't save that on this phone. Check that it has free storage, then try again.";
+const INVALID_DATA_MESSAGE = "Couldn't save that, because one of its values is out of range.";
 
 type Operation<Result> = (transaction: Transaction, now: Date) => Promise<Result>;
 
@@ -30,9 +32,9 @@ export function runWrite(operation: Operation<void>): AppThunk<boolean> {
     try {
       await dispatch(runTransaction(operation));
       return true;
-    } catch {
+    } catch (error) {
       if (context.session) {
-        context.showError(WRITE_ERROR_MESSAGE);
+        context.showError(error instanceof ZodError ? INVALID_DATA_MESSAGE : WRITE_ERROR_MESSAGE);
       }
       return false;
     }

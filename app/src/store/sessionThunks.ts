@@ -16,9 +16,9 @@ import {
 } from '../storage/tableDefinitions';
 import { selectMealDrafts, selectToday } from './selectors';
 import { closeSession, openSession } from './sessionSlice';
-import type { ActiveSession, AppThunk } from './store.types';
+import type { ActiveSession, AppThunk, ThunkContext } from './store.types';
 import { schedulePush } from './syncSlice';
-import { setTables } from './tablesSlice';
+import { clearTables, setTables } from './tablesSlice';
 
 const REPAIR_MESSAGE =
   'Some data on this phone was damaged. Katori is restoring it from your account.';
@@ -32,41 +32,40 @@ const START_UP_TABLES = [
   ...['profile', 'targets', 'milestones', 'userFoods', 'favourites'].map(defineRowTable),
 ];
 
-type EndReason = 'signedOut' | 'expired' | 'accountDeleted';
+/** Attempts every removal, also when one fails. Pending rows and drafts stay. */
+async function removeSessionData({ device, storage, showError }: ThunkContext): Promise<void> {
+  const results = await Promise.allSettled([
+    device.tokenStore.deleteToken(),
+    deleteStoredAccount(storage),
+    removeSyncedData(storage),
+    device.reminders.clearReminders(),
+    device.photoFiles.clearCache(),
+  ]);
+  if (results.some(result => result.status === 'rejected')) {
+    showError(CLEAN_UP_MESSAGE);
+  }
+}
 
-/** Pending rows and drafts stay for the same account, unless it was deleted. */
-export function endSession(session: ActiveSession | undefined, reason: EndReason): AppThunk {
-  return (dispatch, getState, context) =>
+/** Does nothing if `session` has already ended. */
+function endSession(session: ActiveSession | undefined, reason: { isExpired: boolean }): AppThunk {
+  return (dispatch, _getState, context) =>
     context.sessionMutex.runExclusive(async () => {
-      const { api, device, storage } = context;
-      const { account } = getState().session;
-      if (!session || session !== context.session || !account) {
+      if (!session || session !== context.session) {
         return;
       }
       context.session = undefined;
       session.abortController.abort();
-      api.setAuthorisation(undefined);
+      context.api.setAuthorisation(undefined);
       await session.database.closeDatabase();
-      const isDeleted = reason === 'accountDeleted';
-      const deletedDrafts = isDeleted ? selectMealDrafts(getState()) : [];
-      dispatch(closeSession({ isExpired: reason === 'expired' }));
-
-      const results = await Promise.allSettled([
-        deleteStoredAccount(storage),
-        isDeleted ? removeAccountData(storage, account.id) : removeSyncedData(storage),
-        device.tokenStore.deleteToken(),
-        device.reminders.clearReminders(),
-        device.photoFiles.clearCache(),
-        ...deletedDrafts.map(draft => device.photoFiles.deleteQueuedPhoto(draft.id)),
-      ]);
-      if (results.some(result => result.status === 'rejected')) {
-        context.showError(CLEAN_UP_MESSAGE);
-      }
+      dispatch(closeSession(reason));
+      await removeSessionData(context);
     });
 }
 
 function activateSession(account: Account, token: string, isNewAccount = false): AppThunk {
   return async (dispatch, getState, context) => {
+    // An activation that failed part-way may have loaded tables of another account.
+    dispatch(clearTables());
     const database = new AccountDatabase(context.storage, account.id, {
       onTablesChanged: tables => dispatch(setTables(tables)),
       onCorruptionRepaired() {
@@ -90,7 +89,7 @@ function activateSession(account: Account, token: string, isNewAccount = false):
     context.session = session;
     context.api.setAuthorisation({
       token,
-      onUnauthorised: () => void dispatch(endSession(session, 'expired')),
+      onUnauthorised: () => void dispatch(endSession(session, { isExpired: true })),
     });
     dispatch(openSession(account));
   };
@@ -105,9 +104,11 @@ export function restoreSession(): AppThunk {
         context.device.tokenStore.loadToken(),
       ]);
       // The iOS keychain outlives an uninstall, so a token alone is not a session.
-      if (account && token && !context.session) {
-        await dispatch(activateSession(account, token));
+      if (!account || context.session) {
+        return;
       }
+      // The token is missing after an interrupted sign-out or a restore from a phone backup.
+      await (token ? dispatch(activateSession(account, token)) : removeSessionData(context));
     });
 }
 
@@ -132,6 +133,23 @@ export function signOut(): AppThunk {
   return async (dispatch, _getState, { api, session }) => {
     // Signing out works offline. The token is deleted from the phone even if it is not revoked.
     api.signOut().catch(() => undefined);
-    await dispatch(endSession(session, 'signedOut'));
+    await dispatch(endSession(session, { isExpired: false }));
+  };
+}
+
+/** Wipes the phone, including pending rows and drafts, once the server confirms the deletion. */
+export function deleteAccount(): AppThunk {
+  return async (dispatch, getState, { api, device, session, storage, showError }) => {
+    const { account } = getState().session;
+    const drafts = selectMealDrafts(getState());
+    if (!account) {
+      return;
+    }
+    await api.deleteAccount();
+    await dispatch(endSession(session, { isExpired: false }));
+    await Promise.all([
+      removeAccountData(storage, account.id),
+      ...drafts.map(draft => device.photoFiles.deleteQueuedPhoto(draft.id)),
+    ]).catch(() => showError(CLEAN_UP_MESSAGE));
   };
 }

@@ -11,41 +11,33 @@ import { addPulledRows, finishSync, startSync } from './syncSlice';
 /** Each commit of a long pull rewrites most location shards, so several pages share one commit. */
 const PAGES_PER_COMMIT = 8;
 
-/** Pushes one batch of pending rows and pulls up to `PAGES_PER_COMMIT` pages. */
-function fetchExchanges({ database, abortController }: ActiveSession): AppThunk<SyncExchange[]> {
+/**
+ * Pushes one batch of pending rows, pulls up to `PAGES_PER_COMMIT` pages and commits what arrived,
+ * also when a request fails. Resolves to true when nothing is left to push or pull.
+ */
+function syncBatch({ database, abortController: { signal } }: ActiveSession): AppThunk<boolean> {
   return async (dispatch, _getState, { api }) => {
     const exchanges: SyncExchange[] = [];
     let request = await database.runTransaction(createSyncRequest);
     let hasMore = true;
-    // After an abort, `api` may already hold the token of another account.
-    while (hasMore && exchanges.length < PAGES_PER_COMMIT && !abortController.signal.aborted) {
-      const response = await api.syncRows(request, abortController.signal);
-      exchanges.push({ request, response });
-      dispatch(addPulledRows(response.rows.length));
-      request = { cursor: response.cursor, rows: [] };
-      hasMore = response.hasMore;
-    }
-    return exchanges;
-  };
-}
-
-function exchangeAllRows(session: ActiveSession): AppThunk {
-  return async dispatch => {
-    let isComplete = false;
-    while (!isComplete && !session.abortController.signal.aborted) {
-      const exchanges = await dispatch(fetchExchanges(session));
-      const nextRequest = await session.database.runTransaction(async transaction => {
+    try {
+      // After an abort, `api` may already hold the token of another account.
+      while (hasMore && exchanges.length < PAGES_PER_COMMIT && !signal.aborted) {
+        const response = await api.syncRows(request, signal);
+        exchanges.push({ request, response });
+        dispatch(addPulledRows(response.rows.length));
+        request = { cursor: response.cursor, rows: [] };
+        hasMore = response.hasMore;
+      }
+    } finally {
+      await database.runTransaction(async transaction => {
         for (const exchange of exchanges) {
           await applySyncExchange(transaction, exchange);
         }
-        return createSyncRequest(transaction);
       });
-      const lastResponse = exchanges.at(-1)?.response;
-      isComplete =
-        nextRequest.rows.length === 0 &&
-        nextRequest.cursor === lastResponse?.cursor &&
-        !lastResponse.hasMore;
     }
+    const nextRequest = await database.runTransaction(createSyncRequest);
+    return !hasMore && nextRequest.rows.length === 0 && nextRequest.cursor === request.cursor;
   };
 }
 
@@ -66,7 +58,10 @@ export function syncDiary({ retryRejectedRows = true } = {}): AppThunk<boolean> 
         if (retryRejectedRows) {
           await session.database.runTransaction(clearQueueErrors);
         }
-        await dispatch(exchangeAllRows(session));
+        let isComplete = false;
+        while (!isComplete && !signal.aborted) {
+          isComplete = await dispatch(syncBatch(session));
+        }
       } catch (error) {
         errorMessage = getErrorMessage(error);
       }

@@ -9,6 +9,7 @@ export const tablesSlice = createSlice({
   name: 'tables',
   initialState,
   reducers: {
+    clearTables: () => initialState,
     setTables(state, action: PayloadAction<RecordsByTableKey>) {
       for (const [key, records] of Object.entries(action.payload)) {
         // Immer does not traverse a frozen array.
@@ -19,4 +20,4 @@ export const tablesSlice = createSlice({
   extraReducers: builder => builder.addCase(closeSession, () => initialState),
 });
 
-export const { setTables } = tablesSlice.actions;
+export const { clearTables, setTables } = tablesSlice.actions;

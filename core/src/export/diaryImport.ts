@@ -37,12 +37,6 @@ function refuseFile(cause: string): never {
   throw new ImportError(`${cause} Nothing was imported.`);
 }
 
-export function checkImportSize(byteCount: number): void {
-  if (byteCount > MAX_IMPORT_MEGABYTES * 1_000_000) {
-    refuseFile(`That file is larger than the limit of ${MAX_IMPORT_MEGABYTES} MB.`);
-  }
-}
-
 function parseJson(text: string): unknown {
   // `trim` also removes the byte order mark that Windows editors add.
   const trimmedText = text.trim();
@@ -75,9 +69,12 @@ function parseCollection(collection: Collection, section: unknown): SyncRow[] {
   return entries.map((entry, index) => {
     const { id, updatedAt } = entry;
     const result = syncRowSchema.safeParse({ collection, id, updatedAt, data: entry });
+    const fault = `${ENTRY_LABELS[collection]} ${index + 1} in that file is damaged`;
     if (!result.success) {
-      const cause = describeIssue(result.error.issues[0]);
-      refuseFile(`${ENTRY_LABELS[collection]} ${index + 1} in that file is damaged: ${cause}.`);
+      refuseFile(`${fault}: ${describeIssue(result.error.issues[0])}.`);
+    }
+    if ((collection === 'weightLogs' || collection === 'targets') && id !== entry.date) {
+      refuseFile(`${fault}: "id" and "date" differ.`);
     }
     return result.data;
   });
@@ -96,6 +93,20 @@ export function parseDiaryExport(text: string): DiaryImport {
   const collections = Object.keys(ENTRY_LABELS) as Collection[];
   const rows = collections.flatMap(collection => parseCollection(collection, file[collection]));
   return { accountId: account.id, rows };
+}
+
+/** Like `parseDiaryExport`, but checks the size of `file` before reading it. */
+export async function readDiaryExport(file: {
+  byteCount: number;
+  readText(): Promise<string>;
+}): Promise<DiaryImport> {
+  if (file.byteCount > MAX_IMPORT_MEGABYTES * 1_000_000) {
+    refuseFile(`That file is larger than the limit of ${MAX_IMPORT_MEGABYTES} MB.`);
+  }
+  const text = await file
+    .readText()
+    .catch(() => refuseFile("That file couldn't be read as UTF-8 text."));
+  return parseDiaryExport(text);
 }
 
 function removePhoto(row: SyncRow): SyncRow {

@@ -3,7 +3,7 @@ import { showToast } from '../../helpers/toast.helper';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRequest } from '../../hooks/useRequest';
-import { deleteAccount } from '../../store/accountThunks';
+import { deleteAccount } from '../../store/sessionThunks';
 import { Dialog } from '../Dialog';
 import { TextField } from '../TextField';
 
