@@ -43,6 +43,7 @@ const WATER_PERCENT_RANGES: Partial<Record<FoodCategory, Range>> = {
   soup: [78, 98],
   salad: [55, 96],
   drink: [65, 100],
+  supplement: [0, 100],
   combination: [35, 88],
 };
 const DEFAULT_WATER_PERCENT_RANGE: Range = [0, 97];

@@ -9,6 +9,7 @@ dalia: vegetable_dalia
 keema: keema
 korma: veg_kurma
 mojito: virgin_mojito
+oats: rolled_oats
 pongal: pongal
 saag: saag
 sevai: seviyan_kheer

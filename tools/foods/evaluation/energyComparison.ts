@@ -22,20 +22,27 @@ export function reportEnergyDifferences(dataDirectory: string): void {
   const referenceCodes = referenceCodesSchema.parse(
     parse(readFileSync(new URL('referenceCodes.yaml', import.meta.url), 'utf8')),
   );
+  const allComparisons: EnergyComparison[] = [];
   for (const [fileName, codesByFoodId] of Object.entries(referenceCodes)) {
     const comparisons = compareEnergy(join(dataDirectory, fileName), codesByFoodId);
-    const differences = comparisons.map(comparison => comparison.differencePercent);
-    console.log(
-      `${fileName}: ${comparisons.length} foods,`,
-      `median absolute difference ${getMedian(differences.map(Math.abs)).toFixed(1)}%,`,
-      `median signed difference ${getMedian(differences).toFixed(1)}%`,
-    );
+    allComparisons.push(...comparisons);
+    printSummary(fileName, comparisons);
     for (const { foodId, kcal, referenceKcal, differencePercent } of comparisons) {
       if (Math.abs(differencePercent) > OUTLIER_PERCENT) {
         console.log(`  ${foodId}: ${kcal.toFixed(0)} kcal, reference ${referenceKcal.toFixed(0)}`);
       }
     }
   }
+  printSummary('All tables', allComparisons);
+}
+
+function printSummary(label: string, comparisons: EnergyComparison[]): void {
+  const differences = comparisons.map(comparison => comparison.differencePercent);
+  console.log(
+    `${label}: ${comparisons.length} comparisons,`,
+    `median absolute difference ${getMedian(differences.map(Math.abs)).toFixed(1)}%,`,
+    `median signed difference ${getMedian(differences).toFixed(1)}%`,
+  );
 }
 
 function compareEnergy(path: string, codesByFoodId: Record<string, string[]>): EnergyComparison[] {

@@ -10,7 +10,7 @@
       contains: addedSugar
     mayonnaise:
       name: Eggless mayonnaise
-      aliases: mayonnaise, mayo, veg mayo, garlic mayo
+      aliases: mayonnaise, mayo, veg mayo, garlic mayo, garlic dip
       popularity: 2
       recipe: oil 52, sugar 8, cornflour 3, milk_powder 2, vinegar 6, salt 1.8
       yield: 100
@@ -47,6 +47,25 @@
       portions: tbsp 15
       serving: 2
       recipe: cheese_spread 6, mayonnaise 7, milk 2
+    barbecue_sauce:
+      aliases: bbq sauce
+      cuisine: foreign
+      portions: tbsp 17
+      usda: 06150
+      contains: addedSugar
+    thousand_island_dressing:
+      aliases: thousand island, salad dressing
+      cuisine: foreign
+      usda: 04017
+      contains: egg, addedSugar
+    guacamole:
+      cuisine: foreign
+      portions: tbsp 15
+      serving: 2
+      recipe: avocado 12, raw_salad 2.5, lemon_juice 0.4, salt 0.1
+    pesto:
+      cuisine: foreign
+      recipe: olive_oil 5, coriander_leaves 5, pine_nuts 2, parmesan 2
 
 - category: accompaniment
   meals: breakfast, lunch, dinner
@@ -108,7 +127,7 @@
       recipe: green_chilli 65, garlic 18, peanuts 18, oil 9
       yield: 100
     gongura_pachadi:
-      aliases: gongura chutney
+      aliases: gongura chutney, gongura
       cuisine: south
       recipe: spinach 120, green_chilli 8, garlic 5, oil 13, tempering 4
       yield: 100
@@ -151,6 +170,37 @@
       portions: tbsp 16
       serving: 1
       recipe: garlic 15, chilli_powder 8, oil 16, ketchup 15, soy_sauce 8, sugar 5
+      yield: 100
+    tomato_thokku:
+      aliases: thokku, tomato pickle
+      cuisine: south
+      portions: tbsp 17
+      serving: 1
+      recipe: tomato 230, sesame_oil 16, spices 4, salt 3
+      yield: 100
+    thogayal:
+      aliases: thuvaiyal, paruppu thogayal
+      cuisine: south
+      recipe: toor 22, coconut 30, tamarind 3, oil 4
+      yield: 100
+    pol_sambol:
+      aliases: coconut sambol
+      cuisine: south
+      portions: tbsp 10
+      serving: 3
+      recipe: coconut 74, onion 14, chilli_powder 3, lemon_juice 7
+      yield: 100
+    prawn_pickle:
+      cuisine: south
+      portions: tbsp 18
+      serving: 1
+      recipe: raw_prawns 90, oil 26, ginger_garlic 8, spices 6, salt 4
+      yield: 100
+    chicken_pickle:
+      cuisine: south
+      portions: tbsp 18
+      serving: 1
+      recipe: raw_chicken 90, oil 26, ginger_garlic 8, spices 6, salt 4
       yield: 100
 
 - category: accompaniment

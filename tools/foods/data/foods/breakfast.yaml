@@ -35,13 +35,13 @@
       recipe: dosa_grains 40
     mini_idli:
       aliases: button idli
-      portions: piece 9, plate 130
+      portions: piece 9
       serving: 14
       recipe: dosa_grains 3.4
     podi_idli:
       aliases: ghee podi idli, ghee idli
       popularity: 2
-      portions: piece 47, plate 190
+      portions: piece 47
       serving: 3
       recipe: idli 40, podi 4, ghee 3
     fried_idli:
@@ -185,7 +185,7 @@
     paniyaram:
       aliases: kuzhi paniyaram, paddu, appe, guliyappa, ponganalu, अप्पे
       popularity: 2
-      portions: piece 22, plate 150
+      portions: piece 22
       serving: 6
       recipe: dosa_grains 8, onion 2.5, oil 1
     pongal:
@@ -219,6 +219,33 @@
       recipe: ragi_flour 68
       saltPercent: 0.1
       meals: lunch, dinner
+    rava_pongal:
+      portions: bowl 230, katori 140
+      recipe: suji 40, moong 16, ghee 12, cashews 4
+    dibba_rotti:
+      aliases: minapa rotti
+      portions: piece 160
+      recipe: dosa_grains 62, oil 10
+    sarva_pindi:
+      portions: piece 80
+      recipe: rice_flour 40, peanuts 5, split_chana 4, onion 10, oil 6
+    nuchinunde:
+      portions: piece 40
+      serving: 3
+      recipe: toor 15, coconut 3, dill 3
+    kadubu:
+      aliases: kotte kadubu, moode
+      portions: piece 90
+      recipe: dosa_grains 33
+    amboli:
+      cuisine: west
+      portions: piece 85
+      serving: 2
+      recipe: dosa_grains 35, oil 2
+    uggani:
+      aliases: girmit, mandakki oggarane, mandakki, susla
+      portions: plate 170, katori 80
+      recipe: puffed_rice 48, masala 45, roasted_chana 8, oil 8
 
 - category: breakfast
   meals: breakfast, snack
@@ -237,7 +264,7 @@
   saltPercent: 0.7
   foods:
     upma:
-      aliases: uppittu, rava upma, uppuma, khara bath, veg upma, suji upma, उपमा
+      aliases: uppittu, rava upma, uppuma, khara bath, veg upma, suji upma, उपमा, sanja
       popularity: 3
       cuisine: south
       recipe: suji 50, onion 20, vegetables 15, oil 9, tempering 3
@@ -333,7 +360,7 @@
   foods:
     oats:
       name: Oats with milk
-      aliases: oats, oatmeal, oats porridge, porridge, milk oats, cooked oats, ओट्स
+      aliases: oats, oatmeal, oats porridge, porridge, milk oats, cooked oats
       popularity: 3
       cuisine: foreign
       recipe: rolled_oats 36, milk 190

@@ -163,18 +163,18 @@
     chicken_tikka:
       aliases: murgh tikka, achari chicken tikka, चिकन टिक्का
       popularity: 3
-      portions: piece 28, plate 190, katori 105
+      portions: piece 28, katori 105
       serving: 6
       recipe: raw_chicken 36, marinade 5, oil 1.2
     chicken_malai_tikka:
       aliases: malai tikka, reshmi kebab, chicken reshmi kebab, murgh malai kebab, malai chicken
       popularity: 2
-      portions: piece 30, plate 200
+      portions: piece 30
       serving: 6
       recipe: raw_chicken 35, cream 4, cheese 1.5, cashews 1, oil 1
     hariyali_chicken:
       aliases: chicken hariyali kebab, hariyali chicken tikka, pahadi chicken
-      portions: piece 29, plate 190
+      portions: piece 29
       serving: 6
       recipe: raw_chicken 36, marinade 4, mint_leaves 3, oil 1.2
     afghani_chicken:
@@ -197,7 +197,7 @@
       aliases: chicken kabab
       popularity: 2
       cuisine: south
-      portions: piece 30, plate 190
+      portions: piece 30
       serving: 6
       recipe: raw_chicken 35, marinade 3, coating 2.5, frying_oil 2.5
     grilled_chicken:
@@ -218,7 +218,7 @@
       aliases: bbq chicken wings, hot wings, wings
       popularity: 2
       cuisine: foreign
-      portions: piece 32, plate 190
+      portions: piece 32
       serving: 6
       recipe: raw_chicken_with_skin 38, ketchup 3, frying_oil 1
     chicken_strips:
@@ -229,7 +229,7 @@
       recipe: raw_chicken_breast 30, breadcrumbs 6, frying_oil 3.5
     chicken_pakora:
       aliases: chicken pakoda
-      portions: piece 24, plate 170
+      portions: piece 24
       serving: 6
       recipe: raw_chicken 22, besan 4, frying_oil 2.6
     chicken_cutlet:
@@ -237,3 +237,8 @@
       portions: piece 65
       serving: 2
       recipe: raw_chicken 38, potato 18, breadcrumbs 8, raw_egg 5, frying_oil 6
+    chicken_satay:
+      cuisine: foreign
+      portions: piece 32
+      serving: 4
+      recipe: raw_chicken 36, peanut_butter 3, soy_sauce 1.5, oil 1

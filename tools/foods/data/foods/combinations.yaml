@@ -83,7 +83,7 @@
       portions: plate 380
       recipe: dal_baati 320, churma 60
     litti_chokha:
-      aliases: लिट्टी चोखा
+      aliases: लिट्टी चोखा, baati chokha
       popularity: 2
       cuisine: east
       portions: plate 290, piece 145

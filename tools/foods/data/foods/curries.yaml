@@ -235,3 +235,36 @@
     beetroot_pachadi:
       cuisine: south
       recipe: beetroot 50, curd 70, coconut 10, coconut_oil 2
+    tambli:
+      aliases: tambuli
+      cuisine: south
+      recipe: curd 65, spinach 15, coconut 12, ghee 1.5
+    bassaru:
+      aliases: soppu saaru
+      cuisine: south
+      recipe: toor 10, amaranth_leaves 25, coconut_masala 20, oil 3
+    pachi_pulusu:
+      cuisine: south
+      recipe: tamarind 8, onion 18, jaggery 3, oil 2
+    molagootal:
+      aliases: poricha kuzhambu
+      cuisine: south
+      recipe: moong 14, ash_gourd 40, vegetables 30, coconut 11, coconut_oil 2
+    sodhi:
+      cuisine: south
+      recipe: vegetables 40, moong 5, coconut_milk 52, coconut_oil 2
+    mambazha_pulissery:
+      aliases: mango pachadi, ripe mango curry
+      cuisine: south
+      recipe: mango 55, curd 50, coconut 14, jaggery 3, coconut_oil 2
+    aluchi_bhaji:
+      aliases: alu chi patal bhaji
+      cuisine: west
+      recipe: colocasia_leaves 50, peanuts 6, split_chana 5, besan 4, jaggery 5, tamarind 3, oil 4
+    kafuli:
+      cuisine: north
+      recipe: spinach 105, methi_leaves 20, curd 15, rice_flour 4, mustard_oil 5
+    chana_madra:
+      aliases: madra
+      cuisine: north
+      recipe: chickpeas 28, curd 80, ghee 11

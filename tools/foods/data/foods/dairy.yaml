@@ -166,3 +166,13 @@
       portions: tbsp 15
       usda: 01052
       contains: dairy
+    kefir:
+      cuisine: foreign
+      portions: glass 255
+      usda: 01289
+      contains: dairy
+    sour_cream:
+      cuisine: foreign
+      portions: tbsp 12
+      usda: 01056
+      contains: dairy

@@ -171,3 +171,15 @@
       portions: scoop 60, cup 70, piece 70, bowl 130
       recipe: ice_cream 54, toffee 4.5, cashews 1.5
       density: 0.56
+    frozen_yogurt:
+      portions: cup 100
+      usda: 19293
+      contains: dairy, addedSugar
+      density: 0.6
+    cassata:
+      portions: slice 95
+      recipe: fruit_ice_cream 72, sponge_cake 18, nuts 5
+    macaron:
+      portions: piece 15
+      serving: 2
+      recipe: almonds 3.5, sugar 7, egg_white 2.5, butter 2

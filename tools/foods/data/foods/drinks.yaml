@@ -383,7 +383,7 @@
       cuisine: north
       recipe: raw_mango 45, sugar 22, salt 0.8
     sharbat:
-      aliases: rooh afza, sherbet, rose sharbat, kokum sharbat, nannari sarbath, bel sharbat, squash, rasna, tang, glucon d, शरबत
+      aliases: rooh afza, sherbet, rose sharbat, kokum sharbat, nannari sarbath, bel sharbat, squash, rasna, tang, glucon d, शरबत, kala khatta
       recipe: sugar 26
     panakam:
       cuisine: south
@@ -412,6 +412,25 @@
       aliases: rose milkshake
       cuisine: south
       recipe: milk 230, sugar 22
+    barley_water:
+      aliases: jau ka pani
+      portions: glass 250
+      recipe: barley 6, lemon_juice 4
+      density: 1
+    rice_water:
+      aliases: kanji vellam, maand
+      portions: glass 250
+      recipe: raw_rice 7
+      density: 1
+    kombucha:
+      cuisine: foreign
+      portions: glass 255
+      recipe: black_tea 244, sugar 11
+    peanut_butter_shake:
+      aliases: peanut butter smoothie
+      cuisine: foreign
+      portions: glass 300
+      recipe: milk 205, banana 62, peanut_butter 30
 
 - category: drink
   cuisine: foreign

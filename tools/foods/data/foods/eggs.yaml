@@ -16,6 +16,16 @@
       usda: 01129
       contains: egg
       raw: raw_egg
+    duck_egg:
+      portions: piece 65
+      usda: 01138
+      contains: egg
+    quail_egg:
+      aliases: kada mutta
+      portions: piece 9
+      serving: 4
+      usda: 01140
+      contains: egg
 
 - category: egg
   meals: breakfast, snack
@@ -100,6 +110,10 @@
       serving: 2
       recipe: bread 25, raw_egg 25, milk 15, sugar 3, butter 3
       saltPercent: 0
+    egg_white_bhurji:
+      aliases: scrambled egg whites
+      portions: serving 135, piece 45, katori 120
+      recipe: egg_white 100, masala 45, oil 4
 
 - category: egg
   meals: lunch, dinner

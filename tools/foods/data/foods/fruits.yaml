@@ -208,3 +208,21 @@
       popularity: 2
       portions: bowl 170, plate 220
       recipe: fruit_salad 165, lemon_juice 4, salt 0.6
+    raspberries:
+      cuisine: foreign
+      portions: katori 80, piece 2
+      usda: 09302
+    blackberries:
+      cuisine: foreign
+      portions: katori 90, piece 5
+      usda: 09042
+    rambutan:
+      portions: piece 10
+      serving: 5
+      usda: 09164
+      note: The USDA row is litchi, the closest listed fruit.
+    sugarcane:
+      aliases: ganna, गन्ना
+      portions: piece 60
+      recipe: sugarcane_juice 60
+      derivation: Approximated by the juice chewed from one joint.

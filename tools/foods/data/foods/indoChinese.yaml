@@ -185,7 +185,7 @@
     chicken_lollipop:
       aliases: drums of heaven, चिकन लॉलीपॉप
       popularity: 2
-      portions: piece 38, plate 220
+      portions: piece 38
       serving: 5
       recipe: raw_chicken_with_skin 32, coating 5, ginger_garlic 1, frying_oil 3
     chilli_fish:

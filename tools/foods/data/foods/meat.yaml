@@ -128,6 +128,17 @@
     mutton_kolhapuri:
       cuisine: west
       recipe: raw_mutton 85, masala 42, dry_coconut 6, oil 11
+    bheja_fry:
+      aliases: bheja, brain fry, brain masala
+      portions: katori 130
+      recipe: raw_brain 115, masala 35, oil 9
+    tabak_maaz:
+      portions: piece 60
+      serving: 2
+      recipe: raw_mutton 75, lamb_fat 5, ghee 4
+    pandhra_rassa:
+      cuisine: west
+      recipe: raw_mutton 20, coconut_milk 40, cashews 3, ghee 2
 
 - category: meat
   cuisine: north
@@ -152,7 +163,7 @@
       recipe: raw_keema 36, besan 2, cashews 1, ghee 3.5
     boti_kebab:
       aliases: mutton tikka, burra kebab
-      portions: piece 25, plate 180
+      portions: piece 25
       serving: 6
       recipe: lean_goat 34, marinade 4, oil 1.5
     mutton_chops:
@@ -164,3 +175,7 @@
       cuisine: panIndian
       portions: piece 65
       recipe: raw_keema 36, potato 18, breadcrumbs 8, raw_egg 5, frying_oil 6
+    beef_cutlet:
+      cuisine: south
+      portions: piece 60
+      recipe: raw_beef 34, potato 17, breadcrumbs 7, raw_egg 5, frying_oil 5.5

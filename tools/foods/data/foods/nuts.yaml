@@ -161,3 +161,17 @@
       recipe: seed_starch 38, lotus_seeds 64
       yield: 100
       derivation: Derived as popped lotus seed with added starch, because fox nuts have less protein.
+    pecans:
+      cuisine: foreign
+      portions: handful 26, piece 1.5
+      usda: 12142
+      contains: treeNut
+    macadamia_nuts:
+      aliases: macadamia
+      cuisine: foreign
+      portions: handful 28, piece 2.5
+      usda: 12131
+      contains: treeNut
+    hemp_seeds:
+      portions: tbsp 10
+      usda: 12012

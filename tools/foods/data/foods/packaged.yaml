@@ -164,6 +164,35 @@
     choco_pie:
       portions: piece 28
       recipe: maida 8, sugar 11, palm_oil 3, milk_chocolate 5
+    chocolate_buttons:
+      aliases: gems
+      portions: packet 18, piece 0.9
+      usda: 19141
+      contains: dairy, addedSugar
+    hazelnut_praline:
+      aliases: ferrero rocher
+      portions: piece 12.5
+      recipe: milk_chocolate 4, hazelnuts 3.5, chocolate_spread 4, maida 1
+    chewing_gum:
+      portions: piece 3
+      usda: 19163
+      contains: addedSugar
+    marshmallow:
+      portions: piece 7
+      serving: 2
+      usda: 19116
+      contains: addedSugar, beef
+    jelly_sweets:
+      aliases: gummy bears, gummies
+      portions: piece 4
+      serving: 5
+      usda: 19106
+      contains: addedSugar
+    soya_sticks:
+      aliases: soya chips
+      portions: packet 50, handful 16
+      recipe: sabudana 35, besan 18, soy_flour 14, frying_oil 32, salt 2
+      yield: 100
 
 - category: packaged
   meals: breakfast

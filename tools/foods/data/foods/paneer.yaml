@@ -81,7 +81,7 @@
 - category: paneer
   cuisine: north
   meals: snack, dinner
-  portions: piece 30, plate 200, katori 110
+  portions: piece 30, katori 110
   serving: 6
   saltPercent: 0.9
   foods:

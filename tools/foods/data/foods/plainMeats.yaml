@@ -46,6 +46,13 @@
       serving: 3
       usda: 07024
       contains: chicken
+    turkey:
+      name: Roast turkey
+      aliases: turkey
+      cuisine: foreign
+      portions: serving 100, slice 25
+      usda: 05168
+      contains: chicken
 
 - category: meat
   cuisine: foreign

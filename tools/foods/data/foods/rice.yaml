@@ -276,3 +276,11 @@
       cuisine: foreign
       portions: plate 450, katori 130
       recipe: raw_rice 100, raw_chicken_with_skin 170, onion 20, oil 12
+    mutton_mandi:
+      cuisine: foreign
+      portions: plate 450, katori 130
+      recipe: raw_rice 100, raw_mutton 170, onion 20, oil 14
+    kappa_biryani:
+      cuisine: south
+      portions: plate 320, katori 140
+      recipe: cassava 180, raw_beef 100, coconut_masala 45, coconut_oil 8

@@ -8,7 +8,7 @@
       popularity: 3
       recipe: vegetables 115, masala 30, oil 6
     aloo_sabzi:
-      aliases: aloo ki sabzi, sukhe aloo, aloo bhaji, batata bhaji, potato sabzi, potato masala, potato palya, आलू की सब्जी
+      aliases: aloo ki sabzi, sukhe aloo, aloo bhaji, batata bhaji, potato sabzi, potato masala, potato palya, आलू की सब्जी, aloo pyaz
       popularity: 3
       recipe: potato 110, onion 12, spices 1.5, oil 6
       raw: potato
@@ -81,7 +81,7 @@
       portions: katori 85
       recipe: okra 130, besan 4, spices 1.5, oil 11
     baingan_bharta:
-      aliases: baigan bharta, bharta, begun pora, vangyache bharit, baingan chokha, chokha, बैंगन भरता
+      aliases: baigan bharta, bharta, begun pora, vangyache bharit, baingan chokha, chokha, बैंगन भरता, ringan no olo
       popularity: 3
       cuisine: north
       portions: katori 140
@@ -267,7 +267,7 @@
       portions: katori 100
       recipe: methi_leaves 130, onion 20, garlic 2, peanuts 4, oil 5
     chaulai_saag:
-      aliases: lal saag, chaulai, keerai, keerai poriyal, cheera thoran, bathua saag
+      aliases: lal saag, chaulai, keerai, keerai poriyal, cheera thoran, bathua saag, saga bhaja
       portions: katori 110
       recipe: amaranth_leaves 145, onion 15, garlic 2, oil 5
     haak:
@@ -338,3 +338,16 @@
       cuisine: northEast
       portions: katori 135
       recipe: brinjal 160, onion 18, green_chilli 2, mustard_oil 4
+    shepu_bhaji:
+      aliases: shepu, suva bhaji, dill sabzi
+      cuisine: west
+      portions: katori 100
+      recipe: dill 85, moong 10, onion 15, oil 5
+    soya_keema:
+      aliases: soya bhurji, veg keema
+      cuisine: north
+      portions: katori 130
+      recipe: soya_chunks 24, peas 15, masala 45, oil 7
+    batata_kees:
+      cuisine: west
+      recipe: potato 105, roasted_peanuts 12, ghee 6

@@ -92,3 +92,7 @@
       cuisine: foreign
       portions: bowl 190
       recipe: quinoa 100, raw_salad 58, boiled_chana 25, olive_oil 6
+    singju:
+      cuisine: northEast
+      portions: katori 70
+      recipe: cabbage 42, lotus_stem 15, sattu 6, sesame 4

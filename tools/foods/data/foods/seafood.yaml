@@ -80,6 +80,10 @@
       cuisine: west
       portions: katori 115
       recipe: raw_clams 80, coconut_masala 45, oil 5
+    muri_ghonto:
+      cuisine: east
+      portions: katori 140
+      recipe: raw_fish 40, raw_rice 18, potato 20, masala 20, mustard_oil 9
 
 - category: seafood
   meals: lunch, snack, dinner
@@ -117,13 +121,13 @@
     amritsari_fish:
       aliases: fish pakora, fish amritsari, fish koliwada
       cuisine: north
-      portions: piece 35, plate 200
+      portions: piece 35
       serving: 5
       recipe: raw_basa 35, besan 4, frying_oil 3.5
     fish_tikka:
       aliases: tandoori fish
       cuisine: north
-      portions: piece 32, plate 190
+      portions: piece 32
       serving: 6
       recipe: raw_basa 38, marinade 4, oil 1.2
     grilled_fish:
@@ -150,7 +154,7 @@
     fish_fingers:
       aliases: fish finger
       cuisine: foreign
-      portions: piece 25, plate 160
+      portions: piece 25
       serving: 6
       recipe: raw_basa 19, breadcrumbs 5, frying_oil 2.5
     fish_cutlet:
@@ -167,13 +171,13 @@
     golden_fried_prawns:
       aliases: prawn tempura, prawn koliwada
       cuisine: foreign
-      portions: piece 22, plate 150
+      portions: piece 22
       serving: 6
       recipe: raw_prawns 18, coating 4.5, frying_oil 2.6
     tandoori_prawns:
       aliases: prawn tikka
       cuisine: north
-      portions: piece 20, plate 150
+      portions: piece 20
       serving: 6
       recipe: raw_prawns 25, marinade 3, oil 0.8
     squid_fry:

@@ -49,18 +49,18 @@
     dhokla:
       aliases: khaman, khaman dhokla, ढोकला, ઢોકળા
       popularity: 3
-      portions: piece 35, plate 160, katori 85
+      portions: piece 35, katori 85
       serving: 4
       recipe: besan 11, sugar 1.8, oil 1.4, lemon_juice 1
     white_dhokla:
       aliases: khatta dhokla, idada, rava dhokla
-      portions: piece 30, plate 150
+      portions: piece 30
       serving: 4
       recipe: dosa_grains 11, curd 4, oil 1
     khandvi:
       aliases: suralichi vadi, खांडवी
       popularity: 2
-      portions: piece 18, plate 130
+      portions: piece 18
       serving: 6
       recipe: besan 3.6, curd 6, oil 0.6, coconut 0.5
     handvo:
@@ -107,7 +107,7 @@
     cheese_balls:
       aliases: cheese corn balls, jalapeno poppers
       cuisine: foreign
-      portions: piece 22, plate 140
+      portions: piece 22
       serving: 6
       recipe: potato 9, cheese 7, breadcrumbs 4, frying_oil 2.6
     veg_nuggets:
@@ -131,6 +131,22 @@
       cuisine: foreign
       portions: plate 170
       recipe: nachos 85, cheese_spread 45, salsa 40
+    locho:
+      portions: plate 180
+      recipe: split_chana 40, oil 8, sev 12
+    panki:
+      portions: piece 25
+      serving: 4
+      recipe: rice_flour 9, curd 4, oil 0.8
+    bhutte_ka_kees:
+      portions: katori 140
+      recipe: sweet_corn 115, milk 35, ghee 7, coconut 3
+    soya_tikki:
+      aliases: soya kebab, soya cutlet
+      cuisine: panIndian
+      portions: piece 55
+      serving: 2
+      recipe: soya_chunks 10, potato 20, besan 3, oil 4
 
 - category: snack
   meals: snack
@@ -179,7 +195,7 @@
     fafda:
       aliases: फाफड़ा
       cuisine: west
-      portions: piece 15, plate 100
+      portions: piece 15
       serving: 4
       recipe: besan 70, frying_oil 30
       yield: 100

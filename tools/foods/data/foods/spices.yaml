@@ -165,3 +165,32 @@
       portions: serving 100, katori 130
       recipe: milk 560, whey -460
       derivation: Derived as 560 g of whole milk less 460 g of drained whey.
+    ginger_garlic_paste:
+      aliases: adrak lahsun paste
+      portions: tsp 5, tbsp 15
+      recipe: ginger_garlic 4, salt 0.1
+    tomato_puree:
+      aliases: tomato paste
+      portions: cup 210, tbsp 16
+      usda: 11547
+    oregano:
+      aliases: mixed herbs
+      portions: tsp 1
+      usda: 02027
+    saffron:
+      aliases: kesar, केसर
+      portions: tsp 0.7
+      usda: 02037
+    nutmeg:
+      aliases: jaiphal
+      portions: tsp 2.2
+      usda: 02025
+    custard_powder:
+      portions: tbsp 8
+      recipe: cornflour 8
+      derivation: Approximated by cornflour, its main ingredient.
+    maple_syrup:
+      cuisine: foreign
+      portions: tbsp 20
+      usda: 19353
+      contains: addedSugar

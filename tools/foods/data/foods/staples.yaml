@@ -72,6 +72,29 @@
       portions: tbsp 8
       usda: 18079
       contains: gluten, grain
+    oat_bran:
+      portions: tbsp 6
+      usda: 20033
+      contains: grain
+      energyAdjustment: -50
+    wheat_bran:
+      aliases: chokar
+      portions: tbsp 4
+      usda: 20077
+      contains: gluten, grain
+    soy_flour:
+      aliases: soya atta
+      usda: 16115
+      contains: soy, pulse
+    almond_flour:
+      portions: cup 85, tbsp 7
+      usda: 12062
+      contains: treeNut
+    idli_batter:
+      aliases: dosa batter
+      cuisine: south
+      portions: cup 200, ladle 60
+      recipe: dosa_grains 68, salt 1.4
 
 - category: staple
   portions: cup 165, tbsp 12, handful 35
@@ -117,7 +140,7 @@
       usda: 16032
       contains: pulse
     raw_poha:
-      aliases: dry poha, rice flakes, flattened rice, beaten rice, chura, chira
+      aliases: dry poha, rice flakes, flattened rice, beaten rice, chura, chira, aval
       portions: cup 70, handful 20
       recipe: raw_rice 97
       yield: 100
@@ -186,6 +209,11 @@
       aliases: dry soybeans
       usda: 16108
       contains: soy, pulse
+    barley:
+      name: Raw barley
+      aliases: barley, jau, pearl barley, जौ
+      usda: 20005
+      contains: gluten, grain
 
 - category: staple
   portions: tsp 4.5, tbsp 13.5
@@ -194,7 +222,7 @@
   foods:
     oil:
       name: Cooking oil
-      aliases: oil, tel, refined oil, sunflower oil, vegetable oil, rice bran oil, soybean oil, तेल
+      aliases: oil, tel, refined oil, sunflower oil, vegetable oil, rice bran oil, soybean oil, तेल, palm oil
       popularity: 3
       usda: 04506
     ghee:
@@ -276,19 +304,25 @@
       name: Plain starch
       usda: 20027
     palm_oil:
+      name: Palm fat
       usda: 04055
     light_cream:
       usda: 01050
       contains: dairy
+    raw_brain:
+      name: Goat or lamb brain
+      usda: 17185
+      contains: mutton
 
 - category: staple
   meals: breakfast
   portions: serving 40, cup 70, tbsp 6, scoop 30, katori 50, bowl 50
   foods:
     rolled_oats:
-      name: Raw oats
-      aliases: rolled oats, dry oats, uncooked oats, instant oats, quaker oats, steel cut oats
+      name: Dry oats
+      aliases: rolled oats, dry oats, uncooked oats, instant oats, quaker oats, steel cut oats, oats, raw oats, ओट्स
       popularity: 2
+      portions: serving 40, cup 70, tbsp 6, scoop 30, katori 25, bowl 40
       usda: 08120
       contains: grain
 

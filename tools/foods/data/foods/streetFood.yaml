@@ -39,7 +39,7 @@
     pani_puri:
       aliases: golgappa, gol gappe, golgappe, puchka, phuchka, gupchup, panipuri, pani batashe, पानी पूरी, गोलगप्पे
       popularity: 3
-      portions: piece 28, plate 170
+      portions: piece 28
       serving: 6
       recipe: suji 3.2, frying_oil 1.1, boiled_potato 5, boiled_chana 2, tamarind_chutney 2
     sev_puri:
@@ -170,30 +170,30 @@
       name: Onion pakora
       aliases: pakora, pakoda, pakode, bhajiya, bhajji, kanda bhaji, onion pakoda, onion bhaji, veg pakora, piyaji, पकौड़ा, पकौड़े, bhaji, bajji
       popularity: 3
-      portions: piece 22, plate 130, katori 70
+      portions: piece 22, katori 70
       serving: 5
       recipe: besan 7, onion 13, frying_oil 3.6
     aloo_pakora:
       aliases: potato bajji
-      portions: piece 22, plate 130
+      portions: piece 20
       serving: 5
       recipe: besan 5, potato 14, frying_oil 2.8
     paneer_pakora:
       aliases: paneer pakoda
       popularity: 2
       cuisine: north
-      portions: piece 38, plate 190
+      portions: piece 38
       serving: 4
       recipe: paneer 23, besan 7, frying_oil 3.6
     gobi_pakora:
       cuisine: north
-      portions: piece 26, plate 140
+      portions: piece 23
       serving: 5
       recipe: cauliflower 18, besan 6, frying_oil 3.4
     palak_pakora:
       aliases: methi gota
       cuisine: north
-      portions: piece 17, plate 110
+      portions: piece 17
       serving: 5
       recipe: spinach 9, besan 6, frying_oil 3.2
     bread_pakora:
@@ -223,7 +223,7 @@
     moong_dal_pakora:
       aliases: ram ladoo, mangode, moong vada
       cuisine: north
-      portions: piece 17, plate 130
+      portions: piece 17
       serving: 6
       recipe: moong 7, frying_oil 2.4
     masala_vada:
@@ -246,7 +246,7 @@
       recipe: maida 15, curd 10, frying_oil 4.5
     punugulu:
       cuisine: south
-      portions: piece 12, plate 130
+      portions: piece 12
       serving: 10
       recipe: dosa_grains 5, frying_oil 1.6
     sabudana_vada:
@@ -269,7 +269,7 @@
     hara_bhara_kebab:
       aliases: veg kebab, veg seekh kebab
       cuisine: north
-      portions: piece 30, plate 180
+      portions: piece 30
       serving: 4
       recipe: potato 14, spinach 9, peas 7, besan 3, frying_oil 2.6
     dahi_kebab:
@@ -297,24 +297,24 @@
       aliases: momos, momo, steamed momos, dumplings, dim sum, veg steamed momos, मोमोज, मोमो
       popularity: 3
       cuisine: northEast
-      portions: piece 28, plate 200
+      portions: piece 28
       serving: 6
       recipe: maida 9.5, stir_fry 17, oil 0.8
     chicken_momos:
       aliases: chicken steamed momos, chicken dumplings, chicken dim sum
       popularity: 3
       cuisine: northEast
-      portions: piece 30, plate 210
+      portions: piece 30
       serving: 6
       recipe: maida 9.5, raw_chicken_thigh 14, onion 4, oil 0.8
     paneer_momos:
       cuisine: northEast
-      portions: piece 30, plate 210
+      portions: piece 30
       serving: 6
       recipe: maida 9.5, paneer 10, stir_fry 6, oil 0.4
     pork_momos:
       cuisine: northEast
-      portions: piece 30, plate 210
+      portions: piece 30
       serving: 6
       recipe: maida 9.5, raw_pork 14, onion 4
     fried_momos:
@@ -322,23 +322,23 @@
       aliases: fried momos, kurkure momos, veg fried momos, fried wontons
       popularity: 2
       cuisine: northEast
-      portions: piece 26, plate 185
+      portions: piece 26
       serving: 6
       recipe: maida 9.5, stir_fry 17, oil 0.8, frying_oil 2.2
     fried_chicken_momos:
       aliases: chicken fried momos
       cuisine: northEast
-      portions: piece 28, plate 195
+      portions: piece 28
       serving: 6
       recipe: maida 9.5, raw_chicken_thigh 14, onion 4, oil 0.8, frying_oil 2.2
     tandoori_momos:
       cuisine: north
-      portions: piece 33, plate 220
+      portions: piece 33
       serving: 6
       recipe: momos 28, marinade 5, cream 2, oil 1.5
     kathi_roll:
       name: Chicken roll
-      aliases: kathi roll, kati roll, chicken kathi roll, chicken tikka roll, chicken frankie, roll, चिकन रोल
+      aliases: kathi roll, kati roll, chicken kathi roll, chicken tikka roll, chicken frankie, चिकन रोल
       popularity: 3
       cuisine: east
       portions: piece 200
@@ -365,7 +365,7 @@
       portions: piece 200
       recipe: maida 52, oil 12, paneer_tikka 78, onion 24, ketchup 10
     veg_roll:
-      aliases: frankie, veg frankie, aloo roll, veg wrap, wrap, mushroom roll
+      aliases: frankie, veg frankie, aloo roll, veg wrap, wrap, mushroom roll, roll
       popularity: 2
       portions: piece 180
       recipe: maida 50, oil 12, potato 45, stir_fry 45, ketchup 10
@@ -446,3 +446,38 @@
       cuisine: west
       portions: plate 225
       recipe: egg_bhurji 140, pav 80, butter 5
+    tamatar_chaat:
+      cuisine: north
+      portions: plate 200
+      recipe: tomato 110, potato 70, ghee 14, sugar 7, namak_pare 12
+    alu_kabli:
+      cuisine: east
+      portions: plate 150
+      recipe: boiled_potato 95, boiled_chana 22, raw_salad 26, tamarind 4
+    beguni:
+      aliases: baingan pakora
+      cuisine: east
+      portions: piece 40
+      serving: 2
+      recipe: brinjal 22, besan 9, frying_oil 6
+    dahibara_aloodum:
+      cuisine: east
+      portions: plate 300
+      recipe: medu_vada 75, buttermilk 70, dum_aloo 85, ghugni 58, sev 10
+    sev_usal:
+      cuisine: west
+      portions: plate 270
+      recipe: ragda 220, sev 28, onion 14, oil 6
+    kanji_vada:
+      cuisine: north
+      portions: bowl 250
+      recipe: moong 22, frying_oil 8, mustard_seeds 2
+    shapale:
+      aliases: sha phaley
+      cuisine: northEast
+      portions: piece 95
+      recipe: maida 34, raw_chicken 42, onion 12, frying_oil 10
+    laphing:
+      cuisine: northEast
+      portions: plate 170
+      recipe: maida 40, soy_sauce 8, garlic 4, oil 9

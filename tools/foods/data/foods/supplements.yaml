@@ -3,7 +3,7 @@
   meals: breakfast, snack
   foods:
     whey_protein:
-      aliases: whey, protein powder, whey protein powder, whey concentrate, whey isolate, व्हे प्रोटीन
+      aliases: whey, protein powder, whey protein powder, whey concentrate, whey isolate, व्हे प्रोटीन, casein
       popularity: 3
       portions: scoop 32, tbsp 8, glass 32
       usda: 14066
@@ -68,3 +68,8 @@
       portions: tsp 10
       recipe: sugar 6, amla 6, honey 0.5, ghee 0.3
       density: 1.35
+    creatine:
+      aliases: creatine monohydrate
+      portions: scoop 4, tsp 4
+      recipe: water 4
+      derivation: Counted as nothing, because creatine supplies no energy.

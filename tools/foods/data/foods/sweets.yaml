@@ -366,6 +366,22 @@
     bal_mithai:
       portions: piece 35
       recipe: khoa 23, sugar 14
+    sel_roti:
+      cuisine: northEast
+      portions: piece 55
+      recipe: raw_rice 26, sugar 8, ghee 2, frying_oil 7
+    mawa_kachori:
+      cuisine: west
+      portions: piece 85
+      recipe: maida 22, khoa 22, nuts 4, ghee 4, frying_oil 9, sugar 20
+    baklava:
+      cuisine: foreign
+      portions: piece 35
+      recipe: maida 8, nuts 9, butter 6, sugar 9
+    kunafa:
+      cuisine: foreign
+      portions: serving 130
+      recipe: raw_vermicelli 32, butter 17, mozzarella 36, sugar 30, pistachios 3
 
 - category: sweet
   meals: snack, dinner

@@ -288,6 +288,35 @@
       serving: 6
       usda: 11588
       note: The USDA row is Chinese water chestnut, the closest listed vegetable.
+    red_cabbage:
+      aliases: purple cabbage
+      cuisine: foreign
+      portions: katori 55
+      usda: 11112
+    kale:
+      cuisine: foreign
+      portions: cup 20, serving 100
+      usda: 11233
+    leek:
+      cuisine: foreign
+      portions: piece 90
+      usda: 11246
+      contains: onion
+    jalapeno:
+      cuisine: foreign
+      portions: tbsp 9, piece 14
+      usda: 11632
+    red_capsicum:
+      aliases: red bell pepper, yellow capsicum
+      cuisine: foreign
+      portions: piece 120, katori 80
+      usda: 11821
+    dill:
+      name: Dill leaves
+      aliases: suva leaves
+      portions: cup 10, serving 100
+      usda: 02045
+      usdaFallback: 11165
 
 - category: vegetable
   meals: lunch, snack

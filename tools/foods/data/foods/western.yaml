@@ -174,6 +174,15 @@
     chicken_sizzler:
       portions: plate 430
       recipe: grilled_chicken 140, rice 100, boiled_vegetables 90, french_fries 50, chilli_base 40, butter 8
+    risotto:
+      aliases: mushroom risotto
+      portions: plate 290, bowl 240
+      recipe: raw_rice 66, mushroom 60, onion 15, butter 14, parmesan 16
+      saltPercent: 0.8
+    bruschetta:
+      portions: piece 42
+      serving: 3
+      recipe: sourdough_bread 18, tomato 22, olive_oil 3
 
 - category: western
   meals: breakfast, snack
