@@ -28,6 +28,8 @@ const environmentSchema = z
       .default([]),
     RATE_LIMIT_MULTIPLIER: z.coerce.number().positive().default(1),
     MODEL_DIRECTORY: z.string().default(path.join(DATA_DIRECTORY, 'models')),
+    PHOTO_WORKER_COUNT: z.coerce.number().int().min(1).default(1),
+    SPEECH_WORKER_COUNT: z.coerce.number().int().min(1).default(1),
     PHOTO_DIRECTORY: z.string().default(path.join(DATA_DIRECTORY, 'photos')),
     SMTP_URL: z
       .url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' })

@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import Fastify, { type FastifyBaseLogger } from 'fastify';
 import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
@@ -21,16 +20,19 @@ import type { App } from './http/http.types';
 import { HttpError } from './http/HttpError';
 import { registerOpenApi } from './http/openApi';
 import { RequestLogController } from './http/RequestLogController';
+import { registerResponseHeaders } from './http/responseHeaders';
 import { compileValidator } from './http/validation';
 import { JobQueue } from './jobs/JobQueue';
 import { registerJobs } from './jobs/registerJobs';
 import type { MailSender, SmsSender } from './mail/sender.types';
 import { registerMetrics } from './metrics/metrics';
+import { registerParsingRoutes } from './parsing/parsing.routes';
 import { registerPhotoRoutes } from './photos/photos.routes';
 import { PhotoService } from './photos/PhotoService';
 import type { PhotoStore } from './photos/photoStore.types';
 import { RateLimitCounters } from './rateLimits/RateLimitCounters';
 import { registerRateLimits } from './rateLimits/rateLimits';
+import { registerSpeechRoutes } from './speech/speech.routes';
 import type { Models } from './startModels';
 
 /** The time allowed to receive a request, including a photo on a slow mobile connection. */
@@ -84,11 +86,8 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ap
   };
 
   const app = createFastifyApp(config, logger);
-  await app.register(helmet);
+  await registerResponseHeaders(app);
   await app.register(multipart);
-  app.addHook('onRequest', async (_request, reply) => {
-    reply.header('cache-control', 'no-store');
-  });
   registerAuthentication(app, services.sessions);
   await registerRateLimits(app, services.rateLimitCounters, config.RATE_LIMIT_MULTIPLIER);
   if (config.METRICS_PORT !== undefined) {
@@ -108,6 +107,8 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ap
   registerDayRoutes(app, services);
   registerExportRoutes(app, services);
   registerPhotoRoutes(app, services);
+  registerParsingRoutes(app, services);
+  registerSpeechRoutes(app, services);
 
   await jobQueue.startQueue();
   app.addHook('onClose', () => jobQueue.stopQueue());

@@ -1,22 +1,45 @@
 import type { Logger } from 'pino';
 import type { Config } from './config';
+import type { SpeechRecognizer } from './speech/speech.types';
+import { startSpeechRecognizer } from './speech/speechRecognizer';
 
-/** Functions that return a model's local path, downloading it if needed. */
+/** Returns a model's local path, downloading it if needed. */
+type ModelResolver = () => Promise<string>;
+
 export interface ModelSources {
-  resolvePhotoModel?: () => Promise<string>;
-  resolveSpeechModel?: () => Promise<string>;
+  resolvePhotoModel?: ModelResolver;
+  resolveSpeechModel?: ModelResolver;
 }
 
 /** A model is `undefined` when it could not be loaded; its routes then answer 503. */
-export type Models = Record<
-  'photo' | 'speech',
-  { getQueueSize(): number; close(): Promise<void> } | undefined
->;
+export type Models = {
+  photo: undefined;
+  speech: SpeechRecognizer | undefined;
+};
 
 export async function startModels(
-  _config: Config,
-  _sources: ModelSources,
-  _logger: Logger,
+  config: Config,
+  sources: ModelSources,
+  logger: Logger,
 ): Promise<Models> {
-  return { photo: undefined, speech: undefined };
+  async function startModel<Model>(
+    name: keyof Models,
+    resolveModel: ModelResolver | undefined,
+    startWorkers: (modelPath: string) => Promise<Model>,
+  ): Promise<Model | undefined> {
+    try {
+      return resolveModel && (await startWorkers(await resolveModel()));
+    } catch (error) {
+      logger.error({ err: error }, `The ${name} model did not load, so its routes answer 503`);
+      return undefined;
+    }
+  }
+
+  const [photo, speech] = await Promise.all([
+    undefined,
+    startModel('speech', sources.resolveSpeechModel, modelDirectory =>
+      startSpeechRecognizer({ modelDirectory, workerCount: config.SPEECH_WORKER_COUNT }),
+    ),
+  ]);
+  return { photo, speech };
 }

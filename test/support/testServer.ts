@@ -10,13 +10,23 @@ import {
 } from '../../dev/models/resolveDevelopmentModels';
 import { loadConfig } from '../../server/src/config';
 import { runServer, type ServerParts } from '../../server/src/runServer';
+import type { Models } from '../../server/src/startModels';
 import { createApiClient, signUpAccount } from './apiClient';
+
+export type ModelName = keyof Models;
 
 interface TestServerOptions extends ServerParts {
   /** The real models to load. The routes of the others answer 503. */
-  models?: ('photo' | 'speech')[];
+  models?: ModelName[];
   /** Overrides configuration variables. Rate limits are 1000 times the production ones by default. */
   environment?: Record<string, string>;
+}
+
+export function getModelSources(models: string[]) {
+  return {
+    resolvePhotoModel: models.includes('photo') ? resolveDevelopmentPhotoModel : undefined,
+    resolveSpeechModel: models.includes('speech') ? resolveDevelopmentSpeechModel : undefined,
+  };
 }
 
 /** Creates an empty database, a photo directory and a mail sink, and the variables that name them. */
@@ -59,8 +69,7 @@ export async function startTestServer({
   const testEnvironment = await createTestEnvironment();
   const variables = { ...testEnvironment.variables, ...environment };
   const server = await runServer(loadConfig(variables), {
-    resolvePhotoModel: models.includes('photo') ? resolveDevelopmentPhotoModel : undefined,
-    resolveSpeechModel: models.includes('speech') ? resolveDevelopmentSpeechModel : undefined,
+    ...getModelSources(models),
     ...parts,
   });
   return {

@@ -26,7 +26,9 @@ const dateRangeSchema = z
   });
 
 function createDay(rows: SyncRow[], date: LocalDate): z.infer<typeof daySchema> {
-  const meals = selectEntries(rows, 'meals').filter(meal => meal.date === date);
+  const meals = selectEntries(rows, 'meals')
+    .filter(meal => meal.date === date)
+    .sort((first, second) => first.eatenAt.localeCompare(second.eatenAt));
   const waterLogs = selectEntries(rows, 'waterLogs').filter(log => log.date === date);
   const calorieGoal = getTargetsForDate(selectEntries(rows, 'targets'), date)?.calorieGoal ?? NaN;
   return { summary: createDaySummary({ date, meals, waterLogs, calorieGoal }), meals, waterLogs };

@@ -1,6 +1,7 @@
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Database } from '../database/database';
+import { runWithSchemaLock } from '../database/migrateDatabase';
 
 /** Payloads hold ids only, because finished jobs stay in pg-boss's tables for a day. */
 interface JobPayloads {
@@ -27,7 +28,7 @@ export class JobQueue {
   private readonly boss: PgBoss;
 
   constructor(
-    database: Database,
+    private readonly database: Database,
     private readonly logger: Logger,
   ) {
     this.boss = new PgBoss({
@@ -37,11 +38,14 @@ export class JobQueue {
     this.boss.on('error', error => logger.warn({ err: error }, 'Job queue error'));
   }
 
-  async startQueue(): Promise<void> {
-    await this.boss.start();
-    for (const queue of QUEUES) {
-      await this.boss.createQueue(queue.name, queue);
-    }
+  /** Creates pg-boss's tables and queues on first use. Doing that concurrently can deadlock. */
+  startQueue(): Promise<void> {
+    return runWithSchemaLock(this.database, async () => {
+      await this.boss.start();
+      for (const queue of QUEUES) {
+        await this.boss.createQueue(queue.name, queue);
+      }
+    });
   }
 
   /** Waits for running jobs to finish. */

@@ -56,7 +56,8 @@ export function registerMetrics(app: App, { host, port, database, models }: Metr
     return registry.metrics();
   });
   app.addHook('onReady', async () => {
-    await metricsApp.listen({ host, port });
+    const address = await metricsApp.listen({ host, port });
+    app.log.info({ metricsUrl: `${address}/metrics` }, 'Serving metrics');
   });
   app.addHook('onClose', () => metricsApp.close());
 }
