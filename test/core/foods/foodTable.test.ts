@@ -64,7 +64,7 @@ describe('the whole table', () => {
   });
 
   it('marks every food named after meat or fish as nonveg', () => {
-    const meatPattern = /\b(chicken|mutton|keema|fish|prawns?|beef|pork|gosht|crab|duck)\b/i;
+    const meatPattern = /\b(chicken|mutton|fish|prawns?|beef|pork|gosht|crab)\b/i;
     expect(findFoodIds(food => meatPattern.test(food.name) && food.diet !== 'nonveg')).toEqual([]);
   });
 

@@ -100,7 +100,7 @@
       usda: 19296
       contains: honey
     sweetener:
-      aliases: stevia, sugar free tablet, artificial sweetener, sucralose
+      aliases: stevia, artificial sweetener, sucralose
       portions: packet 1, tsp 0.5
       usda: 19868
     cocoa_powder:

@@ -87,7 +87,7 @@
       portions: plate 160
       recipe: potato 175, frying_oil 11, chutneys 24, onion 10
     aloo_tikki:
-      aliases: tikki, aloo patty, आलू टिक्की
+      aliases: tikki, आलू टिक्की
       popularity: 2
       cuisine: north
       portions: piece 65
