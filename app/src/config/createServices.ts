@@ -10,6 +10,7 @@ export function createServices(apiBaseUrl: string, device: Device): Services {
   // The default probes of netinfo and of Android call Google, and say nothing about our server.
   NetInfo.configure({
     reachabilityUrl: `${apiBaseUrl.replace(/\/$/, '')}/reachability`,
+    reachabilityTest: async response => response.status === 204,
     useNativeReachability: false,
   });
   return {

@@ -1,5 +1,10 @@
 import type { Account } from '@katori/core/schemas/account.schemas';
 
+export const UNVERIFIED_ADDRESS_WARNING =
+  'If you never verified this address, the code starts a new, empty diary.';
+export const NEW_ACCOUNT_MESSAGE =
+  'No account had verified this address, so we started a new one for you.';
+
 interface EmailTask {
   title: string;
   introduction: string;

@@ -2,14 +2,12 @@ import type { ReactElement } from 'react';
 import { OneTimeCodeFlow } from '../../components/Account/OneTimeCodeFlow';
 import { InnerHeader } from '../../components/InnerHeader';
 import { Screen } from '../../components/Screen';
+import { NEW_ACCOUNT_MESSAGE, UNVERIFIED_ADDRESS_WARNING } from '../../helpers/account.helper';
 import { showToast } from '../../helpers/toast.helper';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useServices } from '../../hooks/useServices';
 import type { AuthScreenProps } from '../../navigation/auth.types';
 import { startSession } from '../../store/sessionThunks';
-
-const NEW_ACCOUNT_MESSAGE =
-  'No account had verified this address, so we started a new one for you.';
 
 export function ResetPasswordScreen({ route }: AuthScreenProps<'ResetPassword'>): ReactElement {
   const { api } = useServices();
@@ -17,7 +15,7 @@ export function ResetPasswordScreen({ route }: AuthScreenProps<'ResetPassword'>)
   return (
     <Screen header={<InnerHeader title="Reset password" />}>
       <OneTimeCodeFlow
-        introduction="We'll e-mail you a code so that you can choose a new password. Your other phones will be signed out."
+        introduction={`We'll e-mail you a code to set a new password, which signs out your other phones. ${UNVERIFIED_ADDRESS_WARNING}`}
         initialAddress={route.params.email}
         asksForPassword
         submitLabel="Save and sign in"

@@ -38,7 +38,7 @@ export function SignInScreen({ navigation, route }: AuthScreenProps<'SignIn'>): 
       {method === 'password' ? (
         <PasswordSignIn isSignUp={isSignUp} initialEmail={address} onEmailChange={setAddress} />
       ) : (
-        <CodeSignIn initialAddress={address} onAddressChange={setAddress} />
+        <CodeSignIn isSignUp={isSignUp} initialAddress={address} onAddressChange={setAddress} />
       )}
       {method === 'password' && !isSignUp && (
         <Button
@@ -47,11 +47,13 @@ export function SignInScreen({ navigation, route }: AuthScreenProps<'SignIn'>): 
           onPress={() => navigation.navigate('ResetPassword', { email: address })}
         />
       )}
-      <Button
-        label={isSignUp ? 'I already have an account' : "I'm new to Katori"}
-        variant="outline"
-        onPress={() => navigation.setParams({ mode: isSignUp ? 'signIn' : 'signUp' })}
-      />
+      {method === 'password' && (
+        <Button
+          label={isSignUp ? 'I already have an account' : "I'm new to Katori"}
+          variant="outline"
+          onPress={() => navigation.setParams({ mode: isSignUp ? 'signIn' : 'signUp' })}
+        />
+      )}
     </Screen>
   );
 }

@@ -23,7 +23,7 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>): React
           </AppText>
         </AppText>
         <AppText variant="title" weight="regular" color="textSecondary">
-          Know what's on your thali. Snap it, say it or type it.
+          Know what's on your thali.{'\n'}Snap it, say it or type it.
         </AppText>
       </Column>
 
@@ -59,7 +59,7 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>): React
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingHorizontal: spacing.sm, paddingTop: spacing.xl, maxWidth: 300 },
+  heading: { paddingHorizontal: spacing.sm, paddingTop: spacing.xl },
   wordmark: { fontSize: 56, lineHeight: 72 },
   artwork: { flexGrow: 1, minHeight: 240, marginHorizontal: -spacing.lg },
   thali: { position: 'absolute', top: 0, bottom: 0, left: spacing.xl, right: spacing.xl },
