@@ -64,7 +64,7 @@ export function FrequentFoods({ autoSavedMeal }: FrequentFoodsProps): ReactEleme
     <>
       {unlistedItems.length > 0 && <Card title="Just added">{unlistedItems.map(renderItem)}</Card>}
       {sections.map(({ title, amounts }) => (
-        <Card key={title} title={title}>
+        <Card key={title} title={title} role="group" aria-label={title}>
           {amounts.flatMap(renderFood)}
         </Card>
       ))}
