@@ -1,3 +1,5 @@
+import type { Unit } from '../foods/food.types';
+import { getSynonyms } from '../search/synonyms';
 import { hasExplicitCount, isMetric } from './mergeAmounts';
 import type { Mention, StatedAmount } from './term.types';
 
@@ -46,10 +48,21 @@ function combinePair(first: StatedAmount, second: StatedAmount, isLeading: boole
   return { ...combined, unit: first.unit ?? second.unit };
 }
 
+/** Returns the unit that a name implies for a bare count, as in "2 cheese slices" or "3 egg omelette". */
+function findImpliedUnit({ food, words }: Mention): Unit | undefined {
+  if (food?.category === 'egg') {
+    return words.some(word => getSynonyms('egg').includes(word)) ? 'piece' : food.portions[0].unit;
+  }
+  return food?.portions.find(({ unit }) => words.includes(unit))?.unit;
+}
+
 /** Merges everything that the text says about the amount of `mention`. */
 export function combineAmounts(mention: Mention): StatedAmount {
-  return mention.amounts.reduce<StatedAmount>(
+  const amount = mention.amounts.reduce<StatedAmount>(
     (combined, term) => combinePair(combined, term.amount, term.start < mention.start),
     {},
   );
+  return hasExplicitCount(amount)
+    ? { ...amount, unit: amount.unit ?? findImpliedUnit(mention) }
+    : amount;
 }

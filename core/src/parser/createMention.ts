@@ -51,6 +51,7 @@ export function createMention(parts: NamePart[], index: FoodIndex): Mention {
     return {
       ...mention,
       food: first.food,
+      conjunction: first.conjunction,
       confidence: getMatchConfidence(first.cost, first.words.length),
     };
   }

@@ -7,8 +7,10 @@ import { findNeighbour, hasRole, splitClauses } from './termQueries';
 import {
   DISH_TYPE_WORDS,
   FILLED_DISH_WORDS,
+  FLAVOUR_WORDS,
   INGREDIENT_WORDS,
   isClassWord,
+  MENU_CATEGORIES,
   PREPARATION_WORDS,
   PROTEIN_WORDS,
   SIDE_DISH_WORDS,
@@ -46,6 +48,9 @@ function continuesName(
   if (left.food.category === 'user' || right.food.category === 'user') {
     return false;
   }
+  if (FLAVOUR_WORDS.has(left.words.join(' ')) && !isInList && !isBasicIngredient(right.food)) {
+    return true;
+  }
   if (!isIngredient(left)) {
     return isLinked || (!isInList && right.words.length === 1 && FILLED_DISH_WORDS.has(lastWord));
   }
@@ -58,7 +63,8 @@ function continuesName(
   const isPlainSideDish = right.words.length === 1 && SIDE_DISH_WORDS.has(lastWord);
   return isPlainSideDish
     ? left.food.category === 'vegetable' || left.food.mealTypes.length === 0
-    : [DISH_TYPE_WORDS, PREPARATION_WORDS].some(words => words.has(lastWord));
+    : MENU_CATEGORIES.includes(right.food.category) ||
+        [DISH_TYPE_WORDS, PREPARATION_WORDS].some(words => words.has(lastWord));
 }
 
 /** An everyday word belongs to a dish name only if some name has it, like the "red" of "red dosa". */
@@ -84,7 +90,9 @@ function groupClause(clause: Term[], index: FoodIndex): Term[] {
 
   clause.forEach((term, position) => {
     const isNegated = grouped.at(-1)?.kind === 'negation' && parts[0]?.kind === 'food';
-    if (hasRole(term, 'link') && parts.length > 0 && !isNegated) {
+    const isInsideName =
+      hasRole(term, 'link') || (!hasFood && hasRole(term, 'grammar', 'descriptor'));
+    if (isInsideName && parts.length > 0 && !isNegated) {
       return;
     }
     if (

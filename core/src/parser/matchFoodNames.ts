@@ -8,14 +8,17 @@ import {
 } from '../search/foodIndex';
 import { matchWord, SPELLING_VARIANT_COST, type WordMatches } from '../search/matchWord';
 import { getSingular } from '../search/wordForms';
+import { MAX_VARIANT_COST } from './confidence';
 import { findKeyword, isFamiliarWord, matchKeyword } from './keywords';
 import type { FoodMatch, Keyword, Token } from './term.types';
-import { findAdditive } from './vocabulary/dishWords';
+import { hasRole } from './termQueries';
+import { findAdditive, PREPARATION_WORDS } from './vocabulary/dishWords';
 
 /** A word that is a whole name has no neighbour to confirm it, so it must be a closer match. */
 const MAX_SINGLE_WORD_COST = 0.24;
 const MAX_NAME_COST = 0.55;
 const REORDERED_COST = 0.06;
+const OMITTED_CONJUNCTION_COST = 0.02;
 const RESPACED_COST = 0.02;
 const MAX_RESPACED_WORD_COUNT = 4;
 
@@ -44,8 +47,33 @@ function isNegatedAdditive(tokens: Token[], position: number): boolean {
   );
 }
 
-/** "Rise" is an ordinary word, except in "1 bowl of rise". */
-function getMaxSingleWordCost(tokens: Token[], position: number, word: string): number {
+/** True for the brand of "had a Cadbury" or the unit of "4 cloves", which have no food to describe. */
+function standsAlone(tokens: Token[], position: number): boolean {
+  const [previous, next] = [position - 1, position + 1].map(index =>
+    findKeyword(tokens[index]?.word ?? '.'),
+  );
+  const startsPhrase =
+    previous?.kind === 'separator' || previous?.kind === 'number' || hasRole(previous, 'eating');
+  return startsPhrase && (next?.kind === 'separator' || tokens[position + 1]?.word === 'for');
+}
+
+/** Returns how closely `tokens[position]` must match a one-word name, or -1 when it cannot be one. */
+function getMaxSingleWordCost(tokens: Token[], position: number, index: FoodIndex): number {
+  const word = tokens[position]?.word ?? '';
+  const keyword = findKeyword(word);
+  if (keyword) {
+    return (keyword.kind === 'unit' || hasRole(keyword, 'descriptor')) &&
+      standsAlone(tokens, position)
+      ? 0
+      : -1;
+  }
+  if (PREPARATION_WORDS.has(word)) {
+    return 0;
+  }
+  if (index.namesByWord.has(word) && !isFamiliarWord(word)) {
+    return MAX_VARIANT_COST;
+  }
+  // "Rise" is an ordinary word, except in "1 bowl of rise".
   const previousPosition = tokens[position - 1]?.word === 'of' ? position - 2 : position - 1;
   const followsUnit = findKeyword(tokens[previousPosition]?.word ?? '')?.kind === 'unit';
   return isFamiliarWord(word) && !followsUnit ? SPELLING_VARIANT_COST - 0.01 : MAX_SINGLE_WORD_COST;
@@ -65,7 +93,7 @@ export function createNameTokens(tokens: Token[], index: FoodIndex): NameToken[]
       word,
       keyword,
       matches,
-      maxSingleWordCost: getMaxSingleWordCost(tokens, position, word),
+      maxSingleWordCost: getMaxSingleWordCost(tokens, position, index),
       isNegatedAdditive: isNegatedAdditive(tokens, position),
     };
   });
@@ -100,6 +128,7 @@ function matchName(name: FoodName, tokens: NameToken[], start: number): NameMatc
       return undefined;
     }
   }
+  match.cost += name.conjunction === match.conjunction ? 0 : OMITTED_CONJUNCTION_COST;
   if (match.words.every((word, position) => word === name.words[position])) {
     return match;
   }
@@ -142,7 +171,7 @@ function isAcceptable(match: NameMatch, span: NameToken[]): boolean {
     return span.some(({ keyword, word }) => keyword?.kind !== 'number' && !/^\d/.test(word));
   }
   if (first && span.length === 1) {
-    return !first.keyword && match.cost <= first.maxSingleWordCost;
+    return match.cost <= first.maxSingleWordCost;
   }
   return match.cost <= MAX_NAME_COST && !span.some(token => token.isNegatedAdditive);
 }

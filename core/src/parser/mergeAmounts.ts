@@ -96,10 +96,9 @@ function resolveTarget(terms: Term[], position: number, term: AmountTerm): Amoun
   const { amount } = term;
   const previous = findNeighbour(terms, position, 'previous', isAdjective);
   const next = findNeighbour(terms, position, 'next', isAdjective);
-  if (
-    isBareCount(amount) &&
-    (hasRole(terms[position + 1], 'counted') || hasRole(previous, 'label'))
-  ) {
+  const isTimeOrPrice =
+    isBareCount(amount) && (hasRole(terms[position + 1], 'counted') || hasRole(previous, 'label'));
+  if (isTimeOrPrice || Object.keys(amount).length === 0) {
     return [];
   }
   if (hasRole(terms[position + 1], 'of')) {

@@ -1,52 +1,94 @@
 import type { FoodIndex } from '../search/foodIndex';
 import { getSynonyms } from '../search/synonyms';
+import { hasStatedUnit } from './foodTraits';
 import { containsAdditive, removeAdditive } from './foodVariants';
 import type { Mention, Term } from './term.types';
 import { hasRole, isMention, isSeparator } from './termQueries';
-import { findAdditive } from './vocabulary/dishWords';
+import { findAdditive, PIECE_NAMES, SET_MEAL_WORDS } from './vocabulary/dishWords';
 
-function isNamed(mention: Mention, word: string): boolean {
-  return getSynonyms(word).includes(mention.words.join(' '));
+const MIN_SET_MEAL_COMPONENT_COUNT = 3;
+
+function hasAmount(mention: Mention): boolean {
+  return mention.amounts.some(({ amount }) => amount.servingFactor === undefined);
+}
+
+/** True for "omelette of 2 eggs" and "chicken curry with 2 leg pieces". */
+function countsPiecesOf(dish: Mention, component: Mention): boolean {
+  return (
+    dish.food !== undefined &&
+    dish.food.category === component.food?.category &&
+    hasStatedUnit(dish.food, 'piece') &&
+    PIECE_NAMES.has(component.words.join(' ')) &&
+    !PIECE_NAMES.has(dish.words.join(' ')) &&
+    !dish.words.some(word => word === 'boiled' || word === 'white') &&
+    hasAmount(component)
+  );
 }
 
 /** Returns true when `dish` accounts for `component`, which then needs no item of its own. */
 function mergeComponent(dish: Mention, component: Mention, index: FoodIndex): boolean {
-  const hasAmount = component.amounts.some(({ amount }) => amount.servingFactor === undefined);
-  if (dish.food?.category === 'egg' && !isNamed(dish, 'egg') && isNamed(component, 'egg')) {
-    const isEggCount = hasAmount && !dish.words.includes('white') && !dish.words.includes('boiled');
-    dish.amounts = isEggCount ? component.amounts : dish.amounts;
-    return isEggCount;
+  if (countsPiecesOf(dish, component)) {
+    dish.amounts = component.amounts.map(term => ({
+      ...term,
+      amount: { unit: 'piece', ...term.amount },
+    }));
+    return true;
   }
-  if (dish.food?.category !== 'drink') {
-    return !hasAmount && isNamed(component, 'water');
-  }
-  const additive = findAdditive(component.words.join(' '));
-  if (!additive || !containsAdditive(dish.food, additive)) {
-    return !hasAmount && isNamed(component, 'water');
+  const name = component.words.join(' ');
+  const additive = findAdditive(name);
+  if (dish.food?.category !== 'drink' || !additive || !containsAdditive(dish.food, additive)) {
+    return !hasAmount(component) && getSynonyms('water').includes(name);
   }
   // The stated milk or sugar replaces what the recipe has, or it would count twice.
-  if (hasAmount) {
+  if (hasAmount(component)) {
     removeAdditive(dish, additive, index);
   }
-  return !hasAmount;
+  return !hasAmount(component);
+}
+
+function introducesComponents(term: Term | undefined): boolean {
+  return isSeparator(term, 'with') || hasRole(term, 'apposition', 'of');
+}
+
+/** True for the thali of "thali with 3 roti, dal and rice", which its listed dishes replace. */
+function isItemisedSetMeal(sentence: Term[], position: number, { words }: Mention): boolean {
+  const next = sentence[position + 1];
+  if (
+    !SET_MEAL_WORDS.has(words.at(-1) ?? '') ||
+    !(introducesComponents(next) || hasRole(next, 'punctuation', 'eating'))
+  ) {
+    return false;
+  }
+  const components = sentence.slice(position + 1).filter(isMention);
+  const hasStaple = components.some(
+    ({ food }) => food?.category === 'rice' || food?.category === 'bread',
+  );
+  return hasStaple && components.length >= MIN_SET_MEAL_COMPONENT_COUNT;
 }
 
 /**
- * Returns the mentions of `sentence` without those that only describe the dish before them, as in
- * "tea with milk and sugar" or "omelette of 2 eggs".
+ * Returns the mentions of `sentence` without those that would count a food twice, such as the milk
+ * and sugar of "tea with milk and sugar".
  */
 export function mergeComponents(sentence: Term[], index: FoodIndex): Mention[] {
   const mentions: Mention[] = [];
   let dish: Mention | undefined;
-  for (const term of sentence) {
-    if (isSeparator(term, 'with') || hasRole(term, 'apposition')) {
+  sentence.forEach((term, position) => {
+    if (
+      isSeparator(term, 'with') ||
+      (introducesComponents(term) && isMention(sentence[position - 1]))
+    ) {
       dish = mentions.at(-1);
-    } else if (hasRole(term, 'of') && mentions.at(-1)?.end === term.start - 1) {
-      dish = mentions.at(-1);
-    } else if (isMention(term) && !(dish && mergeComponent(dish, term, index))) {
-      mentions.push(term);
-      dish = findAdditive(term.words.join(' ')) ? dish : undefined;
     }
-  }
+    if (!isMention(term) || isItemisedSetMeal(sentence, position, term)) {
+      return;
+    }
+    if (!dish || !mergeComponent(dish, term, index)) {
+      mentions.push(term);
+      const isAdditive = findAdditive(term.words.join(' ')) !== undefined;
+      const continuedDish = term.conjunction === 'with' ? term : undefined;
+      dish = isAdditive ? dish : continuedDish;
+    }
+  });
   return mentions;
 }

@@ -75,10 +75,10 @@ export function readTerms(tokens: Token[], index: FoodIndex): Term[] {
   for (let position = tokens.length - 1; position >= 0; position--) {
     for (const reading of listReadings(tokens, nameTokens, position, index)) {
       const cost = reading.cost + (bestReadings.get(position + reading.tokenCount)?.cost ?? 0);
-      // On a tie the later, shorter reading wins: a dish name's last words are its essential ones.
+      // On a tie the longer first term wins: "paneer tikka | roll", not "paneer | tikka roll".
       const best = bestReadings.get(position);
       const isTie = best !== undefined && Math.abs(cost - best.cost) < 1e-9;
-      if (!best || (isTie ? reading.tokenCount < best.tokenCount : cost < best.cost)) {
+      if (!best || (isTie ? reading.tokenCount > best.tokenCount : cost < best.cost)) {
         bestReadings.set(position, { ...reading, cost });
       }
     }

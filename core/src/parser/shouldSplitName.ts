@@ -3,6 +3,7 @@ import { isCountable } from './foodTraits';
 import { matchKeyword } from './keywords';
 import { matchFoodNames, type NameMatch, type NameToken } from './matchFoodNames';
 import type { Token } from './term.types';
+import { MENU_CATEGORIES } from './vocabulary/dishWords';
 
 interface MatchContext {
   tokens: Token[];
@@ -59,6 +60,7 @@ function findParts(match: NameMatch, context: MatchContext): [NameMatch, NameMat
  * dish, but the 3 of "3 idli sambar" counts idlis, and "40 g oats with milk" weighs only the oats.
  */
 export function shouldSplitName(match: NameMatch, context: MatchContext): boolean {
+  const { tokens, position } = context;
   const isCombination = match.food.category === 'combination';
   const mayBeTwoFoods = isCombination || match.isReordered || match.conjunction === 'with';
   const parts = mayBeTwoFoods && match.food.category !== 'user' && findParts(match, context);
@@ -66,10 +68,10 @@ export function shouldSplitName(match: NameMatch, context: MatchContext): boolea
     return false;
   }
   if (match.isReordered) {
-    return true;
+    // "Momos chicken" names a filling, while "roti paneer" is a list.
+    return !MENU_CATEGORIES.includes(parts[0].food.category) && !parts[0].words.includes('biryani');
   }
 
-  const { tokens, position } = context;
   const leadingKind = getAmountKind(
     tokens,
     position - (tokens[position - 1]?.word === 'of' ? 2 : 1),

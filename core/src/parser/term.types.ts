@@ -109,6 +109,7 @@ export interface Mention extends TextSpan {
   /** `undefined` when the words match no food. */
   food: Food | undefined;
   words: string[];
+  conjunction?: string;
   confidence: number;
   /** Words of the dish name that the matched food does not explain. */
   unknownSpans: TextSpan[];

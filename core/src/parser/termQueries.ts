@@ -1,9 +1,9 @@
-import type { FillerRole, Mention, Separator, Term } from './term.types';
+import type { FillerRole, Keyword, Mention, Separator, Term } from './term.types';
 
 /** Bounds every scan for a neighbour, which keeps parsing linear in the length of the text. */
 const MAX_SKIPPED_TERM_COUNT = 8;
 
-export function hasRole(term: Term | undefined, ...roles: FillerRole[]): boolean {
+export function hasRole(term: Term | Keyword | undefined, ...roles: FillerRole[]): boolean {
   return term?.kind === 'filler' && roles.includes(term.role);
 }
 

@@ -39,7 +39,6 @@ const EXPANSIONS = new Map([
   ...['sugarless', 'sugarfree', 'unsweetened', 'pheeki', 'feeki', 'fiki', 'फीकी'].map(
     (word): [string, string[]] => [word, ['without', 'sugar']],
   ),
-  ['eggless', ['without', 'egg']],
 ]);
 
 const ABBREVIATION_PERIOD_PATTERN = /\b(tbsp|tsp|pcs?|nos|approx|rs|oz|pkt)\./gi;

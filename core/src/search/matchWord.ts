@@ -8,6 +8,8 @@ import { getIndicStems } from './wordForms';
 export const SPELLING_VARIANT_COST = 0.04;
 const SYNONYM_COST = 0.03;
 const MAX_EDITS_PER_LETTER = 0.3;
+/** A word of one name may still be another name's word with a different vowel: kabab and kebab. */
+const MAX_EDITS_PER_LETTER_OF_INDEXED_WORD = 0.1;
 
 /** First sounds that misspellings and regional spellings exchange. */
 const SIMILAR_INITIALS = ['aeiou', 'kgC', 'sCj', 'td', 'pbvf', 'gj'];
@@ -62,11 +64,14 @@ function addSpellingVariants(index: FoodIndex, word: string, matches: WordMatche
 
 function addMisspellings(index: FoodIndex, word: string, matches: WordMatches): void {
   const typed = { word, key: getPhoneticKey(word) };
+  const maxEditsPerLetter = index.namesByWord.has(word)
+    ? MAX_EDITS_PER_LETTER_OF_INDEXED_WORD
+    : MAX_EDITS_PER_LETTER;
   for (const initial of getSimilarInitials(typed.key.charAt(0))) {
     for (const indexed of index.wordsByInitial.get(initial) ?? []) {
       if (Math.abs(indexed.key.length - typed.key.length) <= 2) {
         const editsPerLetter = getEditsPerLetter(typed, indexed);
-        if (editsPerLetter <= MAX_EDITS_PER_LETTER) {
+        if (editsPerLetter <= maxEditsPerLetter) {
           addMatch(matches, indexed.word, SPELLING_VARIANT_COST + editsPerLetter);
         }
       }
@@ -81,9 +86,7 @@ export function matchWord(index: FoodIndex, word: string): WordMatches {
     return matches;
   }
   [word, ...getIndicStems(word)].forEach(form => addSpellingVariants(index, form, matches));
-  if (!index.namesByWord.has(word)) {
-    addMisspellings(index, word, matches);
-  }
+  addMisspellings(index, word, matches);
   for (const [matchedWord, cost] of [...matches]) {
     getSynonyms(matchedWord).forEach(synonym => addMatch(matches, synonym, cost + SYNONYM_COST));
   }

@@ -17,7 +17,7 @@ const SYNONYM_GROUPS = splitList(`
   sesame til, date khajur, fig anjeer, saffron kesar, jaggery gur gud, corn makki makai,
   chicken murg murgh murgi kozhi kodi koli chkn, mutton gosht goat lamb mangsho,
   fish machli macher machh meen chepa, prawn shrimp jhinga chingri chemmeen royyala,
-  egg anda mutta muttai dim dimer guddu, curd dahi yogurt yoghurt thayir perugu mosaru,
+  egg anda ande mutta muttai dim dimer guddu, curd dahi yogurt yoghurt thayir perugu mosaru,
   milk doodh, water pani paani, butter makhan, rice chawal bhat bhaat sadam annam, tea chai, coffee kaapi,
   roti chapati phulka, dal lentil pappu paruppu, toor arhar tur tuvar, moong mung,
   chickpea chana chole, semolina sooji suji rava, wheat atta, ragi nachni, sago sabudana,
@@ -25,7 +25,9 @@ const SYNONYM_GROUPS = splitList(`
   sabzi bhaji shaak tarkari palya poriyal, curry gravy masala jhol salan kura, fry fried,
   roast roasted, steam steamed, boil boiled ubla uble, grill grilled, pickle achar,
   shake milkshake, biscuit cookie, roll wrap frankie, pakora pakoda bhajiya bajji fritter,
-  kheer payasam payesh, chilla cheela, omelette omelet, chocolate choco
+  kheer payasam payesh, chilla cheela, omelette omelet, chocolate choco, ice iced,
+  paratha parantha, khichdi khichri, biryani briyani, pulao pulav pilaf, laddu ladoo, kadai karahi, pav pao,
+  sukka chukka, vada vadai wada vade, dosa dosai dose
 `).map(group => group.split(' '));
 
 const SYNONYMS = new Map(SYNONYM_GROUPS.flatMap(group => group.map(word => [word, group])));

@@ -11,12 +11,11 @@ const ENGLISH_PLURALS: [RegExp, string][] = [
   [/([^s])s$/, '$1'],
 ];
 
-/** Hindi, Marathi, Telugu, Tamil, Kannada, Malayalam and Bengali plural and case endings. */
+/** Hindi, Marathi, Telugu, Tamil, Kannada and Malayalam plural and conjunctive endings. */
 const INDIC_INFLECTIONS: [RegExp, string][] = [
   [/i?yaa?n?$|iyon$/, 'i'],
-  [/(e|ey|on|ai)$/, 'a'],
-  [/(lu|galu|kal|gal|um|yum|vum|er|ta)$/, ''],
-  [/([aiou])r$/, '$1'],
+  [/ey?$/, 'a'],
+  [/(lu|galu|kal|gal|um|yum|vum)$/, ''],
 ];
 
 /** Returns the singular of a normalised English `word`, or `word` itself. */

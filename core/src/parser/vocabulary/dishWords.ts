@@ -44,6 +44,28 @@ export const INGREDIENT_WORDS = createWordSet(`
   oat, quinoa, millet, ragi, bajra, jowar, moong, chana, sprout, sabudana, sattu
 `);
 
+/** Words that flavour or qualify whatever dish follows them, as in "garlic fried rice". */
+export const FLAVOUR_WORDS = createWordSet(`
+  veg, vegetable, veggie, ginger, garlic, jeera, chilli, pepper, lemon, mint, pudina, elaichi, cinnamon,
+  hazelnut, vanilla, cheese, honey, jaggery, coconut, onion, tomato
+`);
+
+/** What the pieces of an egg, meat or fish dish are called. */
+export const PIECE_NAMES = createWordSet(`
+  egg, anda, ande, whole egg, chicken, chicken piece, leg piece, chicken leg, mutton, mutton piece, fish, fish piece
+`);
+
+export const SET_MEAL_WORDS = createWordSet('thali, meals, sadya');
+
+/** Dishes that menus offer with a choice of main ingredient. */
+export const MENU_CATEGORIES: FoodCategory[] = [
+  'indoChinese',
+  'western',
+  'streetFood',
+  'soup',
+  'alcohol',
+];
+
 /** Foods whose names are also ordinary words, as in "what is the date". */
 export const AMBIGUOUS_WORDS = createWordSet(`
   date, roll, wrap, toast, chip, jam, mint, nut, orange, apple, water, oil, salt, cream, ham, chat, pan,
@@ -67,6 +89,7 @@ const CATEGORIES_BY_CLASS_WORDS: [string, FoodCategory[]][] = [
   ['bread, flatbread, roti, chapati', ['bread']],
   ['biscuit, cookie, chip, noodle, chocolate, namkeen, cereal', ['packaged']],
   ['noodle, pasta', ['indoChinese', 'western']],
+  ['dry, gravy', ['indoChinese', 'chicken', ...MAIN_DISHES]],
   ['rice', ['rice']],
   ['dal, lentil, bean', ['dal']],
   ['fruit', ['fruit']],

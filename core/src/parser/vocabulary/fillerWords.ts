@@ -10,9 +10,9 @@ const DESCRIPTORS = `
   local, organic, natural, pure, healthy, light, heavy, hearty, quick, rich, tasty, yummy, yum,
   delicious, nice, good, great, amazing, awesome, lovely, refreshing, favourite, favorite, fav, spicy,
   spiced, mild, tangy, salty, salted, unsalted, savoury, savory, crispy, crisp, crunchy, soft, fluffy,
-  creamy, juicy, thick, thin, strong, kadak, ripe, chopped, sliced, diced, grated, minced, mashed,
+  creamy, juicy, thick, thin, strong, kadak, ripe, ripe raw, chopped, sliced, diced, grated, minced, mashed,
   crushed, shredded, peeled, cubed, cut, finely, thinly, soaked, washed, ground, toasted, melted, frozen,
-  canned, boneless, skinless, stuffed, loaded, assorted, side, desi, to taste, as needed, as required,
+  canned, eggless, boneless, skinless, stuffed, loaded, assorted, side, desi, to taste, as needed, as required,
   less sugar, low sugar, less sweet, less salt, low salt, less spicy, kam chini, kam cheeni, chini kam,
   cheeni kam, kam namak, kam meetha, kam meethi, garam, garma, garmagaram, thanda, thandi, taza, taaza,
   sada, sadi, saada, saadi, teekha, teekhi, bheege, bhige, bhigoye, patli, patla, hua, hui, hue, huye,
@@ -35,7 +35,7 @@ const EATING_WORDS = `
   piya, pi, pee, piyi, piye, peeya, liya, li, liye, lia, banaya, banayi, banai, bana, bani, mangaya,
   khalla, khalli, khalle, ghetla, ghetli, pyaylo, khadhu, khadhi, khadha, khadhe, pidhu, pidhi, peeti,
   khelam, kheyechi, kheyechhi, saapten, sapten, saptten, saapitten, sappitten, kudichen, tinnanu, thinnanu,
-  tinna, thinna, tagenu, taganu, thaaganu, tinde, thinde, kudide, kazhichu, kudichu,
+  tinna, thinna, tagenu, taganu, thaaganu, thinde, kudide, kazhichu, kudichu,
   खाई, खाए, खाईं, खायीं, लिए, बनाई, খেয়েছি, சாப்பிட்டேன், குடித்தேன், తాగాను, കഴിച്ചു, കുടിച്ചു, ತಿಂದೆ`;
 
 const GRAMMAR_WORDS = `

@@ -100,7 +100,7 @@ export const UNIT_WORDS: KeywordEntries = [
   [{ kind: 'size', factor: 0.5 }, 'tiny, mini, very small, extra small, bite size, bite sized'],
   [
     { kind: 'size', factor: 0.7 },
-    'small, smallish, sml, chota, choti, chote, chhota, chhoti, chhote, choto, chinna, cheriya, lahan, sanna',
+    'small, smallish, sml, chota, choti, chote, chhota, chhoti, chhote, choto, chinna, cheriya, lahan',
   ],
   [{ kind: 'size', factor: 1 }, 'medium, med, regular, normal, standard, average, moderate, level'],
   [
