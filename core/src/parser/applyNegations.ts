@@ -39,11 +39,9 @@ function continuesNegation(terms: Term[], position: number, negated: Set<Term>):
   if (!isMention(term) || !isMention(previous) || !negated.has(previous)) {
     return false;
   }
-  const isWord = separator !== undefined && separator.end - separator.start > 1;
   return (
     isSeparator(separator, 'or') ||
-    (isSeparator(separator, 'list') &&
-      isWord &&
+    (isSeparator(separator, 'and') &&
       isAdditive(previous) &&
       isAdditive(term) &&
       term.food?.category !== 'egg')

@@ -119,6 +119,17 @@ function getDetachedAmounts(clause: Term[]): AmountTerm[] {
   });
 }
 
+/** True for "ended up eating two", whose amount counts none of its own words. */
+function isRemarkOnEating(clause: Term[]): boolean {
+  const amountPosition = clause.findIndex(isAmount);
+  return (
+    clause.some(term => hasRole(term, 'eating')) &&
+    clause.every(
+      (term, position) => !isMention(term) || (term.isFamiliar && position < amountPosition),
+    )
+  );
+}
+
 /** Gives each amount of `terms` to the mention that it measures. */
 export function assignAmounts(terms: Term[]): void {
   let previousMention: Mention | undefined;
@@ -126,13 +137,13 @@ export function assignAmounts(terms: Term[]): void {
   for (const clause of splitClauses(terms)) {
     const mentions = clause.filter(isMention);
     const [firstMention] = mentions;
-    if (firstMention) {
+    if (firstMention && !isRemarkOnEating(clause)) {
       assignWithinClause(clause, mentions);
       if (firstMention.amounts.length === 0) {
-        firstMention.amounts = pendingAmounts;
+        firstMention.amounts = pendingAmounts.filter(({ amount }) => !isBareCount(amount));
       }
       pendingAmounts = [];
-      previousMention = mentions.at(-1);
+      previousMention = mentions.filter(({ isFamiliar }) => !isFamiliar).at(-1) ?? previousMention;
     } else {
       (previousMention?.amounts ?? pendingAmounts).push(...getDetachedAmounts(clause));
     }

@@ -13,7 +13,7 @@ function combineCounts(
     return { count: firstCount + secondCount };
   }
   // "2 plates of 6 momos" multiplies, while "1 plate momos (6 pieces)" restates.
-  if (isLeading || second.isEach) {
+  if ((isLeading && (first.unit || firstCount < 1 || secondCount < 1)) || second.isEach) {
     return { count: firstCount * secondCount, unit: second.unit };
   }
   // "2 bowls of rice, ate half".

@@ -42,6 +42,7 @@ export function createMention(parts: NamePart[], index: FoodIndex): Mention {
     words: parts.flatMap(getWords),
     confidence: CONFIDENCE.doubtful,
     unknownSpans: [],
+    isFamiliar: parts.every(part => part.kind === 'word' && part.isFamiliar),
     amounts: [],
     styles: [],
     start: first?.start ?? 0,
@@ -55,7 +56,7 @@ export function createMention(parts: NamePart[], index: FoodIndex): Mention {
       confidence: getMatchConfidence(first.cost, first.words.length),
     };
   }
-  if (!parts.some(isEvidenceOfDish)) {
+  if (mention.isFamiliar || !parts.some(isEvidenceOfDish)) {
     return mention;
   }
 

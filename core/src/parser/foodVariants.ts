@@ -74,8 +74,12 @@ export function chooseVariant(
 ): { food: Food; isSubstitute: boolean } {
   const isCooked = styles.includes('cooked') || styles.includes('fried');
   const isRawIngredient = food.mealTypes.length === 0;
+  // "Dry dal" is uncooked, while "dry chicken" only has no gravy.
+  const isDryGrain =
+    styles.includes('dry') && ['dal', 'rice', 'staple', 'western'].includes(food.category);
   if (
     styles.includes('raw') ||
+    isDryGrain ||
     (mode === 'ingredients' && !isCooked && !words.some(isCookingWord))
   ) {
     const raw = findVariant(food, 'raw');

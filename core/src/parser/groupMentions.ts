@@ -2,6 +2,7 @@ import type { FoodIndex } from '../search/foodIndex';
 import { getSingular } from '../search/wordForms';
 import { createMention, type NamePart } from './createMention';
 import { isBasicIngredient } from './foodTraits';
+import { hasExplicitCount } from './mergeAmounts';
 import type { FoodTerm, Term } from './term.types';
 import { findNeighbour, hasRole, splitClauses } from './termQueries';
 import {
@@ -20,8 +21,11 @@ import {
 const MAX_NAME_PART_COUNT = 6;
 
 function isIngredient({ food, words }: FoodTerm): boolean {
+  const isNamedDal =
+    food.category === 'dal' && words.length > 1 && /^(dh?al|gram)$/.test(words.at(-1) ?? '');
   return (
     isBasicIngredient(food) ||
+    isNamedDal ||
     words.every(word => PROTEIN_WORDS.has(word) || INGREDIENT_WORDS.has(word))
   );
 }
@@ -33,6 +37,9 @@ function continuesName(
   isLinked: boolean,
   isInList: boolean,
 ): boolean {
+  if (right.isEmoji) {
+    return false;
+  }
   const lastWord = right.words.at(-1) ?? '';
   const left = parts.at(-1);
   if (left?.kind !== 'food') {
@@ -67,13 +74,21 @@ function continuesName(
         [DISH_TYPE_WORDS, PREPARATION_WORDS].some(words => words.has(lastWord));
 }
 
-/** An everyday word belongs to a dish name only if some name has it, like the "red" of "red dosa". */
+/** An everyday word counts only if it has an amount, or qualifies a food as it does in other names. */
 function isNamePart(clause: Term[], position: number, index: FoodIndex): boolean {
   const term = clause[position];
   if (term?.kind !== 'word' || !term.isFamiliar) {
     return term?.kind === 'food' || term?.kind === 'word';
   }
-  return clause[position + 1]?.kind === 'food' && index.namesByWord.has(getSingular(term.word));
+  const [previous, next] = [clause[position - 1], clause[position + 1]];
+  if (
+    previous?.kind === 'amount' &&
+    hasExplicitCount(previous.amount) &&
+    (!next || next.kind === 'amount')
+  ) {
+    return clause[position - 2]?.kind !== 'food';
+  }
+  return next?.kind === 'food' && index.namesByWord.has(getSingular(term.word));
 }
 
 function groupClause(clause: Term[], index: FoodIndex): Term[] {

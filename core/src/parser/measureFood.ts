@@ -11,6 +11,8 @@ import type { StatedAmount } from './term.types';
 
 /** Used when the table has no piece weight for a dish, as in "3 pieces of paneer curry". */
 const PIECES_PER_SERVING = 3;
+const QUARTER_BOTTLE_ML = 180;
+const DOUBLE_SIZE_FACTOR = 1.4;
 const COUNTED_UNITS: Unit[] = ['piece', 'slice'];
 
 interface Measurement {
@@ -61,12 +63,8 @@ function measureHousehold(
   amount: StatedAmount,
   portionSizes?: PortionSizes,
 ): Measurement {
-  const { times = 1, sizeFactor = 1, servingFactor = 1 } = amount;
-  // "A few" counts only what can be counted.
-  const isVague =
-    amount.isCountImplicit && amount.count !== 1 && !amount.unit && !isCountable(food);
-  const count = isVague ? undefined : amount.count;
-  const unit = getUnit(food, { ...amount, count });
+  const { count, times = 1, sizeFactor = 1, servingFactor = 1 } = amount;
+  const unit = getUnit(food, amount);
   const qty = (count ?? food.servingQuantity * servingFactor) * times;
 
   const isEstimate = getUnitGrams(food, unit, portionSizes) === undefined;
@@ -84,12 +82,31 @@ function measureHousehold(
   return { foodAmount: changeGrams(measured, (measured.grams ?? 0) * factor), isEstimate };
 }
 
+/** Rewrites the bare counts that mean something else for `food`. */
+function interpretCount(food: Food, amount: StatedAmount): StatedAmount {
+  if (!isBareCount(amount)) {
+    return amount;
+  }
+  if (amount.count === 1 / 4 && hasStatedUnit(food, 'peg')) {
+    return { ml: QUARTER_BOTTLE_ML };
+  }
+  if (!amount.isCountImplicit || amount.count === 1 || food.category === 'egg') {
+    return amount;
+  }
+  // A "double burger" is one large burger, and "a few" counts only what can be counted.
+  if (amount.count === 2) {
+    return isCountable(food) ? { ...amount, count: 1, sizeFactor: DOUBLE_SIZE_FACTOR } : amount;
+  }
+  return isCountable(food) ? amount : { ...amount, count: undefined };
+}
+
 /** Computes the weight and nutrients of `amount`. The caller checks the result against the limits. */
 export function measureFood(
   food: Food,
-  amount: StatedAmount,
+  statedAmount: StatedAmount,
   portionSizes?: PortionSizes,
 ): Measurement {
+  const amount = interpretCount(food, statedAmount);
   if (isMetric(amount)) {
     return { foodAmount: measureMetric(food, amount, portionSizes), isEstimate: false };
   }

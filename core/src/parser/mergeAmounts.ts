@@ -56,6 +56,13 @@ function extendAmount(amount: StatedAmount, term: Term): StatedAmount | undefine
       return hasMeasure(amount) || hasExplicitCount(amount)
         ? undefined
         : { servingFactor: term.factor };
+    case 'andAHalf':
+      return {
+        ...amount,
+        count: (amount.count ?? 1) + 0.5,
+        isCountImplicit: false,
+        isPerUnit: isMetric(amount),
+      };
     case 'each':
       return { ...amount, isEach: true };
     case 'more':
@@ -98,7 +105,12 @@ function resolveTarget(terms: Term[], position: number, term: AmountTerm): Amoun
   const next = findNeighbour(terms, position, 'next', isAdjective);
   const isTimeOrPrice =
     isBareCount(amount) && (hasRole(terms[position + 1], 'counted') || hasRole(previous, 'label'));
-  if (isTimeOrPrice || Object.keys(amount).length === 0) {
+  // The 2 of "Meal 2: oats".
+  const isHeading =
+    isBareCount(amount) &&
+    hasRole(next, 'punctuation') &&
+    (previous?.kind === 'word' || hasRole(previous, 'context', 'counted'));
+  if (isTimeOrPrice || isHeading || Object.keys(amount).length === 0) {
     return [];
   }
   if (hasRole(terms[position + 1], 'of')) {

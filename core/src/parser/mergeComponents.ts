@@ -1,3 +1,4 @@
+import { findRecipe } from '../foods/recipes';
 import type { FoodIndex } from '../search/foodIndex';
 import { getSynonyms } from '../search/synonyms';
 import { hasStatedUnit } from './foodTraits';
@@ -25,6 +26,19 @@ function countsPiecesOf(dish: Mention, component: Mention): boolean {
   );
 }
 
+/** True for "salad with cucumber" and "poha with onion". Added fat or sugar is never implied. */
+function isIngredientOf({ food: dish }: Mention, { food: component }: Mention): boolean {
+  const recipe = dish && findRecipe(dish.id);
+  if (!recipe || (component?.category !== 'vegetable' && component?.category !== 'fruit')) {
+    return false;
+  }
+  const saladCategory = component.category === 'fruit' ? 'fruit' : 'salad';
+  return (
+    dish.category === saladCategory ||
+    recipe.ingredients.some(({ name }) => name === component.name)
+  );
+}
+
 /** Returns true when `dish` accounts for `component`, which then needs no item of its own. */
 function mergeComponent(dish: Mention, component: Mention, index: FoodIndex): boolean {
   if (countsPiecesOf(dish, component)) {
@@ -37,7 +51,10 @@ function mergeComponent(dish: Mention, component: Mention, index: FoodIndex): bo
   const name = component.words.join(' ');
   const additive = findAdditive(name);
   if (dish.food?.category !== 'drink' || !additive || !containsAdditive(dish.food, additive)) {
-    return !hasAmount(component) && getSynonyms('water').includes(name);
+    return (
+      !hasAmount(component) &&
+      (getSynonyms('water').includes(name) || isIngredientOf(dish, component))
+    );
   }
   // The stated milk or sugar replaces what the recipe has, or it would count twice.
   if (hasAmount(component)) {

@@ -49,7 +49,8 @@ function extendNumber(
     offset => reader.getTerm(position + termCount + offset)?.kind === 'food',
   );
   const hasOwnAmount = ['number', 'unit'].includes(reader.getTerm(position - 3)?.kind ?? '');
-  if (addend > 0 && addend < 1 && !(followsFood && precedesFood && !hasOwnAmount)) {
+  const isMixedFraction = addend > 0 && addend < 1 && (termCount === 2 || !/[a-z]/.test(text));
+  if (isMixedFraction && !(followsFood && precedesFood && !hasOwnAmount)) {
     return { value: value + addend, termCount };
   }
   if (!isSpelledOut(reader, position - 1) || !isSpelledOut(reader, position + termCount - 1)) {

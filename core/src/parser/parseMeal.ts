@@ -12,6 +12,8 @@ import { mergeNumbers } from './mergeNumbers';
 import type { ParsedMeal, ParseOptions, TextSpan } from './parser.types';
 import { readTerms } from './readTerms';
 import { rejectFalseFoods } from './rejectFalseFoods';
+import { resolveEmoji } from './resolveEmoji';
+import { shareDishTypes } from './shareDishTypes';
 import type { Mention, Term } from './term.types';
 import { isSeparator, splitTerms } from './termQueries';
 import { tokenizeText } from './tokenizeText';
@@ -20,7 +22,11 @@ import { findAdditive } from './vocabulary/dishWords';
 function readSentences(text: string, index: FoodIndex): Term[][] {
   const terms = readTerms(tokenizeText(text), index);
   const termsWithAmounts = mergeAmounts(mergeNumbers(terms, text));
-  const termsWithMentions = groupMentions(rejectFalseFoods(termsWithAmounts, text), index);
+  const termsWithFoods = shareDishTypes(
+    resolveEmoji(rejectFalseFoods(termsWithAmounts, text)),
+    index,
+  );
+  const termsWithMentions = groupMentions(termsWithFoods, index);
   return splitTerms(termsWithMentions, term => isSeparator(term, 'sentence'));
 }
 

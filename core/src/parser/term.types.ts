@@ -16,7 +16,8 @@ export type Measure =
   | { ml: number }
   | { times: number };
 
-export type Style = 'raw' | 'cooked' | 'fried' | 'home' | 'restaurant' | 'lightOil' | 'extraOil';
+export type Style =
+  'raw' | 'dry' | 'cooked' | 'fried' | 'home' | 'restaurant' | 'lightOil' | 'extraOil';
 
 /**
  * Fillers carry no food or amount, but decide what a number or a negation refers to:
@@ -39,7 +40,7 @@ export type FillerRole =
   | 'apposition'
   | 'punctuation';
 
-export type Separator = 'sentence' | 'list' | 'or' | 'with';
+export type Separator = 'sentence' | 'list' | 'and' | 'or' | 'with';
 
 export type Keyword =
   /** An article such as "a" is an implicit number: any other count overrides it. */
@@ -49,6 +50,7 @@ export type Keyword =
   | { kind: 'unit'; measure: Measure; needsCount: boolean }
   | { kind: 'size'; factor: number }
   | { kind: 'servingFactor'; factor: number }
+  | { kind: 'andAHalf' }
   | { kind: 'each' }
   | { kind: 'more' }
   | { kind: 'style'; style: Style }
@@ -113,6 +115,8 @@ export interface Mention extends TextSpan {
   confidence: number;
   /** Words of the dish name that the matched food does not explain. */
   unknownSpans: TextSpan[];
+  /** True when all the words are everyday English that is not edible. */
+  isFamiliar: boolean;
   amounts: AmountTerm[];
   styles: Style[];
 }

@@ -11,11 +11,12 @@ const ENGLISH_PLURALS: [RegExp, string][] = [
   [/([^s])s$/, '$1'],
 ];
 
-/** Hindi, Marathi, Telugu, Tamil, Kannada and Malayalam plural and conjunctive endings. */
+/** Hindi, Marathi, Telugu, Tamil, Kannada and Malayalam plural, genitive and conjunctive endings. */
 const INDIC_INFLECTIONS: [RegExp, string][] = [
   [/i?yaa?n?$|iyon$/, 'i'],
   [/ey?$/, 'a'],
   [/(lu|galu|kal|gal|um|yum|vum)$/, ''],
+  [/^(.{4,}?)y?(a|i)ch[aie]$/, '$1$2'],
 ];
 
 /** Returns the singular of a normalised English `word`, or `word` itself. */

@@ -27,6 +27,11 @@ export const FILLED_DISH_WORDS = createWordSet(
   'roll, wrap, frankie, sandwich, sub, burger, pizza, shake, smoothie',
 );
 
+/** Dish types that are named after two ingredients at once, as in "potato and peas curry". */
+export const MIXED_DISH_WORDS = createWordSet(`
+  sandwich, curry, sabzi, sabji, poriyal, soup, salad, pizza, pasta, omelette, juice, uttapam, raita, pulao
+`);
+
 /** An unknown word after one of these is the dish eaten with it, not a part of its name. */
 export const STAPLE_WORDS = createWordSet(
   'roti, chapati, phulka, rice, chawal, bhat, bhaat, idli, dosa, puri, paratha, naan',
@@ -89,7 +94,7 @@ const CATEGORIES_BY_CLASS_WORDS: [string, FoodCategory[]][] = [
   ['bread, flatbread, roti, chapati', ['bread']],
   ['biscuit, cookie, chip, noodle, chocolate, namkeen, cereal', ['packaged']],
   ['noodle, pasta', ['indoChinese', 'western']],
-  ['dry, gravy', ['indoChinese', 'chicken', ...MAIN_DISHES]],
+  ['gravy', ['indoChinese', 'chicken', ...MAIN_DISHES]],
   ['rice', ['rice']],
   ['dal, lentil, bean', ['dal']],
   ['fruit', ['fruit']],

@@ -1,7 +1,7 @@
 import type { KeywordEntries } from './vocabulary.types';
 
 const DESCRIPTORS = `
-  the, some, any, my, our, his, her, their, your, this, that, these, those, same, usual, just, only, about,
+  x, the, some, sum, any, my, our, his, her, their, your, this, that, these, those, same, usual, just, only, about,
   around, approx, approximately, roughly, nearly, almost, exactly, maybe, may be, probably, like, over,
   under, total, ish, very, really, quite, pretty, super, slightly, lightly, too, much, many, both,
   a little over, a little under, a bit over, more than, less than, at least, up to, size, sized, style,
@@ -12,7 +12,7 @@ const DESCRIPTORS = `
   spiced, mild, tangy, salty, salted, unsalted, savoury, savory, crispy, crisp, crunchy, soft, fluffy,
   creamy, juicy, thick, thin, strong, kadak, ripe, ripe raw, chopped, sliced, diced, grated, minced, mashed,
   crushed, shredded, peeled, cubed, cut, finely, thinly, soaked, washed, ground, toasted, melted, frozen,
-  canned, eggless, boneless, skinless, stuffed, loaded, assorted, side, desi, to taste, as needed, as required,
+  canned, eggless, boneless, skinless, stuffed, loaded, assorted, side, desi, to taste, in water, as needed, as required,
   less sugar, low sugar, less sweet, less salt, low salt, less spicy, kam chini, kam cheeni, chini kam,
   cheeni kam, kam namak, kam meetha, kam meethi, garam, garma, garmagaram, thanda, thandi, taza, taaza,
   sada, sadi, saada, saadi, teekha, teekhi, bheege, bhige, bhigoye, patli, patla, hua, hui, hue, huye,
@@ -31,7 +31,7 @@ const EATING_WORDS = `
   savoured, savored, savoring, savouring, indulged, indulging, treated, treating, shared, split, log,
   logged, add, track, record, includes, included, including, include, consists, consisted, consisting,
   features, featuring, served, paired, pairing, accompanied, complemented, sweetened, mixed, dipped,
-  made, prepared, khaya, khayi, khaye, khai, khae, khaaya, khaayi, kha, khake, khakar, khata, khati,
+  made, make, prepared, khaya, khayi, khaye, khai, khae, khaaya, khaayi, kha, khake, khakar, khata, khati,
   piya, pi, pee, piyi, piye, peeya, liya, li, liye, lia, banaya, banayi, banai, bana, bani, mangaya,
   khalla, khalli, khalle, ghetla, ghetli, pyaylo, khadhu, khadhi, khadha, khadhe, pidhu, pidhi, peeti,
   khelam, kheyechi, kheyechhi, saapten, sapten, saptten, saapitten, sappitten, kudichen, tinnanu, thinnanu,
@@ -93,5 +93,4 @@ export const FILLER_WORDS: KeywordEntries = [
     { kind: 'filler', role: 'apposition' },
     'weighing, weighing in at, weighs, weighed, weigh, weight, totalling, totaling, measuring, qty, quantity',
   ],
-  [{ kind: 'filler', role: 'punctuation' }, 'x'],
 ];

@@ -3,10 +3,11 @@ import type { KeywordEntries } from './vocabulary.types';
 export const FUNCTION_WORDS: KeywordEntries = [
   [
     { kind: 'separator', separator: 'list' },
-    `and, n, nd, plus, also, then, but, so, because, as well as, followed by, after that, aur, or phir,
+    `plus, also, then, but, so, because, as well as, followed by, after that, or phir,
      phir, fir, uske baad, lekin, magar, tatha, evam, ani, aani, ane, ar, aar, ebong, mattu, mariyu,
      matrum, apram, appuram, pinne, tarpor, மற்றும்`,
   ],
+  [{ kind: 'separator', separator: 'and' }, 'and, n, nd, adn, aur'],
   [{ kind: 'separator', separator: 'or' }, 'or, nor, ya'],
   [
     { kind: 'separator', separator: 'with' },
@@ -51,5 +52,6 @@ export const FUNCTION_WORDS: KeywordEntries = [
     { kind: 'style', style: 'lightOil' },
     'less oil, low oil, light oil, minimal oil, very little oil, less oily, not oily, less ghee, less butter, kam tel, kam ghee, kam oil',
   ],
+  [{ kind: 'style', style: 'dry' }, 'dry, dried, sukha, sukhi, sukhe, sookhi'],
   [{ kind: 'style', style: 'extraOil' }, 'oily, greasy, extra oil, zyada tel'],
 ];

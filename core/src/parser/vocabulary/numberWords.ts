@@ -30,7 +30,7 @@ const WORDS_BY_VALUE: [number, string][] = [
   [2.5, 'dhai, dhaai, adhai, adich, adeech, arhai, rendara, randara, ढाई'],
   [
     3,
-    'three, teen, tinn, tran, tinte, tinta, tinti, tini, moonu, munu, moondru, moodu, mudu, mooru, muru, moonnu, munnu, மூன்று, മൂന്ന്',
+    'three, teen, tin, tinn, tran, tinte, tinta, tinti, tini, moonu, munu, moondru, moodu, mudu, mooru, muru, moonnu, munnu, மூன்று, മൂന്ന്',
   ],
   [
     4,

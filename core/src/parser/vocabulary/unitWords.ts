@@ -57,13 +57,13 @@ const WORDS_BY_MEASURE: [Measure, string, string][] = [
     'handful, hand full, handfull, fistful, fist, mutthi, muthi',
     'handfuls, fistfuls',
   ],
-  [{ unit: 'scoop' }, 'scoop, स्कूप', 'scoops'],
+  [{ unit: 'scoop' }, 'scoop, scp, स्कूप', 'scoops'],
   [
     { unit: 'packet' },
     'packet, pack, pkt, pouch, sachet, bag, tetra pack, tub, carton, पैकेट',
     'packets, packs, pkts, pouches, sachets, bags',
   ],
-  [{ unit: 'can' }, '', 'can, cans, tin, tins'],
+  [{ unit: 'can' }, 'a tin, one tin, 1 tin', 'can, cans, tins'],
   [{ unit: 'bottle' }, 'bottle, botal, btl', 'bottles'],
   [{ unit: 'peg' }, 'peg, shot', 'pegs, shots'],
   [
@@ -121,6 +121,7 @@ export const UNIT_WORDS: KeywordEntries = [
     { kind: 'servingFactor', factor: 1.5 },
     'a lot of, lot of, lots of, loads of, plenty of, bahut sara, bahut sari, dher sara',
   ],
+  [{ kind: 'andAHalf' }, 'and a half, n a half'],
   [{ kind: 'each' }, 'each, apiece, per piece'],
   [{ kind: 'more' }, 'more, another, extra, additional'],
 ];
