@@ -1,16 +1,17 @@
-import { MAX_ENTERED_KCAL } from '@katori/core/meals/quickAdd';
-import { MAX_ITEM_GRAMS, MAX_NAME_LENGTH } from '@katori/core/schemas/limits';
+import { MAX_NAME_LENGTH } from '@katori/core/schemas/limits';
 import type { Nutrients } from '@katori/core/schemas/meal.schemas';
 import type { UserFood } from '@katori/core/schemas/userFood.schemas';
 import { z } from 'zod';
 import { createNumberFieldSchema, createOptionalNumberFieldSchema } from './numberField.helper';
 
+const MAX_KCAL = 10_000;
+const MAX_NUTRIENT_GRAMS = 1000;
 const MAX_SODIUM_MG = 40_000;
 
 function createGramsFieldSchema(label: string) {
   return createOptionalNumberFieldSchema({
     label,
-    range: { min: 0, max: MAX_ITEM_GRAMS },
+    range: { min: 0, max: MAX_NUTRIENT_GRAMS },
     unit: 'g',
   });
 }
@@ -19,7 +20,7 @@ function createGramsFieldSchema(label: string) {
 export const nutrientFieldsSchema = z.object({
   kcal: createNumberFieldSchema({
     label: 'Calories',
-    range: { min: 0, max: MAX_ENTERED_KCAL },
+    range: { min: 0, max: MAX_KCAL },
     unit: 'kcal',
   }),
   proteinG: createGramsFieldSchema('Protein'),
@@ -45,6 +46,12 @@ export function getNutrientFieldValues(nutrients?: Nutrients): Record<keyof Nutr
     sugarG: getText('sugarG'),
     sodiumMg: getText('sodiumMg'),
   };
+}
+
+/** Applies the ranges of the nutrient fields to figures that were typed as free text. */
+export function findNutrientError(nutrients: Nutrients): string | undefined {
+  return nutrientFieldsSchema.safeParse(getNutrientFieldValues(nutrients)).error?.issues[0]
+    ?.message;
 }
 
 /** The parser finds a user food by name, so no two may share one. */

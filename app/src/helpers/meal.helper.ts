@@ -5,6 +5,8 @@ import type { FoodAmount, Nutrients } from '@katori/core/schemas/meal.schemas';
 import { MACROS } from '../constants/nutrients';
 import { formatKcal, formatNumber } from './number.helper';
 
+export const NO_BREAK_SPACE = '\u00A0';
+
 const IRREGULAR_PLURALS = new Map([
   ['glass', 'glasses'],
   ['tbsp', 'tbsp'],

@@ -4,13 +4,14 @@ import type { LocalDate, MealType } from '@katori/core/schemas/common.schemas';
 import type { FoodAmount, Meal, MealItem } from '@katori/core/schemas/meal.schemas';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
+import { AppState } from 'react-native';
 import { createId } from '../helpers/createId';
 import { deleteMeals, saveMeals } from '../store/diaryThunks';
 import { useAppDispatch } from './useAppDispatch';
 import { useDiaryClock } from './useDiaryClock';
 
 export interface AutoSavedMeal {
-  /** Undefined until a food is added, and again after the screen is left. */
+  /** Undefined until a food is added, and again after the screen or the app is left. */
   meal: Meal | undefined;
   addFood: (amount: FoodAmount) => void;
   replaceItem: (item: MealItem) => void;
@@ -26,7 +27,19 @@ export function useAutoSavedMeal(date: LocalDate | undefined): AutoSavedMeal {
   const [meal, setMeal] = useState<Meal>();
   const items = meal?.items ?? [];
 
-  useFocusEffect(useCallback(() => () => setMeal(undefined), []));
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = AppState.addEventListener('change', appState => {
+        if (appState === 'background') {
+          setMeal(undefined);
+        }
+      });
+      return () => {
+        subscription.remove();
+        setMeal(undefined);
+      };
+    }, []),
+  );
 
   async function updateMeal(changes: Partial<Meal>): Promise<void> {
     const changedMeal = {

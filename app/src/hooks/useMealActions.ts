@@ -1,12 +1,16 @@
+import { createMeal } from '@katori/core/meals/createMeal';
+import { getMealSlot } from '@katori/core/meals/mealTime';
 import { sumMeals } from '@katori/core/nutrition/totals';
 import type { LocalDate } from '@katori/core/schemas/common.schemas';
-import type { Meal } from '@katori/core/schemas/meal.schemas';
+import type { FoodAmount, Meal } from '@katori/core/schemas/meal.schemas';
 import { useRef } from 'react';
 import { MEAL_TYPES } from '../constants/mealTypes';
+import { createId } from '../helpers/createId';
 import { formatCount, formatKcal } from '../helpers/number.helper';
 import { showUndoToast } from '../helpers/toast.helper';
 import { deleteMeals, saveMeals } from '../store/diaryThunks';
 import { useAppDispatch } from './useAppDispatch';
+import { useDiaryClock } from './useDiaryClock';
 import { useMainNavigation } from './useMainNavigation';
 import { useToday } from './useToday';
 
@@ -16,6 +20,11 @@ interface MealActions {
    * the write failed or an earlier one is still running, as after a double tap.
    */
   addMeals: (meals: Meal[], onUndo?: () => void) => Promise<boolean>;
+  /** Adds `amounts` as one meal. The date and type default to those of the current time. */
+  logFoods: (
+    amounts: FoodAmount[],
+    slot?: Partial<Pick<Meal, 'date' | 'type'>>,
+  ) => Promise<boolean>;
   showDay: (date: LocalDate) => void;
 }
 
@@ -23,6 +32,7 @@ export function useMealActions(): MealActions {
   const dispatch = useAppDispatch();
   const navigation = useMainNavigation();
   const today = useToday();
+  const readClock = useDiaryClock();
   const isSavingRef = useRef(false);
 
   function showDay(date: LocalDate): void {
@@ -54,5 +64,10 @@ export function useMealActions(): MealActions {
     return true;
   }
 
-  return { addMeals, showDay };
+  const logFoods: MealActions['logFoods'] = (amounts, { date, type } = {}) => {
+    const slot = getMealSlot(readClock(), date);
+    return addMeals([createMeal(amounts, { ...slot, type: type ?? slot.type }, createId)]);
+  };
+
+  return { addMeals, logFoods, showDay };
 }

@@ -1,4 +1,4 @@
-import { getMealSlot } from '@katori/core/meals/mealTime';
+import { getNamedMealSlot } from '@katori/core/meals/namedMealSlot';
 import type { ParseTextResponse } from '@katori/core/schemas/analysis.schemas';
 import type { LocalDate } from '@katori/core/schemas/common.schemas';
 import { useState } from 'react';
@@ -48,7 +48,7 @@ export function useMealText(source: 'text' | 'voice', date: LocalDate | undefine
         : NO_FOOD_IN_TEXT_MESSAGE;
     }
     const draft = createDraft({
-      ...getMealSlot(readClock(), date),
+      ...getNamedMealSlot(text, readClock(), date),
       source,
       note: text.trim(),
       items,

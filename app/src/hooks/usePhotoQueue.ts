@@ -36,6 +36,14 @@ export function usePhotoQueue(): void {
     }
   });
 
+  // Failed photos return to the queue while offline, so that reconnecting retries them.
+  useEffect(() => {
+    const failedDraft = drafts.find(draft => draft.status === 'failed');
+    if (failedDraft && !isOnline) {
+      void dispatch(updateMealDraft(failedDraft.id, { status: 'queued', failureMessage: null }));
+    }
+  }, [drafts, isOnline, dispatch]);
+
   useEffect(() => {
     const abortController = new AbortController();
     void analyseNextDraft(abortController.signal);

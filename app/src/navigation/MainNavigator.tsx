@@ -14,6 +14,7 @@ import { HistoryScreen } from '../screens/HistoryScreen';
 import { MealDetailScreen } from '../screens/MealDetailScreen';
 import { MyFoodsScreen } from '../screens/MyFoodsScreen';
 import { PortionSizesScreen } from '../screens/PortionSizesScreen';
+import { QuickAddScreen } from '../screens/QuickAddScreen';
 import { RemindersScreen } from '../screens/RemindersScreen';
 import { ReviewScreen } from '../screens/ReviewScreen';
 import { VerifyEmailScreen } from '../screens/VerifyEmailScreen';
@@ -40,6 +41,7 @@ export function MainNavigator(): ReactElement {
         <Stack.Screen name="AddToDay" component={AddToDayScreen} />
         <Stack.Screen name="Camera" component={CameraScreen} />
         <Stack.Screen name="Review" component={ReviewScreen} />
+        <Stack.Screen name="QuickAdd" component={QuickAddScreen} />
         <Stack.Screen name="MealDetail" component={MealDetailScreen} />
         <Stack.Screen name="MyFoods" component={MyFoodsScreen} />
         <Stack.Screen name="CustomFood" component={CustomFoodScreen} />

@@ -21,6 +21,7 @@ export type MainStackParamList = {
   AddToDay: { date: LocalDate };
   Camera: PhotoRequest;
   Review: { draft: MealDraft; isSavedMeal?: boolean };
+  QuickAdd: { date?: LocalDate };
   MealDetail: { mealId: string; date: LocalDate };
   MyFoods: { date?: LocalDate } | undefined;
   CustomFood: { userFoodId?: string; name?: string } | undefined;

@@ -77,7 +77,8 @@ export function MyFoodsScreen({ navigation, route }: MainScreenProps<'MyFoods'>)
           title={title}
           trailing={
             <Button
-              label={createLabel}
+              label="New"
+              aria-label={createLabel}
               icon="plus"
               variant="soft"
               size="small"

@@ -69,7 +69,7 @@ export function ReviewScreen({ route }: MainScreenProps<'Review'>): ReactElement
         <>
           <NoteRow review={review} />
           <AppText variant="caption" color="textMuted" align="center">
-            Amounts are usual servings. A photo can’t weigh food.
+            Amounts are estimates: a photo can’t weigh food.
           </AppText>
         </>
       )}

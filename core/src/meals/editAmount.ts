@@ -9,6 +9,9 @@ import type { PortionSizes } from '../schemas/profile.schemas';
 // Quantity, weight and unit changes scale the nutrients that were copied onto the amount. They never
 // read the food table's nutrients, so editing an old meal does not import later table changes.
 
+/** Gives a quick-add, which has no weight, an upper bound for its protein and carbs. */
+const KCAL_PER_MACRO_GRAM = 4;
+
 /** A quantity carries over between these units: two katoris become two bowls. */
 const VESSEL_UNITS: string[] = ['katori', 'bowl', 'cup', 'glass', 'ladle', 'tbsp', 'tsp'];
 
@@ -68,7 +71,7 @@ export function changeOilLevel<Amount extends FoodAmount>(
 }
 
 /** Returns the largest quantity, in halves, that keeps `amount` within the item limits. */
-export function getMaxQuantity({ qty, grams }: FoodAmount): number {
-  const quantityAtMaxGrams = grams === null ? Infinity : (MAX_ITEM_GRAMS / grams) * qty;
+export function getMaxQuantity({ qty, grams, kcal }: FoodAmount): number {
+  const quantityAtMaxGrams = (MAX_ITEM_GRAMS / (grams ?? kcal / KCAL_PER_MACRO_GRAM)) * qty;
   return Math.max(qty, Math.min(MAX_ITEM_QUANTITY, Math.floor(quantityAtMaxGrams * 2) / 2));
 }

@@ -4,9 +4,6 @@ import { MAX_ITEM_QUANTITY } from '../schemas/limits';
 import type { FoodAmount, Nutrients } from '../schemas/meal.schemas';
 
 export const QUICK_ADD_NAME = 'Quick add';
-/** The most energy that a user may type for one item. */
-export const MAX_ENTERED_KCAL = 10_000;
-
 const MAX_QUICK_ADD_TEXT_LENGTH = 120;
 
 const NUTRIENT_WORDS: [RegExp, keyof Nutrients][] = [

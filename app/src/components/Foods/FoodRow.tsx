@@ -2,7 +2,7 @@ import type { FoodAmount } from '@katori/core/schemas/meal.schemas';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/layout';
-import { formatAmount } from '../../helpers/meal.helper';
+import { formatAmount, NO_BREAK_SPACE } from '../../helpers/meal.helper';
 import { formatKcal } from '../../helpers/number.helper';
 import { AppText } from '../AppText';
 import { Column } from '../Column';
@@ -16,7 +16,7 @@ export function FoodLabel({ amount }: { amount: FoodAmount }): ReactElement {
       <AppText variant="caption" color="textMuted">
         {formatAmount(amount)} ·{' '}
         <AppText variant="caption" weight="semibold" color="calories">
-          {formatKcal(amount.kcal)}
+          {formatKcal(amount.kcal).replace(' ', NO_BREAK_SPACE)}
         </AppText>
       </AppText>
     </Column>

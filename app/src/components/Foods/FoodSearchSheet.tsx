@@ -9,6 +9,7 @@ import type { FoodAmount } from '@katori/core/schemas/meal.schemas';
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { createId } from '../../helpers/createId';
 import { createDraftItem } from '../../helpers/draft.helper';
+import { findNutrientError } from '../../helpers/foodForm.helper';
 import { formatMealTitle, formatTotalKcal } from '../../helpers/meal.helper';
 import { useFrequentFoods } from '../../hooks/useFrequentFoods';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
@@ -17,6 +18,7 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Column } from '../Column';
 import { EmptyState } from '../EmptyState';
+import { FieldError } from '../FieldError';
 import { Sheet } from '../Sheet';
 import { TextField } from '../TextField';
 import { FoodRow } from './FoodRow';
@@ -89,7 +91,8 @@ export function FoodSearchSheet({
       ));
     }
     if (quickAdd) {
-      return renderFood(quickAdd);
+      const message = findNutrientError(quickAdd);
+      return message ? <FieldError message={message} /> : renderFood(quickAdd);
     }
     if (items.length === 0 && suggestions.length === 0) {
       return (

@@ -7,6 +7,7 @@ import type { AutoSavedMeal } from '../../hooks/useAutoSavedMeal';
 import { useFrequentFoods } from '../../hooks/useFrequentFoods';
 import { Card } from '../Card';
 import { Column } from '../Column';
+import { EmptyState } from '../EmptyState';
 import { FieldError } from '../FieldError';
 import { FoodLabel, FoodRow } from '../Foods/FoodRow';
 import { AmountStepper } from '../Meal/AmountStepper';
@@ -60,6 +61,15 @@ export function FrequentFoods({ autoSavedMeal }: FrequentFoodsProps): ReactEleme
     );
   }
 
+  if (sections.length === 0 && items.length === 0) {
+    return (
+      <EmptyState
+        icon="history"
+        title="Your foods will gather here"
+        hint="Type in English or Hindi, in katoris, pieces or grams. Next time, each food is one tap."
+      />
+    );
+  }
   return (
     <>
       {unlistedItems.length > 0 && <Card title="Just added">{unlistedItems.map(renderItem)}</Card>}

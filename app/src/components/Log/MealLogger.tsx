@@ -1,5 +1,5 @@
 import type { LocalDate } from '@katori/core/schemas/common.schemas';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useAutoSavedMeal } from '../../hooks/useAutoSavedMeal';
 import { useMealText } from '../../hooks/useMealText';
 import type { LogMode } from '../../navigation/navigation.types';
@@ -36,6 +36,7 @@ export function MealLogger({
   onModeChange,
 }: MealLoggerProps): ReactElement {
   // These outlive the panels, so that changing the mode loses no text.
+  const [photoNote, setPhotoNote] = useState('');
   const typedMeal = useMealText('text', date);
   const spokenMeal = useMealText('voice', date);
   const autoSavedMeal = useAutoSavedMeal(date);
@@ -51,7 +52,13 @@ export function MealLogger({
         onChange={onModeChange}
       />
       {mode === 'scan' && (
-        <ScanPanel date={date} isStartRequested={isStartRequested} onType={showTypePanel} />
+        <ScanPanel
+          date={date}
+          note={photoNote}
+          onNoteChange={setPhotoNote}
+          isStartRequested={isStartRequested}
+          onType={showTypePanel}
+        />
       )}
       {mode === 'voice' && (
         <VoicePanel

@@ -13,6 +13,7 @@ import { usePhotoDrafts } from '../../hooks/usePhotoDrafts';
 import { useServices } from '../../hooks/useServices';
 import { Button } from '../Button';
 import { DraftList } from '../Meal/DraftList';
+import { UsualMeals } from '../Meal/UsualMeals';
 import { Notice } from '../Notice';
 import { TextField } from '../TextField';
 import { AnalysisCard } from './AnalysisCard';
@@ -21,24 +22,31 @@ import { CaptureCard } from './CaptureCard';
 interface ScanPanelProps {
   date: LocalDate | undefined;
   isStartRequested: boolean;
+  note: string;
+  onNoteChange: (note: string) => void;
   onType: () => void;
 }
 
-export function ScanPanel({ date, isStartRequested, onType }: ScanPanelProps): ReactElement {
+export function ScanPanel({
+  date,
+  isStartRequested,
+  note,
+  onNoteChange,
+  onType,
+}: ScanPanelProps): ReactElement {
   const { camera, gallery, openSettings } = useServices().device;
   const navigation = useMainNavigation();
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const { isQueueing, queuePhoto } = usePhotoDrafts();
-  const [note, setNote] = useState('');
   const [isCameraDenied, setIsCameraDenied] = useState(false);
   const [activeDraftId, setActiveDraftId] = useState<string>();
   const activeDraft = useMealDrafts().find(draft => draft.id === activeDraftId);
 
   const resetScan = useCallback(() => {
     setActiveDraftId(undefined);
-    setNote('');
-  }, []);
+    onNoteChange('');
+  }, [onNoteChange]);
 
   function createPhotoRequest() {
     const draftId = createId();
@@ -112,10 +120,11 @@ export function ScanPanel({ date, isStartRequested, onType }: ScanPanelProps): R
           returnKeyType="done"
           maxLength={MAX_MEAL_TEXT_LENGTH}
           value={note}
-          onChangeText={setNote}
+          onChangeText={onNoteChange}
         />
       </CaptureCard>
       <DraftList />
+      {date === undefined && <UsualMeals />}
     </>
   );
 }

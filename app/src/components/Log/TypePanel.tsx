@@ -1,22 +1,18 @@
-import { createMeal } from '@katori/core/meals/createMeal';
-import { getMealSlot } from '@katori/core/meals/mealTime';
 import { parseQuickAdd } from '@katori/core/meals/quickAdd';
 import type { LocalDate } from '@katori/core/schemas/common.schemas';
 import { MAX_MEAL_TEXT_LENGTH } from '@katori/core/schemas/limits';
 import type { FoodAmount } from '@katori/core/schemas/meal.schemas';
 import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, useCallback, useRef, useState } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
-import { createId } from '../../helpers/createId';
+import { type ReactElement, useCallback, useRef } from 'react';
+import { Keyboard, StyleSheet, type TextInput } from 'react-native';
+import { findNutrientError } from '../../helpers/foodForm.helper';
 import { formatKcal } from '../../helpers/number.helper';
 import type { AutoSavedMeal } from '../../hooks/useAutoSavedMeal';
-import { useDiaryClock } from '../../hooks/useDiaryClock';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useMealActions } from '../../hooks/useMealActions';
 import { type MealText, OFFLINE_MESSAGES } from '../../hooks/useMealText';
 import { Button } from '../Button';
-import { QuickAddDialog } from '../Foods/QuickAddDialog';
 import { IconButton } from '../IconButton';
 import { Notice } from '../Notice';
 import { Row } from '../Row';
@@ -33,13 +29,12 @@ interface TypePanelProps {
 export function TypePanel({ date, typedMeal, autoSavedMeal }: TypePanelProps): ReactElement {
   const navigation = useMainNavigation();
   const isOnline = useIsOnline();
-  const readClock = useDiaryClock();
-  const { addMeals } = useMealActions();
+  const { logFoods } = useMealActions();
   const inputRef = useRef<TextInput>(null);
-  const [isQuickAddOpen, setIsQuickAddOpen] = useState(false);
   const { text, changeText } = typedMeal;
   const hasText = text.trim() !== '';
   const quickAdd = parseQuickAdd(text);
+  const quickAddError = quickAdd && findNutrientError(quickAdd);
 
   // `autoFocus` acts only on mount, and a tab stays mounted.
   useFocusEffect(
@@ -53,15 +48,11 @@ export function TypePanel({ date, typedMeal, autoSavedMeal }: TypePanelProps): R
     }, []),
   );
 
-  function saveQuickAdd(amount: FoodAmount): Promise<boolean> {
-    return addMeals([createMeal([amount], getMealSlot(readClock(), date), createId)]);
-  }
-
   async function submitText(): Promise<void> {
-    if (quickAdd && (await saveQuickAdd(quickAdd))) {
-      changeText('');
-    } else if (hasText && !quickAdd) {
+    if (!quickAdd) {
       await typedMeal.submitText();
+    } else if (!quickAddError && (await logFoods([quickAdd], { date }))) {
+      changeText('');
     }
   }
 
@@ -77,7 +68,7 @@ export function TypePanel({ date, typedMeal, autoSavedMeal }: TypePanelProps): R
       <TextField
         ref={inputRef}
         label="What did you eat?"
-        placeholder={isOnline ? '2 roti and a bowl of dal, or 350 kcal' : 'Search the food list'}
+        placeholder={isOnline ? '“2 roti and a bowl of dal” or “350 kcal”' : 'Search the food list'}
         multiline
         autoCorrect={false}
         autoCapitalize="none"
@@ -85,7 +76,7 @@ export function TypePanel({ date, typedMeal, autoSavedMeal }: TypePanelProps): R
         submitBehavior="submit"
         maxLength={MAX_MEAL_TEXT_LENGTH}
         value={text}
-        error={typedMeal.errorMessage}
+        error={quickAddError ?? typedMeal.errorMessage}
         trailing={
           hasText && (
             <IconButton
@@ -97,7 +88,7 @@ export function TypePanel({ date, typedMeal, autoSavedMeal }: TypePanelProps): R
           )
         }
         onChangeText={changeText}
-        onSubmitEditing={submitText}
+        onSubmitEditing={hasText ? submitText : Keyboard.dismiss}
         style={styles.input}
       />
       {hasText ? (
@@ -124,7 +115,7 @@ export function TypePanel({ date, typedMeal, autoSavedMeal }: TypePanelProps): R
               variant="outline"
               size="small"
               fill
-              onPress={() => setIsQuickAddOpen(true)}
+              onPress={() => navigation.navigate('QuickAdd', { date })}
             />
             <Button
               label="My foods"
@@ -137,9 +128,6 @@ export function TypePanel({ date, typedMeal, autoSavedMeal }: TypePanelProps): R
           </Row>
           <FrequentFoods autoSavedMeal={autoSavedMeal} />
         </>
-      )}
-      {isQuickAddOpen && (
-        <QuickAddDialog onSave={saveQuickAdd} onClose={() => setIsQuickAddOpen(false)} />
       )}
     </>
   );

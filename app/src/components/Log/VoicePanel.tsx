@@ -86,7 +86,7 @@ export function VoicePanel({
       )}
       <CaptureCard
         title={isRecording ? 'Listening…' : 'Say what you ate'}
-        hint="“Two roti, a bowl of dal and some curd”"
+        hint="Voice understands English with Indian food names: “Two roti and a bowl of dal.”"
         icon={isRecording ? 'stop' : 'microphone'}
         buttonLabel={isRecording ? 'Finish recording' : 'Start recording'}
         level={recorder.level}
@@ -117,7 +117,7 @@ export function VoicePanel({
         )}
       </CaptureCard>
       <AppText variant="caption" color="textMuted" align="center">
-        Voice understands English with Indian food names. Recordings are not kept.
+        You can correct what we heard. Recordings are not kept.
       </AppText>
     </>
   );

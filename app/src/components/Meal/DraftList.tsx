@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { colors } from '../../constants/colors';
 import { formatRelativeDate, formatTime } from '../../helpers/date.helper';
-import { isAwaitingAnalysis, NO_FOOD_MESSAGE } from '../../helpers/draft.helper';
+import { isAwaitingAnalysis } from '../../helpers/draft.helper';
 import { formatMealTitle } from '../../helpers/meal.helper';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
@@ -23,7 +23,9 @@ function getDraftDescription(draft: MealDraft, isOnline: boolean): string {
   if (isAwaitingAnalysis(draft)) {
     return isOnline ? 'Analysing…' : 'Waiting for a connection';
   }
-  return draft.failureMessage ?? (formatMealTitle(draft.items) || NO_FOOD_MESSAGE);
+  return draft.status === 'failed'
+    ? 'Not analysed'
+    : formatMealTitle(draft.items) || 'No food found';
 }
 
 function DraftRow({ draft, onDelete }: { draft: MealDraft; onDelete: () => void }): ReactElement {
@@ -39,7 +41,7 @@ function DraftRow({ draft, onDelete }: { draft: MealDraft; onDelete: () => void 
         <AppText variant="rowTitle">
           {draft.date === today ? time : `${formatRelativeDate(draft.date, today)}, ${time}`}
         </AppText>
-        <AppText variant="caption" color={draft.status === 'failed' ? 'danger' : 'textMuted'}>
+        <AppText variant="caption" color="textMuted" numberOfLines={2}>
           {getDraftDescription(draft, isOnline)}
         </AppText>
       </Column>
@@ -78,7 +80,14 @@ export function DraftList(): ReactElement | null {
   return (
     <Card title="Not logged yet">
       {drafts.map(draft => (
-        <DraftRow key={draft.id} draft={draft} onDelete={() => setDraftIdToDelete(draft.id)} />
+        <Column key={draft.id} gap="xxs">
+          <DraftRow draft={draft} onDelete={() => setDraftIdToDelete(draft.id)} />
+          {draft.failureMessage !== null && (
+            <AppText variant="caption" color="danger">
+              {draft.failureMessage}
+            </AppText>
+          )}
+        </Column>
       ))}
       {draftIdToDelete !== undefined && (
         <Dialog

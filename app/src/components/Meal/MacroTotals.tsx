@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { radii } from '../../constants/layout';
 import { MACROS } from '../../constants/nutrients';
-import { formatNutrientTotal } from '../../helpers/meal.helper';
+import { formatNutrientTotal, NO_BREAK_SPACE } from '../../helpers/meal.helper';
 import { AppText } from '../AppText';
 import { Row } from '../Row';
 
@@ -17,7 +17,7 @@ export function MacroTotals({ items }: { items: Nutrients[] }): ReactElement {
           <AppText variant="caption">
             {label}{' '}
             <AppText variant="caption" weight="bold">
-              {formatNutrientTotal(items, key).replace(' ', '\u00A0')}
+              {formatNutrientTotal(items, key).replace(' ', NO_BREAK_SPACE)}
             </AppText>
           </AppText>
         </Row>

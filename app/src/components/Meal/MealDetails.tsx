@@ -1,16 +1,12 @@
-import { createMeal } from '@katori/core/meals/createMeal';
-import { getMealSlot } from '@katori/core/meals/mealTime';
 import type { Meal } from '@katori/core/schemas/meal.schemas';
 import { type ReactElement, useState } from 'react';
 import { MEAL_TYPES } from '../../constants/mealTypes';
 import { MACROS } from '../../constants/nutrients';
-import { createId } from '../../helpers/createId';
 import { formatRelativeDate, formatTime } from '../../helpers/date.helper';
 import { convertMealToDraft } from '../../helpers/draft.helper';
 import { formatMacros, formatNutrientTotal, formatTotalKcal } from '../../helpers/meal.helper';
 import { showUndoToast } from '../../helpers/toast.helper';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
-import { useDiaryClock } from '../../hooks/useDiaryClock';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useMealActions } from '../../hooks/useMealActions';
 import { useReviewFoods } from '../../hooks/useReviewFoods';
@@ -42,9 +38,8 @@ export function MealDetails({ meal }: { meal: Meal }): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useMainNavigation();
   const today = useToday();
-  const readClock = useDiaryClock();
   const reviewFoods = useReviewFoods();
-  const { addMeals } = useMealActions();
+  const { logFoods } = useMealActions();
   const syncState = useRowSyncState('meals', meal.id);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const { label } = MEAL_TYPES[meal.type];
@@ -78,12 +73,7 @@ export function MealDetails({ meal }: { meal: Meal }): ReactElement {
           navigation.navigate('Review', { draft: convertMealToDraft(meal), isSavedMeal: true })
         }
       />
-      <Button
-        label="Log again"
-        icon="repeat"
-        fill
-        onPress={() => addMeals([createMeal(meal.items, getMealSlot(readClock()), createId)])}
-      />
+      <Button label="Log again" icon="repeat" fill onPress={() => logFoods(meal.items)} />
     </Row>
   );
 

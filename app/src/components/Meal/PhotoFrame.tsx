@@ -40,7 +40,7 @@ export function PhotoFrame({
         <View style={[styles.photo, { aspectRatio: photoAspectRatio }]}>
           <Image
             source={{ uri }}
-            alt="Photo of the meal"
+            accessible
             aria-label="Photo of the meal"
             accessibilityIgnoresInvertColors
             style={StyleSheet.absoluteFill}

@@ -1,13 +1,9 @@
-import { createMeal } from '@katori/core/meals/createMeal';
 import { getUsualMeals } from '@katori/core/meals/mealHistory';
-import { getMealSlot } from '@katori/core/meals/mealTime';
 import { type ReactElement, useMemo } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { colors } from '../../constants/colors';
 import { radii, spacing } from '../../constants/layout';
-import { createId } from '../../helpers/createId';
 import { formatMealTitle, formatTotalKcal } from '../../helpers/meal.helper';
-import { useDiaryClock } from '../../hooks/useDiaryClock';
 import { useMealActions } from '../../hooks/useMealActions';
 import { useMealHistory } from '../../hooks/useMealHistory';
 import { AppText } from '../AppText';
@@ -22,8 +18,7 @@ const NEXT_MEAL_VISIBLE_WIDTH = 48;
 /** One row of the meals that the user usually eats at this time. A tap saves one without Review. */
 export function UsualMeals(): ReactElement | null {
   const { meals, slot, repeatAmount } = useMealHistory();
-  const { addMeals } = useMealActions();
-  const readClock = useDiaryClock();
+  const { logFoods } = useMealActions();
   const pageWidth = useWindowDimensions().width - 2 * spacing.lg;
   const usualMeals = useMemo(
     () =>
@@ -49,9 +44,7 @@ export function UsualMeals(): ReactElement | null {
           accessibilityRole="button"
           key={id}
           aria-label={`Log usual ${type}: ${formatMealTitle(amounts)}, ${formatTotalKcal(amounts)}`}
-          onPress={() =>
-            addMeals([createMeal(amounts, { ...getMealSlot(readClock()), type }, createId)])
-          }
+          onPress={() => logFoods(amounts, { type })}
           style={[styles.meal, { width }]}
         >
           <Column fill>

@@ -1,9 +1,8 @@
 import { isWeighed } from '@katori/core/meals/editAmount';
-import { swapFood } from '@katori/core/meals/swapFood';
 import type { DetectedItem } from '@katori/core/schemas/analysis.schemas';
 import { CONFIDENCE_THRESHOLD } from '@katori/core/schemas/meal.schemas';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { noticeColors } from '../../constants/colors';
 import { shadows, spacing } from '../../constants/layout';
 import { formatAmount, formatGrams, formatMacros, formatUnit } from '../../helpers/meal.helper';
@@ -12,7 +11,6 @@ import { useAmountEditor } from '../../hooks/useAmountEditor';
 import type { ReviewDraft } from '../../hooks/useReviewDraft';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
-import { Chip } from '../Chip';
 import { FieldError } from '../FieldError';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -20,7 +18,7 @@ import { AmountStepper } from '../Meal/AmountStepper';
 import { Row } from '../Row';
 import { Touchable } from '../Touchable';
 import { ConfidenceBadge } from './ConfidenceBadge';
-import { FoodChips } from './FoodChips';
+import { ItemAlternatives } from './ItemAlternatives';
 import { ItemMarker } from './ItemMarker';
 import { ItemOptions } from './ItemOptions';
 
@@ -56,13 +54,20 @@ export function ItemCard({ item, review, markerNumber, onSearch }: ItemCardProps
     >
       <Row align="flex-start">
         <Row gap="xs" wrap fill>
-          {markerNumber > 0 && <ItemMarker number={markerNumber} />}
-          <AppText role="heading" variant="rowTitle" weight="bold">
-            {item.name}
-          </AppText>
+          {markerNumber > 0 && <ItemMarker number={markerNumber} confidence={item.confidence} />}
+          <Touchable
+            accessibilityRole="button"
+            aria-label={`${item.name}. Change food`}
+            onPress={onSearch}
+            style={styles.name}
+          >
+            <AppText variant="rowTitle" weight="bold">
+              {item.name}
+            </AppText>
+          </Touchable>
           <ConfidenceBadge confidence={item.confidence} />
         </Row>
-        <AppText variant="rowTitle" weight="bold" color="calories">
+        <AppText variant="rowTitle" weight="bold" color="calories" style={styles.kcal}>
           {formatKcal(item.kcal)}
         </AppText>
       </Row>
@@ -78,10 +83,14 @@ export function ItemCard({ item, review, markerNumber, onSearch }: ItemCardProps
           onPress={() => setIsExpanded(!isExpanded)}
           style={styles.unit}
         >
-          <AppText variant="detail" color="textSecondary">
+          <View style={styles.unitLabels}>
             <AppText variant="label">{isWeighed(item) ? 'grams' : formatUnit(item)}</AppText>
-            {item.grams !== null && item.unit !== 'portion' && ` · ${formatGrams(item.grams)}`}
-          </AppText>
+            {item.grams !== null && item.unit !== 'portion' && (
+              <AppText variant="detail" color="textSecondary">
+                {formatGrams(item.grams)}
+              </AppText>
+            )}
+          </View>
           <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} />
         </Touchable>
         <IconButton
@@ -94,15 +103,7 @@ export function ItemCard({ item, review, markerNumber, onSearch }: ItemCardProps
       </Row>
       <FieldError message={editor.errorMessage} />
       {showsAlternatives && (
-        <FoodChips
-          caption="Or is it"
-          amounts={item.alternatives}
-          actionLabel="Change to"
-          inset={spacing.md}
-          onSelect={alternative => review.replaceItem(swapFood(item, alternative))}
-        >
-          <Chip label="Something else" icon="magnify" onPress={onSearch} />
-        </FoodChips>
+        <ItemAlternatives item={item} onChange={review.replaceItem} onSearch={onSearch} />
       )}
       {isExpanded && <ItemOptions editor={editor} />}
     </Card>
@@ -110,8 +111,18 @@ export function ItemCard({ item, review, markerNumber, onSearch }: ItemCardProps
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, boxShadow: shadows.card },
+  card: { gap: spacing.xxs, paddingVertical: spacing.sm, boxShadow: shadows.card },
   flagged: { borderColor: noticeColors.warning.border, backgroundColor: noticeColors.warning.fill },
+  kcal: { marginTop: 2 },
   unit: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start' },
+  unitLabels: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  // The negative margins keep a full touch target without making the line taller or wider.
+  name: {
+    flexShrink: 1,
+    marginVertical: -spacing.md,
+    marginHorizontal: -spacing.sm,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.sm,
+  },
   remove: { marginHorizontal: -spacing.sm },
 });

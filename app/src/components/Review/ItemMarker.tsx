@@ -1,3 +1,4 @@
+import { CONFIDENCE_THRESHOLD } from '@katori/core/schemas/meal.schemas';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { colors } from '../../constants/colors';
@@ -8,13 +9,17 @@ export const MARKER_SIZE = 24;
 
 interface ItemMarkerProps {
   number: number;
+  confidence: number;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The number that links an item to its region of the photo. */
-export function ItemMarker({ number, style }: ItemMarkerProps): ReactElement {
+export function ItemMarker({ number, confidence, style }: ItemMarkerProps): ReactElement {
   return (
-    <View aria-hidden style={[styles.marker, style]}>
+    <View
+      aria-hidden
+      style={[styles.marker, confidence < CONFIDENCE_THRESHOLD && styles.flagged, style]}
+    >
       <AppText variant="caption" weight="bold" color="textOnFill" allowFontScaling={false}>
         {number}
       </AppText>
@@ -34,4 +39,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.darkCard,
     pointerEvents: 'none',
   },
+  flagged: { backgroundColor: colors.warning },
 });

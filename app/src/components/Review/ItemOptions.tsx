@@ -69,11 +69,12 @@ export function ItemOptions({ editor }: { editor: AmountEditor }): ReactElement 
         )}
       </Row>
       {food && (
-        <Row role="radiogroup" aria-label="Unit" gap="xs" wrap>
+        <Row role="radiogroup" aria-label="Unit" gap="xxs" wrap>
           {[...units].map(unit => (
             <Chip
               key={unit}
               label={unit === 'portion' ? 'grams' : unit}
+              style={styles.unit}
               isSelected={unit === amount.unit}
               onPress={() => changeAmount(changeUnit(amount, food, unit, portionSizes))}
             />
@@ -99,5 +100,6 @@ export function ItemOptions({ editor }: { editor: AmountEditor }): ReactElement 
 }
 
 const styles = StyleSheet.create({
+  unit: { flexGrow: 1, paddingHorizontal: spacing.xs },
   label: { marginTop: spacing.xs },
 });

@@ -3,7 +3,7 @@ import { getMealType } from '@katori/core/meals/mealType';
 import type { LocalDate } from '@katori/core/schemas/common.schemas';
 import { lightFormat } from 'date-fns';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { colors } from '../../constants/colors';
 import { radii, spacing } from '../../constants/layout';
 import {
@@ -30,6 +30,8 @@ interface ReviewHeaderProps {
   review: ReviewDraft;
 }
 
+const MIN_WIDTH_FOR_ICON = 360;
+
 /** The title, and a time pill that unfolds the date and time fields. */
 export function ReviewHeader({
   title,
@@ -39,6 +41,7 @@ export function ReviewHeader({
   const readClock = useDiaryClock();
   const [isExpanded, setIsExpanded] = useState(false);
   const [isFutureRefused, setIsFutureRefused] = useState(false);
+  const hasRoomForIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON;
   const eatenAt = new Date(draft.eatenAt);
   const dateLabel = formatRelativeDate(draft.date, today);
 
@@ -62,7 +65,9 @@ export function ReviewHeader({
       onPress={() => setIsExpanded(!isExpanded)}
       style={styles.pill}
     >
-      <Icon name={draft.date === today ? 'clock-outline' : 'calendar-outline'} size={16} />
+      {hasRoomForIcon && (
+        <Icon name={draft.date === today ? 'clock-outline' : 'calendar-outline'} size={16} />
+      )}
       <AppText variant="label">
         {draft.date === today ? formatTime(eatenAt) : formatShortDate(draft.date)}
       </AppText>
@@ -112,5 +117,10 @@ const styles = StyleSheet.create({
     borderColor: colors.divider,
     backgroundColor: colors.card,
   },
-  fields: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xxs },
+  fields: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderBottomWidth: 2,
+    borderBottomColor: colors.divider,
+  },
 });

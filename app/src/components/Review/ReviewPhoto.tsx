@@ -26,7 +26,7 @@ interface ReviewPhotoProps {
   markedItems: DetectedItem[];
 }
 
-const COLLAPSED_ASPECT_RATIO = 2;
+const COLLAPSED_ASPECT_RATIO = 2.1;
 
 function getMarkerPosition({ x, y, width, height }: Region): ViewStyle {
   return { left: `${(x + width / 2) * 100}%`, top: `${(y + height / 2) * 100}%` };
@@ -91,10 +91,11 @@ export function ReviewPhoto({ review, markedItems }: ReviewPhotoProps): ReactEle
             onPress={handlePress}
             style={StyleSheet.absoluteFill}
           />
-          {markedItems.map(({ id, region }, index) => (
+          {markedItems.map(({ id, region, confidence }, index) => (
             <ItemMarker
               key={id}
               number={index + 1}
+              confidence={confidence}
               style={[styles.marker, region && getMarkerPosition(region)]}
             />
           ))}
