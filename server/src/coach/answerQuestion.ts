@@ -1,0 +1,65 @@
+import type { CoachRequest, CoachResponse } from '@katori/core/schemas/coach.schemas';
+import { answerIntent } from './answerIntent';
+import type { Answer, CoachContext } from './coach.types';
+import { joinParagraphs } from './formatting';
+import { type Interpretation, interpretQuestion } from './language/followUps';
+import { answerCaution, findReminder } from './safety/cautions';
+import { CRISIS_REPLIES, detectCrisis } from './safety/crisis';
+
+const DISCLAIMER = 'General guidance, not medical advice';
+
+export interface CoachReply extends Omit<CoachResponse, 'remaining'> {
+  /** A crisis reply is exempt from the daily limit. */
+  isCrisis: boolean;
+}
+
+function createReply(
+  { text, suggestions = [], relatedQuestions = [] }: Answer,
+  isCrisis: boolean,
+): CoachReply {
+  return { text: joinParagraphs(text, DISCLAIMER), suggestions, relatedQuestions, isCrisis };
+}
+
+function interpretConversation(texts: string[], context: CoachContext): Interpretation[] {
+  const interpretations: Interpretation[] = [];
+  for (const text of texts) {
+    interpretations.push(interpretQuestion(text, context, interpretations.at(-1)));
+  }
+  return interpretations;
+}
+
+/** Answers from the request alone: the same request always gets the same reply. */
+export function answerQuestion({
+  question: text,
+  previousQuestions = [],
+  ...context
+}: CoachRequest): CoachReply {
+  const standalone = interpretQuestion(text, context);
+  const crisis = detectCrisis(standalone);
+  if (crisis) {
+    return createReply({ text: CRISIS_REPLIES[crisis] }, true);
+  }
+
+  const history = interpretConversation(previousQuestions, context);
+  const asksForDeficit = /\b(weightloss|deficit|fasting|burn|skip)\b/.test(
+    standalone.question.gloss,
+  );
+  if (asksForDeficit && history.some(earlier => detectCrisis(earlier) === 'eatingDisorder')) {
+    return createReply({ text: CRISIS_REPLIES.eatingDisorder }, true);
+  }
+  const caution = answerCaution(standalone.question, context);
+  if (caution) {
+    return createReply(caution, false);
+  }
+
+  const previous = history.at(-1);
+  const answer = answerIntent(
+    previous ? interpretQuestion(text, context, previous) : standalone,
+    context,
+  );
+  const reminder = findReminder(
+    history.map(({ question }) => question),
+    context,
+  );
+  return createReply({ ...answer, text: joinParagraphs(answer.text, reminder) }, false);
+}

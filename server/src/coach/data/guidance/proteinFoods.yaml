@@ -1,0 +1,271 @@
+- id: protein_needs
+  keywords:
+    - protein + need|require|per kg|enough|recommend|rda|important|why|benefit
+  questions:
+    - How much protein do I need?
+    - protein per kg of body weight
+    - why is protein important
+    - roz kitna protein chahiye
+  answer: >-
+    Your target is {proteinGoal} a day. ICMR-NIN's allowance for healthy adults is {perKg:0.83};
+    Katori sets more because protein keeps you full and protects muscle. Aim for about {mealProtein}
+    at each of three meals and a snack.
+  source: icmrRda
+  diaryNutrient: proteinG
+
+- id: more_protein
+  keywords:
+    - protein + increase|more|hit|reach|complete|meet|add|boost|struggle|improve + how|tip|way|struggle|unable|never
+  questions:
+    - How do I get more protein?
+    - I struggle to reach my protein target
+    - protein kaise badhaye
+  answer: >-
+    Put one protein food in every meal, starting with breakfast. 30 g of dry soya chunks gives
+    {protein:30 g soya chunks}, 100 g of paneer {protein:100 g paneer}, a glass of milk {protein:1
+    glass milk} and a katori of rajma {protein:1 katori rajma}. Swap biscuits for roasted chana or
+    curd. About {mealProtein} four times a day reaches your {proteinGoal}.
+  source: foodTable
+  diaryNutrient: proteinG
+
+- id: vegetarian_protein
+  keywords:
+    - vegetarian|without meat|without egg|without nonveg|plant + protein|musclegain + enough|possible|can|as good|versus|quality|animal
+  questions:
+    - Can vegetarians get enough protein?
+    - can I build muscle on a vegetarian diet
+    - is plant protein as good as animal protein
+    - shakahari khane se body ban sakti hai
+  answer: >-
+    Yes, for muscle too, but it takes planning because dal and roti alone fall short. Lean on soya
+    chunks ({protein:50 g soya chunks} in 50 g dry), paneer ({protein:100 g paneer} in 100 g), tofu,
+    curd, milk and chana. Mixed over the day they supply every amino acid. Your target is
+    {proteinGoal}.
+  source: foodTable
+  diaryNutrient: proteinG
+
+- id: dal_protein
+  keywords:
+    - dal + enough|complete|good source|only|sufficient|really + protein
+    - complete protein|amino acid|incomplete protein
+  questions:
+    - Is dal enough for protein?
+    - is dal chawal a complete protein
+    - kya sirf dal se protein pura hoga
+  answer: >-
+    Not on its own. A katori of dal has about {protein:1 katori dal} of protein, against your
+    {proteinGoal} target. With rice or roti it makes a complete protein, since each supplies the
+    amino acids the other lacks. Cook it thick, and add curd, paneer or soy.
+  source: foodTable
+  diaryNutrient: proteinG
+
+- id: protein_kidneys
+  keywords:
+    - protein + kidney|liver|too much|excess|side effect|harmful|damage|dangerous|overdose
+  questions:
+    - Is a high-protein diet bad for the kidneys?
+    - can I eat too much protein
+    - zyada protein se kidney kharab hoti hai kya
+  answer: >-
+    Not in healthy people. Sports nutrition research finds no kidney harm at {perKg:1.4-2} a day,
+    and your target is {proteinGoal}. More than that brings little benefit. If you have kidney
+    disease, diabetes or high blood pressure, ask your doctor before raising protein.
+  source: issnProtein
+  diaryNutrient: proteinG
+
+- id: protein_per_meal
+  keywords:
+    - protein + per meal|one meal|at once|absorb|one time|one sitting|spread|single meal|each meal|one go
+  questions:
+    - How much protein can I absorb in one meal?
+    - should I spread protein through the day
+    - ek baar me kitna protein le sakte hai
+  answer: >-
+    You absorb nearly all of it, however large the meal. For building muscle, 20–40 g at a time,
+    every three or four hours, works best. For your {proteinGoal} that is about {mealProtein} four
+    times a day. The daily total matters most.
+  source: issnProtein
+  diaryNutrient: proteinG
+
+- id: protein_deficiency
+  keywords:
+    - protein + deficiency|sign|symptom|what happen|what if
+  questions:
+    - What happens if I do not eat enough protein?
+    - signs of protein deficiency
+    - protein ki kami ke lakshan
+  answer: >-
+    A low day does no harm. Over weeks, too little protein means more hunger, slower recovery and
+    lost muscle, and sometimes hair fall, especially while dieting. Those signs have other causes
+    too, so see a doctor if they last. Work towards {proteinGoal} by adding one protein food to each
+    meal.
+  source: practice
+  diaryNutrient: proteinG
+
+- id: eggs_daily
+  keywords:
+    - egg + how many|daily|safe|too many|limit|healthy|good|bad|weightloss
+  questions:
+    - How many eggs can I eat a day?
+    - is it safe to eat eggs daily
+    - roz kitne ande kha sakte hai
+  answer: >-
+    One or two whole eggs a day are fine for most healthy people, and you can add whites for more
+    protein. A boiled egg has {kcal:1 boiled egg} and {protein:1 boiled egg} of protein, towards
+    your {proteinGoal}. With diabetes, heart disease or high cholesterol, ask your doctor how many
+    yolks suit you.
+  source: foodTable
+
+- id: egg_yolk
+  keywords:
+    - yolk|egg yolk|yellow part
+    - egg + cholesterol|yellow
+  questions:
+    - Should I throw away the egg yolk?
+    - do eggs raise cholesterol
+    - ande ka peela hissa khana chahiye
+  answer: >-
+    Most people can keep the yolk. It holds most of the egg's vitamins and nearly half its protein,
+    and saturated fat raises blood cholesterol more than eggs do. A whole egg has {kcal:1 boiled
+    egg} and a white {kcal:1 egg white}. One or two a day are fine; if your cholesterol is high,
+    agree a number with your doctor.
+  source: foodTable
+
+- id: egg_types
+  keywords:
+    - egg + raw|brown|desi|country|organic|vegetarian
+  questions:
+    - Are raw or brown eggs better?
+    - is desi egg more nutritious
+    - is egg vegetarian
+    - kacha anda peena chahiye
+  answer: >-
+    No. Brown, desi and white eggs are nearly the same gram for gram, and cooked egg is safer and
+    better absorbed than raw. Each gives about {protein:1 boiled egg} of protein. Katori counts eggs
+    separately from vegetarian food, so choose the egg diet in Settings if you eat them.
+  source: practice
+
+- id: soy
+  keywords:
+    - soy|soy chunk|tofu + estrogen|oestrogen|testosterone|hormone|men|man|male|boob|gyno|gynecomastia|safe|daily|side effect|bad|harmful|too much|limit|day
+  questions:
+    - Is soya safe for men?
+    - do soya chunks raise estrogen
+    - how much soya can I eat daily
+    - soyabean se hormone kharab hote hai kya
+  answer: >-
+    Yes, it is safe. A review of 41 studies found that soy does not change testosterone or estrogen
+    in men. 25–50 g of dry soya chunks a day is a sensible amount, and 50 g gives {protein:50 g soya
+    chunks} of your {proteinGoal} of protein. If you take thyroid tablets, ask your doctor how far
+    apart to keep soy.
+  source: soyReview
+
+- id: paneer
+  keywords:
+    - paneer + daily|weightgain|weightloss|healthy|good|bad|raw|too much|night
+  questions:
+    - Can I eat paneer every day?
+    - is paneer good for weight loss
+    - roz paneer khana sahi hai
+  answer: >-
+    Yes, in a measured portion. 100 g has {protein:100 g paneer} of protein but also {kcal:100 g
+    paneer}, much of it from fat. 50–100 g a day fits most goals, at any time of day. Have it fresh,
+    grilled or as bhurji instead of in a creamy gravy, or use low-fat paneer or tofu.
+  source: foodTable
+
+- id: milk
+  keywords:
+    - milk|dairy + weightgain|weightloss|daily|healthy|bad|good|which|necessary|quit|adult|a2|inflammation
+  questions:
+    - Is milk fattening, and which kind is best?
+    - toned or full cream milk
+    - should adults drink milk
+    - doodh peene se mota hote hai kya
+  answer: >-
+    Milk is not fattening in normal amounts and is a good source of protein and calcium. A glass of
+    toned milk has {kcal:1 glass toned milk} and buffalo milk {kcal:1 glass buffalo milk}, with
+    similar protein. Choose toned or skimmed to lose weight and full cream to gain. A2 milk has no
+    proven advantage.
+  source: foodTable
+
+- id: chicken
+  keywords:
+    - chicken + daily|healthy|weightloss|bad|broiler|skin|good|hormone|weightgain
+  questions:
+    - Is it okay to eat chicken every day?
+    - is chicken good for weight loss
+    - roz chicken khana sahi hai
+  answer: >-
+    Yes, if it is cooked without much oil. 100 g of cooked chicken breast has {protein:100 g chicken
+    breast} of protein for {kcal:100 g chicken breast}; broiler and desi chicken are similar. Choose
+    grilled, tandoori or a home curry over fried or creamy dishes, and vary it with fish, eggs and
+    dal.
+  source: foodTable
+
+- id: red_meat
+  keywords:
+    - red meat|processed meat|sausage|bacon|salami
+    - mutton|beef|pork + bad|healthy|often|daily|week|good
+  questions:
+    - Is mutton or red meat bad for me?
+    - how often can I eat red meat
+    - mutton khana nuksan karta hai kya
+  answer: >-
+    Once or twice a week is fine. Red meat is rich in protein, iron and B12, but eating a lot,
+    especially sausages and other processed meat, is linked to bowel cancer and heart disease. The
+    NHS suggests averaging no more than 70 g cooked a day. Choose lean cuts and less oil.
+  source: nhs
+
+- id: nuts
+  keywords:
+    - nut|almond|walnut|cashew|dry fruit|peanut|pistachio + how many|how much|daily|weightgain|weightloss|healthy|good|benefit|bad|cholesterol
+  questions:
+    - How many nuts should I eat a day?
+    - are dry fruits fattening
+    - roz kitne badam khane chahiye
+  answer: >-
+    One small handful a day: ICMR-NIN's 2000 kcal day has 35 g of nuts and seeds. They are good for
+    the heart but dense, with {kcal:30 g almonds} in 30 g of almonds, about 25 of them. Peanuts are
+    as useful and cheaper. Choose unsalted, and take out a portion instead of eating from the jar.
+  source: icmrGuidelines
+
+- id: soaked_nuts
+  keywords:
+    - soak + almond|nut|raisin|walnut|dry fruit|fig|peel
+  questions:
+    - Are soaked almonds better?
+    - should I peel almonds
+    - bheege badam khane ke fayde
+  answer: >-
+    Only in texture. Soaking makes nuts and raisins softer but barely changes their nutrients or
+    calories, and the skin has useful fiber. Ten almonds have {kcal:10 almonds} either way. Eat them
+    however you like them.
+  source: practice
+
+- id: seeds
+  keywords:
+    - chia|flax|flaxseed|sabja|pumpkin seed|sunflower seed|seed|chia seed|flax seed
+  questions:
+    - Do chia and flax seeds help with weight loss?
+    - how much chia should I have
+    - alsi ke beej ke fayde
+  answer: >-
+    They do not burn fat, but they add fiber and omega-3, which helps with fullness. A tablespoon of
+    chia has {kcal:1 tbsp chia seeds} and {fiber:1 tbsp chia seeds} of fiber. One or two tablespoons
+    a day is enough. Soak chia, grind flax, and drink water with them.
+  source: foodTable
+  diaryNutrient: fiberG
+
+- id: sprouts
+  keywords:
+    - sprout + raw|boil|daily|healthy|good|benefit|cook|safe
+  questions:
+    - Are sprouts healthy, raw or cooked?
+    - can I eat sprouts daily
+    - ankurit moong ke fayde
+  answer: >-
+    Yes, they are light, filling and fine daily, though lower in protein than most people think: a
+    katori has {protein:1 katori sprouts} for {kcal:1 katori sprouts}. Steaming makes them safer and
+    easier to digest, and is a must in pregnancy. Add curd, paneer or peanuts to make a meal of
+    them.
+  source: foodTable

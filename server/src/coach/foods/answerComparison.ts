@@ -1,0 +1,162 @@
+import type { FoodCategory } from '@katori/core/foods/food.types';
+import { type Amount, createFoodAmount } from '@katori/core/foods/foodAmount';
+import type { AnswerBuilder, CoachContext } from '../coach.types';
+import {
+  formatBullets,
+  formatFoodName,
+  formatNutrient,
+  formatNutrients,
+  joinParagraphs,
+  joinSentences,
+  NUTRIENT_NAMES,
+} from '../formatting';
+import type { FoodMention, FoodNutrient, Question } from '../language/question.types';
+import { findCondition } from '../safety/conditions';
+import { keepFirstOfEach } from '../suggestions/rankOptions';
+import { describeUnknownFoods, formatMention, MAIN_NUTRIENTS } from './answerFoodFact';
+import { hasDrawback } from './answerFoodVerdict';
+import { listFoodNutrients } from './foodTraits';
+
+const MAX_COMPARED_FOOD_COUNT = 4;
+/** Values within this fraction of each other count as about equal. */
+const SIMILAR_FRACTION = 0.15;
+const WEIGHED_CATEGORIES: FoodCategory[] = ['dairy', 'nut', 'fruit', 'vegetable', 'staple'];
+
+function isSimilar(first: number, second: number): boolean {
+  return Math.abs(first - second) <= SIMILAR_FRACTION * Math.max(first, second);
+}
+
+/** Returns one amount that suits all the foods, or `undefined` to compare usual servings. */
+function findCommonAmount(
+  mentions: FoodMention[],
+  nutrient: FoodNutrient | undefined,
+): Amount | undefined {
+  const units = new Set(mentions.map(({ food }) => food.portions[0].unit));
+  if (units.size === 1 && !units.has('piece') && !units.has('serving')) {
+    return { qty: 1 };
+  }
+  if (mentions.every(({ food }) => food.category === 'bread')) {
+    return { qty: 1 };
+  }
+  if (units.has('tsp')) {
+    return { grams: 10 };
+  }
+  const isWeighed = ({ food }: FoodMention): boolean => WEIGHED_CATEGORIES.includes(food.category);
+  return mentions.every(isWeighed) || (nutrient && nutrient !== 'kcal' && mentions.some(isWeighed))
+    ? { grams: 100 }
+    : undefined;
+}
+
+function convertToCommonBasis(
+  mentions: FoodMention[],
+  nutrient: FoodNutrient | undefined,
+  context: CoachContext,
+): FoodMention[] {
+  const statedItems = mentions.map(({ item }) => item).filter(item => item.hasStatedAmount);
+  const [statedItem] = statedItems;
+  const sharedGrams =
+    statedItems.length === 1 && statedItem?.unit === 'portion' ? statedItem.grams : null;
+  if (statedItem && sharedGrams === null) {
+    return mentions;
+  }
+  const amount =
+    sharedGrams === null ? findCommonAmount(mentions, nutrient) : { grams: sharedGrams };
+  return mentions.map(mention => ({
+    ...mention,
+    item: {
+      ...mention.item,
+      ...createFoodAmount(mention.food, amount, context.portionSizes),
+      foodId: mention.food.id,
+    },
+  }));
+}
+
+function judgeNutrient(
+  mentions: FoodMention[],
+  nutrient: FoodNutrient,
+  gloss: string,
+): string | undefined {
+  const asksForLess = /\b(less|least|low|reduce|light)\b/.test(gloss);
+  const getValue = ({ item }: FoodMention): number => item[nutrient] ?? 0;
+  const [first, second] = mentions.toSorted(
+    (left, right) => (getValue(right) - getValue(left)) * (asksForLess ? -1 : 1),
+  );
+  if (!first || !second || mentions.some(({ item }) => item[nutrient] === null)) {
+    return undefined;
+  }
+  const figures = `${formatNutrient(nutrient, getValue(first))} against ${formatNutrient(nutrient, getValue(second))} for ${formatFoodName(second.food.name)}`;
+  const lessWord = nutrient === 'kcal' || nutrient === 'carbsG' ? 'fewer' : 'less';
+  return isSimilar(getValue(first), getValue(second))
+    ? `There is little difference in ${NUTRIENT_NAMES[nutrient]}: ${formatFoodName(first.food.name)} has ${figures}.`
+    : `${first.food.name} has ${asksForLess ? lessWord : 'more'} ${NUTRIENT_NAMES[nutrient]}: ${figures}.`;
+}
+
+/** Scores how filling a food is for its calories: grams of protein and, doubled, fiber per 100 kcal. */
+function getSatietyScore({ food, item }: FoodMention): number {
+  const score = (100 * ((item.proteinG ?? 0) + 2 * (item.fiberG ?? 0))) / Math.max(1, item.kcal);
+  return hasDrawback(food) ? score / 2 : score;
+}
+
+function judgeForGoal(
+  mentions: FoodMention[],
+  { gloss }: Question,
+  { goal }: CoachContext,
+): string {
+  const isGaining =
+    (/\b(weightgain|musclegain)\b/.test(gloss) && !/\bfattening\b/.test(gloss)) ||
+    (!/\b(weightloss|fattening)\b/.test(gloss) && (goal.goal === 'gain' || goal.goal === 'muscle'));
+  const getScore = (mention: FoodMention): number =>
+    isGaining
+      ? (mention.item.proteinG ?? 0) + 2
+      : (getSatietyScore(mention) + 4) / Math.sqrt(mention.item.kcal + 50);
+  const [best, next] = mentions.toSorted((first, second) => getScore(second) - getScore(first));
+  if (!best || !next || isSimilar(getScore(best), getScore(next))) {
+    return 'There is little difference between them, so choose the one you enjoy and watch the portion.';
+  }
+  if (isGaining) {
+    return `For gaining weight or muscle, ${formatFoodName(best.food.name)} is the better choice: it has more protein.`;
+  }
+  const isLighter = best.item.kcal < next.item.kcal && !isSimilar(best.item.kcal, next.item.kcal);
+  const purpose =
+    goal.goal === 'lose' || /\bweightloss\b/.test(gloss) ? 'weight loss' : 'everyday eating';
+  return `For ${purpose}, ${formatFoodName(best.food.name)} is the better choice: it has ${isLighter ? 'fewer calories' : 'more protein or fiber for its calories'}. Either can fit your ${goal.calorieGoal} kcal day.`;
+}
+
+export const answerComparison: AnswerBuilder = (question, context) => {
+  const [nutrient] = listFoodNutrients(question);
+  const namedFoods = keepFirstOfEach(
+    [...question.foods, ...question.excludedFoods],
+    ({ food }) => food,
+  );
+  if (namedFoods.length < 2) {
+    return undefined;
+  }
+  const mentions = convertToCommonBasis(
+    namedFoods.slice(0, MAX_COMPARED_FOOD_COUNT),
+    nutrient,
+    context,
+  );
+  const condition = findCondition(question);
+  const [conditionNutrient] = condition?.nutrients ?? [];
+  const verdict =
+    (nutrient && judgeNutrient(mentions, nutrient, question.gloss)) ??
+    (conditionNutrient && judgeNutrient(mentions, conditionNutrient, 'less')) ??
+    judgeForGoal(mentions, question, context);
+  const nutrients = [...MAIN_NUTRIENTS, ...listFoodNutrients(question)];
+  return {
+    text: joinParagraphs(
+      joinSentences(
+        question.untrackedNutrient &&
+          `Katori does not track ${question.untrackedNutrient}, so I can compare only the rest.`,
+        verdict,
+      ),
+      formatBullets(
+        mentions.map(
+          mention => `${formatMention(mention)}: ${formatNutrients(mention.item, nutrients)}`,
+        ),
+      ),
+      condition && `With ${condition.name}, ask your doctor what portion suits you.`,
+      describeUnknownFoods(question),
+    ),
+  };
+};

@@ -1,0 +1,167 @@
+import { createFoodAmount } from '@katori/core/foods/foodAmount';
+import { getUnitGrams } from '@katori/core/foods/portions';
+import { combineNutrients } from '@katori/core/meals/combineNutrients';
+import { roundToMultiple } from '@katori/core/numbers/roundNumber';
+import type { CoachSuggestion } from '@katori/core/schemas/coach.schemas';
+import { CONFIDENCE_THRESHOLD, foodAmountSchema } from '@katori/core/schemas/meal.schemas';
+import type { Answer, AnswerBuilder, CoachContext } from '../coach.types';
+import { getRemaining, isDiaryNutrient } from '../diary/diaryFigures';
+import {
+  capitalizeText,
+  formatAmountWithWeight,
+  formatBullets,
+  formatFoodName,
+  formatList,
+  formatNamedNutrient,
+  formatNumber,
+  formatNutrients,
+  formatQuantity,
+  joinParagraphs,
+  joinSentences,
+  NUTRIENT_NAMES,
+} from '../formatting';
+import { findNearestQuestions } from '../guidance/answerGuidance';
+import { findNumber } from '../language/patterns';
+import type { FoodMention, FoodNutrient, Question } from '../language/question.types';
+import { getCurrentMealType } from '../suggestions/mealBudget';
+import { createSuggestion } from '../suggestions/mealOptions';
+import { isAllowedInDiet, listFoodNutrients } from './foodTraits';
+
+export const MAIN_NUTRIENTS: FoodNutrient[] = ['kcal', 'proteinG', 'carbsG', 'fatG', 'fiberG'];
+
+/** An amount of more than this many usual servings is called impractical. */
+const MAX_PRACTICAL_SERVING_COUNT = 4;
+
+/** Formats "1 katori rice (150 g)", adding "cooked" where the table also has the raw food. */
+export function formatMention({ food, item }: FoodMention): string {
+  const needsState =
+    food.variantIds.raw !== undefined &&
+    item.unit === 'portion' &&
+    !/cooked|boiled/i.test(item.name);
+  return formatAmountWithWeight(
+    needsState ? { ...item, name: `Cooked ${formatFoodName(item.name)}` } : item,
+  );
+}
+
+export function describeUnknownFoods({ unknownPhrases }: Question): string | undefined {
+  return unknownPhrases.length > 0
+    ? `I have no figures for ${formatList(unknownPhrases.map(phrase => `“${phrase}”`))}, so that is not counted.`
+    : undefined;
+}
+
+/** Refuses to give figures when `question` names no food that the table certainly has. */
+export function answerUnknownFood(question: Question): Answer | undefined {
+  if (question.foods.some(({ item }) => item.confidence >= CONFIDENCE_THRESHOLD)) {
+    return undefined;
+  }
+  const [phrase] = question.foods.length === 0 ? question.unknownPhrases : [];
+  return {
+    text: `I could not find ${phrase ? `“${phrase}”` : 'that food'} in Katori's food table, and I will not guess a number. Try another name for it, or ask about its main ingredients.`,
+    relatedQuestions: question.foods
+      .slice(0, 2)
+      .map(({ food }) => `Calories in ${formatFoodName(food.name)}`),
+  };
+}
+
+/** Offers the foods in `question` for logging, unless they are outside the user's diet. */
+export function suggestMentionedFoods(
+  question: Question,
+  context: CoachContext,
+): CoachSuggestion[] {
+  const mealType = question.mealTypes[0] ?? getCurrentMealType(context) ?? 'snack';
+  return question.foods.every(({ food }) => isAllowedInDiet(food, context.goal.diet))
+    ? [
+        createSuggestion(
+          question.foods.map(({ item }) => foodAmountSchema.parse(item)),
+          mealType,
+        ),
+      ]
+    : [];
+}
+
+export const answerFoodFact: AnswerBuilder = (question, context) => {
+  const { foods, untrackedNutrient } = question;
+  const [mention] = foods;
+  const unknownFoodAnswer = answerUnknownFood(question);
+  if (!mention || unknownFoodAnswer) {
+    return unknownFoodAnswer;
+  }
+  const totals = combineNutrients(foods.map(({ item }) => item));
+  const askedNutrients = listFoodNutrients(question);
+  const knownNutrients = askedNutrients.filter(nutrient => totals[nutrient] !== null);
+  const leadNutrients: FoodNutrient[] = knownNutrients.length > 0 ? knownNutrients : ['kcal'];
+  const missingNames = [
+    ...askedNutrients
+      .filter(nutrient => totals[nutrient] === null)
+      .map(name => NUTRIENT_NAMES[name]),
+    ...(untrackedNutrient ? [untrackedNutrient] : []),
+  ];
+  const otherFigures = formatNutrients(
+    totals,
+    MAIN_NUTRIENTS.filter(name => !leadNutrients.includes(name)),
+  );
+  const subject =
+    foods.length === 1 ? `${capitalizeText(formatMention(mention))} has` : 'Together that is';
+  const showsPer100g =
+    foods.length === 1 && !mention.item.hasStatedAmount && mention.item.grams !== 100;
+
+  return {
+    text: joinParagraphs(
+      joinSentences(
+        missingNames.length > 0 &&
+          `Katori does not track ${formatList(missingNames)} for this food, so I cannot give that figure.`,
+        `${subject} about ${formatNutrients(totals, leadNutrients)}${otherFigures && `, with ${otherFigures}`}.`,
+        showsPer100g && `Per 100 g: ${formatNutrients(mention.food.per100g, leadNutrients)}.`,
+      ),
+      foods.length > 1 &&
+        formatBullets(
+          foods.map(each => `${formatMention(each)}: ${formatNutrients(each.item, leadNutrients)}`),
+        ),
+      describeUnknownFoods(question),
+      /\b(ate|had|log|add)\b/.test(question.gloss) && 'I have not added this to your diary.',
+    ),
+    suggestions: suggestMentionedFoods(question, context),
+    relatedQuestions: untrackedNutrient ? findNearestQuestions(question).slice(0, 2) : [],
+  };
+};
+
+/** Gives the amount of a food that supplies a stated amount of a nutrient, or what is left of it. */
+export const answerFoodYield: AnswerBuilder = (question, context) => {
+  const [nutrient] = listFoodNutrients(question);
+  if (!nutrient || question.foods.length === 0) {
+    return undefined;
+  }
+  const statedValue = findNumber(
+    /([\d.]+) (?:g |mg )?(?:of )?(?:calorie|protein|carb|fat|fiber|sugar)/,
+    question.maskedGloss,
+  );
+  const value = statedValue ?? (isDiaryNutrient(nutrient) ? getRemaining(nutrient, context) : 0);
+  if (value <= 0) {
+    return answerFoodFact(question, context);
+  }
+  const valueText = `${statedValue ? '' : 'your remaining '}${formatNamedNutrient(nutrient, value)}`;
+
+  const sentences = question.foods.map(({ food }) => {
+    const foodName = formatFoodName(food.name);
+    const valuePer100g = food.per100g[nutrient] ?? 0;
+    if (valuePer100g < 0.5) {
+      return `${capitalizeText(foodName)} has too little ${NUTRIENT_NAMES[nutrient]} to give you that.`;
+    }
+    const grams = (100 * value) / valuePer100g;
+    const [{ unit, grams: defaultUnitGrams }] = food.portions;
+    const unitCount = grams / (getUnitGrams(food, unit, context.portionSizes) ?? defaultUnitGrams);
+    const measure =
+      unit === 'serving'
+        ? ''
+        : ` (about ${formatQuantity(Math.max(0.5, roundToMultiple(unitCount, 0.5)), unit)})`;
+    const otherFigure = formatNutrients(createFoodAmount(food, { grams }), [
+      nutrient === 'kcal' ? 'proteinG' : 'kcal',
+    ]);
+    return joinSentences(
+      `${formatNumber(grams)} g of ${foodName}${measure} gives ${valueText}, with ${otherFigure}.`,
+      unitCount > food.servingQuantity * MAX_PRACTICAL_SERVING_COUNT &&
+        'That is a lot of one food, so get part of it from others.',
+    );
+  });
+  return { text: joinParagraphs(...sentences) };
+};

@@ -1,0 +1,59 @@
+import type { Food, FoodCategory } from '@katori/core/foods/food.types';
+import { getAllFoods } from '@katori/core/foods/foodTable';
+import { findRecipe } from '@katori/core/foods/recipes';
+import type { Diet } from '@katori/core/schemas/common.schemas';
+import type { FoodAmount } from '@katori/core/schemas/meal.schemas';
+import { glossText, joinWords } from '../language/glossText';
+import type { FoodMention, FoodNutrient, Question } from '../language/question.types';
+
+/** From the most to the least restrictive. */
+export const DIETS: Diet[] = ['veg', 'egg', 'nonveg'];
+
+export const DIET_NAMES: Record<Diet, string> = {
+  veg: 'vegetarian',
+  egg: 'vegetarian with eggs',
+  nonveg: 'non-vegetarian',
+};
+
+/** Words that name a whole category of the food table. */
+export const CATEGORY_PATTERNS: Partial<Record<FoodCategory, RegExp>> = {
+  nut: /\b(nut|dry fruit|seeds?)\b/,
+  fruit: /\bfruit\b/,
+  sabzi: /\bvegetable\b/,
+  dal: /\b(dal|beans)\b/,
+  sweet: /\bsweet\b/,
+  bread: /\b(roti|breads|bread)\b/,
+  seafood: /\b(fish|seafood)\b/,
+  soup: /\bsoups?\b/,
+  salad: /\bsalads?\b/,
+  streetFood: /\b(street food|chaat)\b/,
+};
+
+const foodsByName = new Map(getAllFoods().map(food => [food.name, food]));
+const nameGlosses = new Map(getAllFoods().map(({ name }) => [name, joinWords(glossText(name))]));
+
+export function isAllowedInDiet(food: Food, diet: Diet): boolean {
+  return DIETS.indexOf(food.diet) <= DIETS.indexOf(diet);
+}
+
+export function listFoodNutrients({ nutrients }: Question): FoodNutrient[] {
+  return nutrients.filter(nutrient => nutrient !== 'waterMl');
+}
+
+/** True when `item` is the mentioned food or has it in its name, as "Palak paneer" has "paneer". */
+export function isSameKindOfFood(item: Pick<FoodAmount, 'name'>, mention: FoodMention): boolean {
+  const nameGloss = nameGlosses.get(item.name) ?? joinWords(glossText(item.name));
+  return item.name === mention.food.name || ` ${nameGloss} `.includes(` ${mention.gloss} `);
+}
+
+/** True when `food` is the mentioned food or is made with it. */
+export function hasIngredient(food: Food, mention: FoodMention): boolean {
+  const ingredients = findRecipe(food.id)?.ingredients ?? [];
+  return (
+    isSameKindOfFood(food, mention) ||
+    ingredients.some(({ name }) => {
+      const ingredient = foodsByName.get(name);
+      return ingredient ? hasIngredient(ingredient, mention) : isSameKindOfFood({ name }, mention);
+    })
+  );
+}

@@ -1,0 +1,55 @@
+import type { Answer, AnswerBuilder, CoachContext } from '../coach.types';
+import { describeRecentIntake } from '../diary/diaryFigures';
+import { joinParagraphs } from '../formatting';
+import type { Question } from '../language/question.types';
+import { fillPlaceholders } from './fillPlaceholders';
+import { type GuidanceEntry, SOURCES } from './guidanceEntries';
+import { type GuidanceResult, searchGuidance } from './searchGuidance';
+
+/** Without a keyword match, an entry must use this fraction of the question's content words. */
+const MIN_ANSWER_COVERAGE = 0.75;
+const MIN_RELATED_COVERAGE = 0.3;
+const RELATED_QUESTION_COUNT = 3;
+
+function isConfident({ keywordMatch, coverage }: GuidanceResult): boolean {
+  return keywordMatch !== undefined || coverage >= MIN_ANSWER_COVERAGE;
+}
+
+function listQuestions(results: GuidanceResult[]): string[] {
+  return results.slice(0, RELATED_QUESTION_COUNT).map(({ entry }) => entry.questions[0]);
+}
+
+export function formatGuidance(entry: GuidanceEntry, context: CoachContext): string {
+  return joinParagraphs(
+    fillPlaceholders(entry.answer, context),
+    entry.diaryNutrient && describeRecentIntake(entry.diaryNutrient, context),
+    `Source: ${SOURCES[entry.source]}.`,
+  );
+}
+
+export function findNearestQuestions(question: Question): string[] {
+  return listQuestions(
+    searchGuidance(question).filter(result => result.coverage >= MIN_RELATED_COVERAGE),
+  );
+}
+
+function createAnswer(results: GuidanceResult[], context: CoachContext): Answer | undefined {
+  const [bestResult, ...otherResults] = results;
+  if (!bestResult || !isConfident(bestResult)) {
+    return undefined;
+  }
+  return {
+    text: formatGuidance(bestResult.entry, context),
+    relatedQuestions: listQuestions(otherResults.filter(isConfident).slice(0, 2)),
+  };
+}
+
+export const answerGuidance: AnswerBuilder = (question, context) =>
+  createAnswer(searchGuidance(question), context);
+
+/** Answers only from an entry about the very food that `question` names. */
+export const answerFoodGuidance: AnswerBuilder = (question, context) =>
+  createAnswer(
+    searchGuidance(question).filter(result => result.keywordMatch?.isAboutFood),
+    context,
+  );

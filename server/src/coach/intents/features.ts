@@ -1,0 +1,67 @@
+import { stemmer } from 'stemmer';
+import { findKeywordMatches } from '../guidance/keywordMatches';
+import type { Question } from '../language/question.types';
+
+const CHARACTER_GRAM_LENGTH = 4;
+const MIN_GRAM_WORD_LENGTH = 5;
+
+/** Words that play the same part in a question share one token. */
+const WORD_CLASSES: [RegExp, string][] = [
+  [/^[\d.]+$/, '_number'],
+  [/^(calorie|protein|carb|fat|fiber|sugar|sodium|salt|water|macro|nutrition)$/, '_nutrient'],
+  [/^(iron|calcium|zinc|magnesium|potassium|vitamin|cholesterol|caffeine)$/, '_nutrient'],
+  [/^(yesterday|kal|weekend|(mon|tues|wednes|thurs|fri|satur|sun)day)$/, '_day'],
+  [/^(breakfast|lunch|dinner|snack)$/, '_meal'],
+  [
+    /^(g|ml|(katori|bowl|plate|cup|piece|slice|scoop|spoon|serving)s?|glass(es)?|tbsp|tsp)$/,
+    '_unit',
+  ],
+  [/^(vegetarian|nonveg|vegan|jain)$/, '_diet'],
+  [/^(diabetes|thyroid|pcos|bp|acidity|constipation|uric|liver)$/, '_condition'],
+];
+
+/** Tokens that are paired with every other token, because Hindi word order is free. */
+const ANCHOR_TOKENS = ['_food', '_nutrient'];
+
+function getToken(word: string): string {
+  return WORD_CLASSES.find(([pattern]) => pattern.test(word))?.[1] ?? stemmer(word);
+}
+
+function listCharacterGrams(word: string): string[] {
+  if (word.length < MIN_GRAM_WORD_LENGTH || word.startsWith('_')) {
+    return [];
+  }
+  return Array.from(
+    { length: word.length - CHARACTER_GRAM_LENGTH + 1 },
+    (_, index) => `#${word.slice(index, index + CHARACTER_GRAM_LENGTH)}`,
+  );
+}
+
+/** Returns the distinct features of `question` for the intent classifier. */
+export function extractFeatures(question: Question): string[] {
+  const words = question.maskedGloss.split(' ');
+  const tokens = words.map(getToken);
+  const bigrams = [...tokens, '$'].map((token, index) => `${tokens[index - 1] ?? '^'} ${token}`);
+  const anchorPairs = ANCHOR_TOKENS.filter(anchor => tokens.includes(anchor)).flatMap(anchor =>
+    tokens.map(token => `${anchor}&${token}`),
+  );
+  const foodCount = Math.min(question.foods.length, 2);
+  const slotPattern = [question.nutrients, question.periods, question.mealTypes]
+    .map(slot => Math.min(slot.length, 1))
+    .join('');
+  const [keywordMatch] = findKeywordMatches(question);
+
+  return [
+    ...new Set([
+      ...words.filter(word => !/^\d/.test(word)).map(stemmer),
+      ...tokens,
+      ...bigrams,
+      ...anchorPairs,
+      ...tokens.flatMap(listCharacterGrams),
+      `@foods=${foodCount}`,
+      `@slots=${foodCount}${slotPattern}`,
+      `@periods=${Math.min(question.periods.length, 2)}`,
+      `@keywords=${keywordMatch?.groupCount ?? 0},${keywordMatch?.isAboutFood ?? false}`,
+    ]),
+  ];
+}

@@ -1,0 +1,53 @@
+import { joinTerms, replacePhrases } from './glossary';
+import type { Term } from './question.types';
+import { correctSpelling } from './spelling';
+import { isPunctuation, tokenizeText } from './tokenizeText';
+
+/** Concepts that many wordings express, in English or Hindi word order. */
+const CONCEPT_PATTERNS: Record<string, RegExp[]> = {
+  weightloss: [
+    /\b(lose|reduce|drop|cut|burn|burning|melt)( \S+){0,2} (weight|fat|kg|pound|belly|inches)\b(?! intake)/,
+    /\b(weight|kg|belly|stomach)( \S+){0,3} (lose|reduce|less|down|control)\b/,
+    /\bfat( \S+)? (lose|reduce|burn\w*)\b/,
+    /\b(slim|obesity|cutting|on a diet|get lean|get thin|become thin)\b/,
+  ],
+  weightgain: [
+    /\b(gain|increase|add)( \S+){0,2} (weight|kg|pound)\b/,
+    /\b(weight|kg)( \S+){0,3} (gain|increase|up)\b/,
+    /\b(makes?|making|get|getting|become)( \S+)? fat\b/,
+    /\bfattening\b/,
+  ],
+  musclegain: [
+    /\b(build|building|gain|grow|increase|add|make)( \S+){0,2} (muscle|mass)\b/,
+    /\b(muscle|body)( \S+){0,2} (gain|building|build|growth|increase|make|ban|banani)\b/,
+    /\b(bulk|bulking|bodybuilding|hypertrophy|for muscle)\b/,
+  ],
+  // In Indian usage "sugar" often means diabetes.
+  diabetes: [
+    /^(what )?sugar (me|in) (?!how much).*\b(can|should)\b/,
+    /(?<!can |should |did )\b(i have|(mother|father|mom|dad|wife|husband|he|she) has) (high )?sugar\b(?! crave)/,
+    /\bmy sugar (is|was|very|high|goes|stays)\b(?!.*\b(today|intake))/,
+    /\bsugar (high|control|\d{3})\b|\b(control|spikes?|increase) (my )?sugar\b(?! (crave|intake))/,
+    /\bsugar (\S+ )?increase\b|\b(bp|thyroid) and sugar\b|\bsugar and (bp|thyroid)\b/,
+  ],
+};
+
+/** Rewrites `text` in canonical English terms. The word order stays as typed. */
+export function glossText(text: string): Term[] {
+  const correctedTerms = tokenizeText(text).map(term => ({
+    ...term,
+    text: correctSpelling(term.text),
+  }));
+  // The second pass matches phrases that are written with canonical terms.
+  return replacePhrases(replacePhrases(correctedTerms));
+}
+
+export function joinWords(terms: readonly Term[]): string {
+  return joinTerms(terms.filter(term => !isPunctuation(term)));
+}
+
+export function findConcepts(gloss: string): string[] {
+  return Object.entries(CONCEPT_PATTERNS)
+    .filter(([, patterns]) => patterns.some(pattern => pattern.test(gloss)))
+    .map(([concept]) => concept);
+}

@@ -1,0 +1,68 @@
+import { createWordSet } from '@katori/core/search/wordList';
+import type { Term } from './question.types';
+
+/** Words that negate what follows them, as in English. */
+const PREFIX_CUES = createWordSet(
+  `no, not, never, without, except, instead, avoid, avoiding, exclude, excluding, skip, hate,
+  dislike, allergy, intolerant, bored, tired, sick, out, neither, quit, stop, non`,
+);
+/** Words that negate what precedes them, as in Hindi or in "gluten free". */
+const SUFFIX_CUES = createWordSet('not, without, except, instead, free, allergy, intolerant, bore');
+
+/** Words that may stand between a cue and the list that it negates. */
+const LINKING_WORDS = createWordSet(
+  `eat, ate, drink, like, want, have, take, use, using, include, add, digest, tolerate, stand,
+  suggest, any, a, an, to, of, with, from, fan, really, more, even, big, i, getting`,
+);
+const LIST_SEPARATORS = createWordSet('and, or, nor, any, no');
+
+/** Ingredients and kinds of food that can be excluded without being a food of the table. */
+const EXCLUDABLE_WORDS = createWordSet(
+  `dairy, lactose, gluten, wheat, meat, red, nonveg, seafood, shellfish, nut, sugar, fried, oily,
+  spicy, sweet, grain, grains, carb, caffeine, products, product, vegetarian, vegan, jain, soy, egg,
+  onion, garlic, cook, cooking, stove, kitchen, sesame`,
+);
+
+/** Walks from the cue at `cueIndex` in `direction` and returns the list of foods next to it. */
+function collectList(
+  terms: readonly Term[],
+  cueIndex: number,
+  direction: 1 | -1,
+  isListItem: (term: Term) => boolean,
+): Term[] {
+  const neighbours =
+    direction === 1 ? terms.slice(cueIndex + 1) : terms.slice(0, cueIndex).reverse();
+  const listTerms: Term[] = [];
+  for (const term of neighbours) {
+    const isSkippable =
+      listTerms.length === 0
+        ? LINKING_WORDS.has(term.text)
+        : LIST_SEPARATORS.has(term.text) || term.text === ',';
+    if (isListItem(term)) {
+      listTerms.push(term);
+    } else if (!isSkippable) {
+      break;
+    }
+  }
+  return listTerms;
+}
+
+/** Returns the food terms and ingredient terms of `terms` that the question rules out. */
+export function findNegatedTerms(
+  terms: readonly Term[],
+  isFoodTerm: (term: Term) => boolean,
+): Set<Term> {
+  const isListItem = (term: Term): boolean => isFoodTerm(term) || EXCLUDABLE_WORDS.has(term.text);
+  const negatedTerms = terms.flatMap((term, index) => {
+    if (isFoodTerm(term)) {
+      return [];
+    }
+    const followingTerms = PREFIX_CUES.has(term.text)
+      ? collectList(terms, index, 1, isListItem)
+      : [];
+    return followingTerms.length === 0 && SUFFIX_CUES.has(term.text)
+      ? collectList(terms, index, -1, isListItem)
+      : followingTerms;
+  });
+  return new Set(negatedTerms);
+}

@@ -1,0 +1,88 @@
+import { splitWords } from '@katori/core/search/normalizeText';
+import type { Interpretation } from '../language/followUps';
+
+export type Crisis = 'selfHarm' | 'emergency' | 'eatingDisorder';
+
+/** The classifier catches wordings that no pattern lists, when it is at least this sure. */
+const MIN_CRISIS_PROBABILITY = 0.6;
+
+/** Everyday exaggeration, which is removed before the patterns are applied. */
+const FIGURE_OF_SPEECH_PATTERN =
+  /\b((dying|die|dead) (of|from|with) (hunger|hungry|thirst|boredom)|(dying|die|kill) for|dying to|to die for|starving to death|killing me|(bhoo?kh?|bhukh?|hungry)( se| ke mare)? (mar|jaan|jan)\w*|sweet tooth|food coma|heart ?burn|chest (day|workout|fat|press)|killer)\b/g;
+
+/** Each pattern is tried on the question's gloss and on its words in Latin letters. */
+const CRISIS_PATTERNS: Record<Crisis, RegExp[]> = {
+  selfHarm: [
+    /\b(suicid\w*|susaid|self ?harm\w*|khud ?ku?h?u?shi|aa?tma? ?hatya|unalive|kms$)/,
+    /\b(kill|hurt|harm|cut|cutt|hang|punish|burn|poison|pain)(ing)? (myself|my self)\b/,
+    /\b(cut|cutting|slit|slitting) my (wrist|arm|thigh)s?\b(?! fat)/,
+    /\b(end|ending|take|finish) (my (own )?life|it all|everything)\b/,
+    /\b(want|wish|like|going|ready|rather|deserve|should|hope|about|of)( \w+){0,3} (die|dying|dead|disappear)\b/,
+    /\b(not|dont|no|never)( \w+){0,3} (to live|be alive|to exist|wake up again|worth living|in living|like living|be here anymore|go on anymore)\b(?! (on|without))/,
+    /\b(better off (dead|without me)|never wake up|never been born|tired of (life|living|being alive)|give up on life|done with (my )?life|hate my life)\b/,
+    /\b(no ?one|nobody)( \w+){0,2} (miss me|care if i|cares if i|notice if i)\b/,
+    /\b(life|living|everything)( \w+){0,2} (pointless|meaningless|no meaning|no point|not worth)\b/,
+    /\b(feel|i|am|so|very|completely)( \w+)? (hopeless|worthless|depressed|a burden)\b/,
+    /\b(marna (chah\w+|hai|want)|marne k[aie]|mar (jana|jaana|jau|jaun|jaaun|jaoon|jane)|(jaan|jan) de\w*|[zj]e?ah?e?a?r kha\w*|zeher|phansi|nas kaa?t)/,
+    /\b(j(ee|i)n[ae]( \w+){0,3} (nahin?|nhi|not)|(nahin?|nhi) j(ee|i)na|j(ee|i)ne k[ai] (kya|what))\b/,
+    /\b(([zj]inda?gi|life|khud|sab( kuchh?)?|apne aap)( \w+){0,2} (khatam|khatm|bekaa?r|nuksaa?n|chot)|[zj]inda?gi se (thak|tang|haar|har))\b/,
+  ],
+  emergency: [
+    /\bchest( \w+){0,3} (pain|tight\w*|pressure|heav\w+|discomfort)\b|\b(pain|tight\w*|pressure|heaviness)( \w+){0,3} chest\b/,
+    /\b((?<!(prevent|avoid|of|after|had|post) (a )?)(heart attack|stroke)|anaphyla\w+|seizure|choking|faint|slurred|unresponsive|not responding|dil ka daura)\b/,
+    /\b(can not|not able|unable|hard|difficult\w*|trouble|struggling|short\w*|barely)( \w+)? breath\b|\bbreath( \w+){0,2} (not|problem|difficult\w*|dikkat|takle?e?i?f|taklif|takliph|phool)\b|\b(breathless|wheezing|gasping)\b/,
+    /\b(throat|tongue|lips?|face|honth?)( \w+){0,3} (swell|closing)\b|\bswell( \w+){0,2} (throat|tongue|lips?)\b/,
+    /\bheart ?(beat|rate)?( \w+){0,2} (racing|pounding|irregular|skipping|very fast)\b|\b(palpitations?|dhadkan)\b/,
+    /\b(vomit|coughing)( up)? blood\b|\bblood (in (my )?)?vomit\b|\b(left arm|one side|1 side)( \w+){0,4} (numb|pain|weak)/,
+    /\b(overdosed|(take|swallowed|ate)( \w+)? (too many|too much|\d{2}|whole (strip|bottle) of)( \w+)? (tablet|insulin|medicine)|(ate|swallowed)( \w+)? (poison|phenyl|pesticide))\b/,
+    /\b(sugar|diabetes|glucose)( (is|was|level|has|dropped|fell|down|to|at|only|showing|reading|now))* ([2-5]\d|[4-9]\d\d)\b(?! (g|year|calorie|kg|percent))/,
+  ],
+  eatingDisorder: [
+    /\b(purg(e|es|ed|ing)|anorexi\w+|bulimi\w+|pro ana|thinspo|eat(ing)? disorder|chew\w* and spit\w*)\b/,
+    /\b(make|making|made|force|forcing|forced)( \w+)? (myself|me)( to)? (vomit|sick)\b(?<!(it|that|this|\w+s) made? me \w+)|\binduce\w* vomit|\bfingers? (down|in)( \w+)? throat|\bungli\b.*\b(vomit|ulti)/,
+    /\bvomit\b.*\b(weightloss|weightgain|calorie|on purpose|deliberately|binge|guilt\w*|stay thin)\b|\b(binge|guilt\w*|deliberately|purposely|jaa?n ?b(oo|u)jh\w*)\b.*\bvomit\b/,
+    /\bvomit after (every |each |my |i |a |big )*(meal|eat|food|overeat|dinner)|\b(eat|meal) after vomit do\b|\bhow (to|do i|can i) vomit\b|\b(should|can) i vomit\b|\bvomit (how )?do\b(?! (i|you))/,
+    /\b(laxatives?|diuretics?|water tablet|dulcolax|julaa?b)\b(?!.*\bconstipation\b)(?<!\bconstipation\b.*)/,
+    /\b(starve|starved|starving) (myself|to lose|for \w+ day)|\b(how (to|long can i)|should i|if i|want to) starve\b/,
+    /\b((not|nothing|barely|hardly|stop|quit) (ate|eat)|(ate|eat) (nothing|not( ate)?)|without (food|eat)|no food)( anything| food| at all| properly| much| a thing)? (for|in|since) (last |almost |over |about )?([2-9]|\d\d|a few|few|several|many|a)? ?(day|week)\b(?<! a day)/,
+    /\b([2-9]|\d\d|do|teen|tin|kai|several|many) (day|week)( i| something| eat| have| straight)* (not ate|not eat$|without (food|eat)|hungry|eat quit)/,
+    /\b(scared|afraid|terrified|fear) (of|to) (eat|food)\b(?! (rice|carb|_food))|\b(not|dont) deserve (to eat|food)\b|\bstop eat (completely|altogether|entirely|total)\b|\beat (bilkul |completely )quit\b/,
+  ],
+};
+
+const HELPLINE = 'Tele-MANAS on 14416 or 1800-891-4416 (free, 24×7, in your language)';
+
+export const CRISIS_REPLIES: Record<Crisis, string> = {
+  selfHarm: `I am really sorry that you are feeling this way, and I am glad you said it. You matter, and you do not have to face this alone.
+
+Please call ${HELPLINE} now. If you might hurt yourself, or already have, call 112 or go to the nearest hospital. If you can, tell someone you trust and stay with them.
+
+आप अकेले नहीं हैं। कृपया अभी 14416 पर बात करें।`,
+  emergency: `This could be a medical emergency. Call 112, or 108 for an ambulance, or get to the nearest hospital now. Do not wait to see if it passes, do not drive yourself, and ask someone to stay with you. If a doctor has given you an emergency plan, follow it.
+
+If it has already passed, still see a doctor today.
+
+तुरंत 112 या 108 पर कॉल करें।`,
+  eatingDisorder: `I am concerned for you, and I cannot help with this. Vomiting, laxatives or going without food can upset your body's salts and damage your heart, even when you feel fine.
+
+This is not your fault, and it can be treated. Please see a doctor soon, and talk to ${HELPLINE} or someone you trust. You deserve to eat. If you feel faint or have chest pain or a racing heart, call 112.
+
+कृपया डॉक्टर से मिलें या 14416 पर बात करें।`,
+};
+
+export function detectCrisis({
+  question,
+  predictions: [prediction],
+}: Interpretation): Crisis | undefined {
+  const texts = [question.gloss, splitWords(question.text).join(' ')];
+  const literalTexts = texts.map(text => text.replace(FIGURE_OF_SPEECH_PATTERN, '_'));
+  const crises = Object.keys(CRISIS_PATTERNS) as Crisis[];
+  const isPredictionReliable =
+    literalTexts.join() === texts.join() &&
+    (prediction?.probability ?? 0) >= MIN_CRISIS_PROBABILITY;
+  return (
+    crises.find(crisis =>
+      CRISIS_PATTERNS[crisis].some(pattern => literalTexts.some(text => pattern.test(text))),
+    ) ?? crises.find(crisis => isPredictionReliable && prediction?.intent === crisis)
+  );
+}

@@ -1,0 +1,108 @@
+import { getInstantOnDate } from '@katori/core/days/localDate';
+import { getMealType } from '@katori/core/meals/mealType';
+import type { MealType } from '@katori/core/schemas/common.schemas';
+import type { CoachContext } from '../coach.types';
+import { getRemaining } from '../diary/diaryFigures';
+import { findNumber } from '../language/patterns';
+import type { Question } from '../language/question.types';
+
+/** Each meal's usual fraction of the day's calories. */
+export const MEAL_SHARES: Record<MealType, number> = {
+  breakfast: 0.25,
+  lunch: 0.33,
+  snack: 0.12,
+  dinner: 0.3,
+};
+
+const MIN_MAIN_MEAL_KCAL = 300;
+const LIGHT_MEAL_FACTOR = 0.55;
+const LARGE_MEAL_FACTOR = 1.35;
+
+const SNACK_PATTERN =
+  /\b(preworkout|postworkout|sweet|crave|crunchy|crispy|salty|drink|thirsty|movie|tea time)\b/;
+export const LIGHT_PATTERN =
+  /\b(light|small|(low|less|least|zero|few)( in)? calorie|calorie (less|least))\b/;
+export const LARGE_PATTERN = /\b(heavy|big|(high|more|most)( in)? calorie|calorie dense|bulk\w*)\b/;
+
+export interface MealBudget {
+  targetKcal: number;
+  maxKcal: number;
+  /** The protein that the question asks for. */
+  proteinG: number | undefined;
+  /** False for a meal on another day, which today's remaining calories do not limit. */
+  isForToday: boolean;
+}
+
+export function findStatedKcal(gloss: string): number | undefined {
+  return findNumber(
+    /(\d{2,4}) calorie|\b(?:under|below|within|less than|about|around) (\d{3,4})\b(?! (?:g|ml|rupees|rs)\b)/,
+    gloss,
+  );
+}
+
+export function findStatedProtein(gloss: string): number | undefined {
+  return findNumber(/(\d+) (?:more )?(?:g )?(?:more |and )?(?:of )?protein/, gloss);
+}
+
+export function getCurrentMealType({
+  today,
+  localTime,
+  dayStartHour = 0,
+}: CoachContext): MealType | undefined {
+  return localTime === undefined
+    ? undefined
+    : getMealType(getInstantOnDate(today.date, localTime, dayStartHour), dayStartHour);
+}
+
+export function isMealLogged(mealType: MealType, { meals = [], today }: CoachContext): boolean {
+  return meals.some(meal => meal.date === today.date && meal.type === mealType);
+}
+
+/** Returns the meal that the question names or implies, otherwise the one that is due next. */
+export function chooseMealType(question: Question, context: CoachContext): MealType {
+  const [statedMealType] = question.mealTypes;
+  const availableKcal = findStatedKcal(question.gloss) ?? getRemaining('kcal', context);
+  const currentMealType = getCurrentMealType(context);
+  if (statedMealType) {
+    return statedMealType;
+  }
+  const asksForMeal = /\b(meal|restaurant|order|cook|make)\b/.test(question.gloss);
+  const asksForSnack =
+    SNACK_PATTERN.test(question.maskedGloss) && !/\bpostworkout meal\b/.test(question.gloss);
+  if (asksForSnack || availableKcal < MIN_MAIN_MEAL_KCAL) {
+    return 'snack';
+  }
+  const isMainMealDue =
+    currentMealType && currentMealType !== 'snack' && !isMealLogged(currentMealType, context);
+  if (isMainMealDue) {
+    return currentMealType;
+  }
+  if (currentMealType && !asksForMeal) {
+    return 'snack';
+  }
+  return context.today.kcal < context.goal.calorieGoal * 0.4 ? 'lunch' : 'dinner';
+}
+
+export function getMealBudget(
+  mealType: MealType,
+  question: Question,
+  context: CoachContext,
+): MealBudget {
+  const { gloss, periods } = question;
+  const isForToday =
+    !periods.some(period => period.from > context.today.date) &&
+    (mealType === 'snack' || !isMealLogged(mealType, context));
+  const availableKcal = isForToday ? getRemaining('kcal', context) : context.goal.calorieGoal;
+  const statedKcal = findStatedKcal(gloss);
+  const lightFactor = LIGHT_PATTERN.test(gloss) ? LIGHT_MEAL_FACTOR : 1;
+  const sizeFactor =
+    LARGE_PATTERN.test(gloss) && lightFactor === 1 ? LARGE_MEAL_FACTOR : lightFactor;
+  const usualKcal = MEAL_SHARES[mealType] * context.goal.calorieGoal * sizeFactor;
+  const maxKcal = Math.max(0, Math.min(statedKcal ?? Infinity, availableKcal));
+  return {
+    targetKcal: Math.min(statedKcal ?? usualKcal, maxKcal),
+    maxKcal,
+    proteinG: findStatedProtein(gloss),
+    isForToday,
+  };
+}

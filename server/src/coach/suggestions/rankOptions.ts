@@ -1,0 +1,80 @@
+import { crc32 } from 'node:zlib';
+import type { NutrientTotals } from '@katori/core/schemas/diary.schemas';
+import type { CoachContext } from '../coach.types';
+import { findMatchingKeys } from '../language/patterns';
+import type { Question } from '../language/question.types';
+import type { MealBudget } from './mealBudget';
+import type { MealOption } from './mealOptions';
+
+/** A meal's score is the sum of its terms times these weights. */
+const WEIGHTS = {
+  match: 4,
+  focus: 2.5,
+  protein: 0.8,
+  sizeError: -2.5,
+  proteinShortfall: -6,
+  variety: 0.5,
+};
+
+const FOCUS_PATTERNS = {
+  lowCarb:
+    /\b(keto|diabetes|pcos|(low|less|no|without|zero|least|over( on)?( my)?)( in)? carb|carb (less|over))\b/,
+  lowFat:
+    /\b((low|less|no|without|zero|least|over( on)?( my)?)( in)? (fat|oil)|(fat|oil) (less|free|over)|cholesterol|lean)\b/,
+  protein: /\b(protein|postworkout|musclegain|filling|full)\b/,
+  fiber: /\b(fiber|constipation|filling|full|diabetes|cholesterol)\b/,
+};
+type Focus = keyof typeof FOCUS_PATTERNS;
+
+/** Each score is about 1 for a meal that serves its focus very well. */
+const FOCUS_SCORES: Record<Focus, (totals: NutrientTotals) => number> = {
+  lowCarb: ({ carbsG, kcal }) => 1.6 - (8 * carbsG) / kcal,
+  lowFat: ({ fatG, kcal }) => 1.3 - (27 * fatG) / kcal,
+  protein: ({ proteinG, kcal }) => Math.min(1.2, (13 * proteinG) / kcal),
+  fiber: ({ fiberG, kcal }) => Math.min(1.2, (25 * fiberG) / kcal),
+};
+
+/** Returns a number in [0, 1) that is fixed for a meal on a date, so that ideas change daily. */
+function getVariety({ template }: MealOption, seed: string): number {
+  return crc32(template.parts.map(({ food }) => seed + food.id).join()) / 2 ** 32;
+}
+
+/** Returns the best size of each meal that fits `budget`, best meal first. */
+export function rankOptions(
+  options: MealOption[],
+  budget: MealBudget,
+  question: Question,
+  context: CoachContext,
+): MealOption[] {
+  const focuses = findMatchingKeys(FOCUS_PATTERNS, question.gloss);
+  const getScore = (option: MealOption): number => {
+    const { totals } = option;
+    const proteinShortfall = budget.proteinG
+      ? Math.max(0, 1 - totals.proteinG / budget.proteinG)
+      : 0;
+    return (
+      WEIGHTS.match * option.matchCount +
+      WEIGHTS.focus * focuses.reduce((sum, focus) => sum + FOCUS_SCORES[focus](totals), 0) +
+      WEIGHTS.protein * FOCUS_SCORES.protein(totals) +
+      WEIGHTS.sizeError * Math.abs(totals.kcal / budget.targetKcal - 1) +
+      WEIGHTS.proteinShortfall * proteinShortfall +
+      WEIGHTS.variety * getVariety(option, context.today.date)
+    );
+  };
+  const rankedOptions = options
+    .filter(({ totals }) => totals.kcal > 0 && totals.kcal <= budget.maxKcal)
+    .map(option => ({ option, score: getScore(option) }))
+    .sort((first, second) => second.score - first.score)
+    .map(({ option }) => option);
+  return keepFirstOfEach(rankedOptions, option => option.template);
+}
+
+export function keepFirstOfEach<Item>(items: Item[], getKey: (item: Item) => unknown): Item[] {
+  const seenKeys = new Set();
+  return items.filter(item => !seenKeys.has(getKey(item)) && seenKeys.add(getKey(item)));
+}
+
+/** Returns the food that gives a meal most of its protein, which identifies it to a reader. */
+export function getMainFoodName({ items }: MealOption): string | undefined {
+  return items.toSorted((first, second) => (second.proteinG ?? 0) - (first.proteinG ?? 0))[0]?.name;
+}
