@@ -1,8 +1,7 @@
 import type { CoachMessage } from '@katori/core/schemas/coachMessage.schemas';
 import { useCallback, useMemo, useState } from 'react';
-import { selectPartitions } from '../store/selectors';
-import { useAppSelector } from './useAppSelector';
 import { useEntities } from './useEntities';
+import { usePartitions } from './usePartitions';
 import type { LoadState } from './useTables';
 
 const MONTHS_PER_PAGE = 2;
@@ -16,7 +15,7 @@ interface CoachMessages extends LoadState {
 /** Returns the messages of the latest months that have any, oldest first. */
 export function useCoachMessages(): CoachMessages {
   const [monthCount, setMonthCount] = useState(MONTHS_PER_PAGE);
-  const allPartitions = useAppSelector(state => selectPartitions(state, 'coachMessages'));
+  const allPartitions = usePartitions('coachMessages');
   const partitions = useMemo(() => allPartitions.slice(-monthCount), [allPartitions, monthCount]);
   const { entities, ...loadState } = useEntities('coachMessages', partitions);
   const messages = useMemo(

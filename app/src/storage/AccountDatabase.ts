@@ -51,7 +51,7 @@ export class AccountDatabase {
   observeTables(definitions: TableDefinition<unknown>[]): Promise<void> {
     return this.runTransaction(async transaction => {
       definitions.forEach(definition => this.observedKeys.add(definition.key));
-      await Promise.all(definitions.map(definition => transaction.openTable(definition)));
+      await transaction.openTables(definitions);
     });
   }
 
@@ -85,7 +85,7 @@ export class AccountDatabase {
 
   private async repairTables(corruptDefinitions: TableDefinition<unknown>[]): Promise<void> {
     const repair = await this.prepareTransaction(async transaction => {
-      await Promise.all(corruptDefinitions.map(definition => transaction.openTable(definition)));
+      await transaction.openTables(corruptDefinitions);
       await rebuildTables(transaction, await this.listKeys());
     });
     await this.commitTransaction(repair.transaction);

@@ -15,12 +15,33 @@ export class Transaction {
     this.readTable = readTable;
   }
 
+  /** Reads the tables that are not open yet, in parallel. */
+  async openTables(definitions: TableDefinition<unknown>[]): Promise<void> {
+    const definitionsByKey = new Map(definitions.map(definition => [definition.key, definition]));
+    const closedDefinitions = [...definitionsByKey.values()].filter(
+      definition => !this.tablesByKey.has(definition.key),
+    );
+    await Promise.all(
+      closedDefinitions.map(async definition => {
+        this.tablesByKey.set(
+          definition.key,
+          new Table(definition, await this.readTable(definition)),
+        );
+      }),
+    );
+  }
+
   async openTable<Item>(definition: TableDefinition<Item>): Promise<Table<Item>> {
-    const table =
-      (this.tablesByKey.get(definition.key) as Table<Item> | undefined) ??
-      new Table(definition, await this.readTable(definition));
-    this.tablesByKey.set(definition.key, table);
-    return table;
+    await this.openTables([definition]);
+    return this.getTable(definition);
+  }
+
+  getTable<Item>(definition: TableDefinition<Item>): Table<Item> {
+    const table = this.tablesByKey.get(definition.key);
+    if (!table) {
+      throw new Error(`The table "${definition.key}" is not open in this transaction.`);
+    }
+    return table as Table<Item>;
   }
 
   async getRecords<Item>(definition: TableDefinition<Item>): Promise<Item[]> {

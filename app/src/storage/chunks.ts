@@ -75,6 +75,19 @@ export async function readRecords<Item>(
   return stored;
 }
 
+/** Serialises `records` as JSON arrays of at most `MAX_CHUNK_LENGTH`, by repeated halving. */
+function splitIntoChunks(records: readonly unknown[]): string[] {
+  const text = JSON.stringify(records);
+  if (text.length <= MAX_CHUNK_LENGTH) {
+    return [text];
+  }
+  if (records.length === 1) {
+    throw new RangeError(`A record of length ${text.length} exceeds ${MAX_CHUNK_LENGTH}.`);
+  }
+  const middleIndex = Math.floor(records.length / 2);
+  return [records.slice(0, middleIndex), records.slice(middleIndex)].flatMap(splitIntoChunks);
+}
+
 /**
  * Returns the storage entries for `records`. Chunks that are no longer needed are emptied instead
  * of removed, because only `setMany` is atomic.
@@ -84,26 +97,12 @@ export function serialiseRecords(
   records: readonly unknown[],
   previousChunkCount = 0,
 ): Record<string, string> {
-  let chunk: string[] = [];
-  let chunkLength = 0;
-  const chunks = [chunk];
-  for (const record of records) {
-    const text = JSON.stringify(record);
-    if (chunkLength + text.length > MAX_CHUNK_LENGTH) {
-      chunk = [];
-      chunkLength = 0;
-      chunks.push(chunk);
-    }
-    chunk.push(text);
-    chunkLength += text.length + 1;
-  }
-
+  const chunks = splitIntoChunks(records);
   const entries: Record<string, string> = {};
   for (let index = 0; index < Math.max(chunks.length, previousChunkCount); index += 1) {
     const hasNext = index + 1 < chunks.length;
-    const body = chunks[index]?.join(',') ?? '';
     entries[getChunkKey(key, index)] =
-      `{"version":${STORAGE_VERSION},"hasNext":${hasNext},"records":[${body}]}`;
+      `{"version":${STORAGE_VERSION},"hasNext":${hasNext},"records":${chunks[index] ?? '[]'}}`;
   }
   return entries;
 }

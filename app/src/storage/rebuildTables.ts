@@ -1,5 +1,5 @@
 import { CHUNK_SEPARATOR } from './chunks';
-import { setPartition } from './rowOperations';
+import { openRowTables, setPartition } from './rowOperations';
 import {
   defineQueueTable,
   defineRowTable,
@@ -25,8 +25,9 @@ async function rebuildPartition(transaction: Transaction, partition: string): Pr
   for (const { row } of queue.getRecords()) {
     rows.putRecord(row);
   }
+  await openRowTables(transaction, rows.getRecords());
   for (const row of rows.getRecords()) {
-    await setPartition(transaction, row, partition);
+    setPartition(transaction, row, partition);
     if (queue.isCorrupt) {
       // Pushing a row that the server already has changes nothing.
       queue.putRecord({ row, error: null });

@@ -4,7 +4,7 @@ import { getPartition, getRowPartition, isPartitionedByMonth } from './partition
 import { defineLocationTable, defineQueueTable, defineRowTable } from './tableDefinitions';
 import type { Transaction } from './Transaction';
 
-export interface RowKey {
+interface RowKey {
   collection: Collection;
   id: string;
 }
@@ -18,78 +18,99 @@ function formatRowKey({ collection, id }: RowKey): string {
   return `${collection}/${id}`;
 }
 
-export async function findPartition(
-  transaction: Transaction,
-  key: RowKey,
-): Promise<string | undefined> {
+function findPartition(transaction: Transaction, key: RowKey): string | undefined {
   if (!isPartitionedByMonth(key.collection)) {
     return getPartition(key.collection, key.id);
   }
-  const locations = await transaction.openTable(defineLocationTable(key.id));
-  return locations.findRecord(formatRowKey(key))?.[1];
+  return transaction.getTable(defineLocationTable(key.id)).findRecord(formatRowKey(key))?.[1];
 }
 
-export async function setPartition(
-  transaction: Transaction,
-  key: RowKey,
-  partition: string,
-): Promise<void> {
-  if ((await findPartition(transaction, key)) !== partition) {
-    const locations = await transaction.openTable(defineLocationTable(key.id));
-    locations.putRecord([formatRowKey(key), partition]);
+/**
+ * Opens every table that holds or will hold one of `rows`. The functions below require this and
+ * are synchronous, because awaiting each of 40,000 pulled rows is slow on Hermes.
+ */
+export async function openRowTables(transaction: Transaction, rows: SyncRow[]): Promise<void> {
+  const monthlyRows = rows.filter(row => isPartitionedByMonth(row.collection));
+  await transaction.openTables(monthlyRows.map(row => defineLocationTable(row.id)));
+
+  const targetPartitions = rows.map(getRowPartition);
+  const currentPartitions = rows.flatMap(row => findPartition(transaction, row) ?? []);
+  const partitions = [...new Set([...targetPartitions, ...currentPartitions])];
+  await transaction.openTables([
+    ...partitions.map(defineRowTable),
+    ...partitions.map(defineQueueTable),
+  ]);
+}
+
+export function setPartition(transaction: Transaction, key: RowKey, partition: string): void {
+  if (findPartition(transaction, key) !== partition) {
+    transaction.getTable(defineLocationTable(key.id)).putRecord([formatRowKey(key), partition]);
   }
 }
 
 /** Returns the phone's version of a row, which may be a deletion marker. */
-export async function findRow(
+export function findRow(
   transaction: Transaction,
   key: RowKey,
-): Promise<{ row: SyncRow; isQueued: boolean; partition: string } | undefined> {
-  const partition = await findPartition(transaction, key);
+): { row: SyncRow; isQueued: boolean; partition: string } | undefined {
+  const partition = findPartition(transaction, key);
   if (partition === undefined) {
     return undefined;
   }
-  const row = (await transaction.openTable(defineRowTable(partition))).findRecord(key.id);
-  const queue = await transaction.openTable(defineQueueTable(partition));
-  return row && { row, isQueued: queue.findRecord(key.id) !== undefined, partition };
+  const row = transaction.getTable(defineRowTable(partition)).findRecord(key.id);
+  const queueEntry = transaction.getTable(defineQueueTable(partition)).findRecord(key.id);
+  return row && { row, isQueued: queueEntry !== undefined, partition };
 }
 
-export async function dequeueRow(
+export function enqueueRow(
   transaction: Transaction,
   partition: string,
-  id: string,
-): Promise<void> {
-  (await transaction.openTable(defineQueueTable(partition))).deleteRecord(id);
+  row: SyncRow,
+  error: string | null = null,
+): void {
+  transaction.getTable(defineQueueTable(partition)).putRecord({ row, error });
+  transaction.changedPartitions.add(partition);
+}
+
+export function dequeueRow(transaction: Transaction, partition: string, id: string): void {
+  transaction.getTable(defineQueueTable(partition)).deleteRecord(id);
   transaction.changedPartitions.add(partition);
 }
 
 /** Replaces the phone's version of `row`, moving it if its date is in another partition. */
-export async function putRow(
+export function putRow(
   transaction: Transaction,
   row: SyncRow,
   syncState: 'pending' | 'synced',
-): Promise<void> {
-  const previousPartition = await findPartition(transaction, row);
+): void {
+  const previousPartition = findPartition(transaction, row);
   const canMove = row.data !== null && isPartitionedByMonth(row.collection);
   const partition = canMove ? getRowPartition(row) : (previousPartition ?? getRowPartition(row));
 
   if (previousPartition !== undefined) {
-    await dequeueRow(transaction, previousPartition, row.id);
+    dequeueRow(transaction, previousPartition, row.id);
     if (previousPartition !== partition) {
-      (await transaction.openTable(defineRowTable(previousPartition))).deleteRecord(row.id);
+      transaction.getTable(defineRowTable(previousPartition)).deleteRecord(row.id);
     }
   }
-  (await transaction.openTable(defineRowTable(partition))).putRecord(row);
+  transaction.getTable(defineRowTable(partition)).putRecord(row);
   if (syncState === 'pending') {
-    (await transaction.openTable(defineQueueTable(partition))).putRecord({ row, error: null });
+    enqueueRow(transaction, partition, row);
   }
-  await setPartition(transaction, row, partition);
+  setPartition(transaction, row, partition);
   transaction.changedPartitions.add(partition);
 }
 
-/** Validates, stamps and queues a local edit. Throws a `ZodError` if `edit.data` is invalid. */
-export async function applyEdit(transaction: Transaction, edit: RowEdit, now: Date): Promise<void> {
-  const previous = await findRow(transaction, edit);
-  const updatedAt = getNextUpdatedAt(now, previous?.row.updatedAt);
-  await putRow(transaction, syncRowSchema.parse({ ...edit, updatedAt }), 'pending');
+/** Validates, stamps and queues local edits. Throws a `ZodError` if any `data` is invalid. */
+export async function applyEdits(
+  transaction: Transaction,
+  edits: RowEdit[],
+  now: Date,
+): Promise<void> {
+  const rows = edits.map(edit => syncRowSchema.parse({ ...edit, updatedAt: now.toISOString() }));
+  await openRowTables(transaction, rows);
+  for (const row of rows) {
+    const updatedAt = getNextUpdatedAt(now, findRow(transaction, row)?.row.updatedAt);
+    putRow(transaction, { ...row, updatedAt }, 'pending');
+  }
 }

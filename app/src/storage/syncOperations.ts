@@ -6,7 +6,7 @@ import {
   type SyncRow,
 } from '@katori/core/schemas/sync.schemas';
 import { compareRowVersions } from '@katori/core/sync/mergeRule';
-import { dequeueRow, findRow, putRow } from './rowOperations';
+import { dequeueRow, enqueueRow, findRow, openRowTables, putRow } from './rowOperations';
 import { defineQueueTable, INDEX_TABLE, PULL_STATE_TABLE } from './tableDefinitions';
 import type { Transaction } from './Transaction';
 
@@ -38,34 +38,28 @@ export async function clearQueueErrors(transaction: Transaction): Promise<void> 
   }
 }
 
-async function applyPushResult(
-  transaction: Transaction,
-  pushedRow: SyncRow,
-  result: PushResult,
-): Promise<void> {
-  const local = await findRow(transaction, pushedRow);
+function applyPushResult(transaction: Transaction, pushedRow: SyncRow, result: PushResult): void {
+  const local = findRow(transaction, pushedRow);
   // A row edited during the request stays pending.
   if (!local || compareRowVersions(local.row, pushedRow) !== 0) {
     return;
   }
   if (result.status === 'rejected') {
-    const queue = await transaction.openTable(defineQueueTable(local.partition));
-    queue.putRecord({ row: pushedRow, error: result.message });
-    transaction.changedPartitions.add(local.partition);
+    enqueueRow(transaction, local.partition, pushedRow, result.message);
   } else if (result.status === 'superseded') {
-    await putRow(transaction, result.row, 'synced');
+    putRow(transaction, result.row, 'synced');
   } else if (result.updatedAt !== pushedRow.updatedAt) {
-    await putRow(transaction, { ...pushedRow, updatedAt: result.updatedAt }, 'synced');
+    putRow(transaction, { ...pushedRow, updatedAt: result.updatedAt }, 'synced');
   } else {
-    await dequeueRow(transaction, local.partition, pushedRow.id);
+    dequeueRow(transaction, local.partition, pushedRow.id);
   }
 }
 
 /** A queued row is kept: the server decides that conflict when the row is pushed. */
-async function applyPulledRow(transaction: Transaction, pulledRow: SyncRow): Promise<void> {
-  const local = await findRow(transaction, pulledRow);
+function applyPulledRow(transaction: Transaction, pulledRow: SyncRow): void {
+  const local = findRow(transaction, pulledRow);
   if (!local || (!local.isQueued && compareRowVersions(local.row, pulledRow) !== 0)) {
-    await putRow(transaction, pulledRow, 'synced');
+    putRow(transaction, pulledRow, 'synced');
   }
 }
 
@@ -74,15 +68,17 @@ export async function applySyncExchange(
   transaction: Transaction,
   { request, response }: SyncExchange,
 ): Promise<void> {
+  const winningRows = response.results.flatMap(result => ('row' in result ? [result.row] : []));
+  await openRowTables(transaction, [...request.rows, ...winningRows, ...response.rows]);
   for (const [index, pushedRow] of request.rows.entries()) {
     const result = response.results[index];
     if (!result) {
       throw new Error(`The sync response has no result at index ${index}.`);
     }
-    await applyPushResult(transaction, pushedRow, result);
+    applyPushResult(transaction, pushedRow, result);
   }
   for (const pulledRow of response.rows) {
-    await applyPulledRow(transaction, pulledRow);
+    applyPulledRow(transaction, pulledRow);
   }
   const pullStateTable = await transaction.openTable(PULL_STATE_TABLE);
   const [pullState] = pullStateTable.getRecords();

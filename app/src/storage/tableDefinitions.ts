@@ -1,4 +1,4 @@
-import { daySummarySchema } from '@katori/core/schemas/diary.schemas';
+import { localDateSchema } from '@katori/core/schemas/common.schemas';
 import { type SyncRow, syncRowSchema } from '@katori/core/schemas/sync.schemas';
 import { z } from 'zod';
 import { type MealDraft, mealDraftSchema } from '../types/draft.types';
@@ -25,7 +25,7 @@ const queueEntrySchema = z.object({
   /** The server's reason for rejecting `row`, or `null` while it is pending. */
   error: z.string().nullable(),
 });
-export type QueueEntry = z.infer<typeof queueEntrySchema>;
+type QueueEntry = z.infer<typeof queueEntrySchema>;
 
 /** A copy of each row in `partition` that the server has not acknowledged. */
 export function defineQueueTable(partition: string): TableDefinition<QueueEntry> {
@@ -40,7 +40,16 @@ export function defineLocationTable(rowId: string): TableDefinition<[string, str
   return { key, schema: locationSchema, getId: ([rowKey]) => rowKey, isCached: true };
 }
 
-const dayTotalsSchema = daySummarySchema.omit({ goalMet: true });
+// Unbounded, so that no sum of valid meals is read back as corrupt.
+const dayTotalsSchema = z.object({
+  date: localDateSchema,
+  kcal: z.number(),
+  proteinG: z.number(),
+  carbsG: z.number(),
+  fatG: z.number(),
+  fiberG: z.number(),
+  waterMl: z.number(),
+});
 export type DayTotals = z.infer<typeof dayTotalsSchema>;
 
 /** The totals of each day in `month` that has a meal. */
@@ -55,7 +64,7 @@ const indexEntrySchema = z.object({
   pendingCount: z.int().optional(),
   errorCount: z.int().optional(),
 });
-export type IndexEntry = z.infer<typeof indexEntrySchema>;
+type IndexEntry = z.infer<typeof indexEntrySchema>;
 
 /** One entry for each partition that exists. */
 export const INDEX_TABLE: TableDefinition<IndexEntry> = {
@@ -69,7 +78,7 @@ const pullStateSchema = z.object({
   /** `initial` and `repair` last until a pull from cursor 0 reaches its last page. */
   phase: z.enum(['initial', 'repair', 'complete']),
 });
-export type PullState = z.infer<typeof pullStateSchema>;
+type PullState = z.infer<typeof pullStateSchema>;
 
 /** Holds one record. */
 export const PULL_STATE_TABLE: TableDefinition<PullState> = {

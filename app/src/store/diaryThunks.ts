@@ -8,7 +8,8 @@ import { type Collection, PROFILE_ROW_ID } from '@katori/core/schemas/sync.schem
 import type { UserFood } from '@katori/core/schemas/userFood.schemas';
 import { createId } from '../helpers/createId';
 import type { Entity } from '../storage/rowEntities';
-import { applyEdit, findRow, type RowEdit, type RowKey } from '../storage/rowOperations';
+import { applyEdits, type RowEdit } from '../storage/rowOperations';
+import { defineRowTable } from '../storage/tableDefinitions';
 import type { Transaction } from '../storage/Transaction';
 import { runWrite } from './databaseThunks';
 import { selectDayStartHour } from './selectors';
@@ -18,7 +19,7 @@ import { schedulePush } from './syncSlice';
 /** Resolves to true once the write is in storage, or to false after showing an error banner. */
 type WriteThunk = AppThunk<boolean>;
 
-const PROFILE_KEY: RowKey = { collection: 'profile', id: PROFILE_ROW_ID };
+const PROFILE_KEY = { collection: 'profile', id: PROFILE_ROW_ID } as const;
 
 function writeEdits(
   getEdits: (transaction: Transaction) => RowEdit[] | Promise<RowEdit[]>,
@@ -26,9 +27,7 @@ function writeEdits(
   return async dispatch => {
     const isSaved = await dispatch(
       runWrite(async (transaction, now) => {
-        for (const edit of await getEdits(transaction)) {
-          await applyEdit(transaction, edit, now);
-        }
+        await applyEdits(transaction, await getEdits(transaction), now);
       }),
     );
     if (isSaved) {
@@ -66,8 +65,8 @@ export function completeOnboarding({ profile, targets, weight }: OnboardingResul
 
 export function updateProfile(changes: Partial<Profile>): WriteThunk {
   return writeEdits(async transaction => {
-    const stored = await findRow(transaction, PROFILE_KEY);
-    return [{ ...PROFILE_KEY, data: { ...stored?.row.data, ...changes } }];
+    const [storedRow] = await transaction.getRecords(defineRowTable('profile'));
+    return [{ ...PROFILE_KEY, data: { ...storedRow?.data, ...changes } }];
   });
 }
 

@@ -1,4 +1,4 @@
-import { getErrorMessage } from '../services/ApiError';
+import { ApiError, getErrorMessage } from '../services/ApiError';
 import {
   applySyncExchange,
   clearQueueErrors,
@@ -10,6 +10,9 @@ import { addPulledRows, finishSync, startSync } from './syncSlice';
 
 /** Each commit of a long pull rewrites most location shards, so several pages share one commit. */
 const PAGES_PER_COMMIT = 8;
+
+const STORAGE_ERROR_MESSAGE =
+  "This phone couldn't store your diary. Check that it has free storage.";
 
 /**
  * Pushes one batch of pending rows, pulls up to `PAGES_PER_COMMIT` pages and commits what arrived,
@@ -63,7 +66,7 @@ export function syncDiary({ retryRejectedRows = true } = {}): AppThunk<boolean> 
           isComplete = await dispatch(syncBatch(session));
         }
       } catch (error) {
-        errorMessage = getErrorMessage(error);
+        errorMessage = error instanceof ApiError ? getErrorMessage(error) : STORAGE_ERROR_MESSAGE;
       }
       if (signal.aborted) {
         return false;

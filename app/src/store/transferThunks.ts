@@ -3,7 +3,7 @@ import { type DiaryImport, ImportError, resolveImportedRow } from '@katori/core/
 import type { Collection, SyncRow } from '@katori/core/schemas/sync.schemas';
 import { getRowPartition } from '../storage/partitions';
 import { type Entity, getEntities } from '../storage/rowEntities';
-import { findRow, putRow } from '../storage/rowOperations';
+import { findRow, openRowTables, putRow } from '../storage/rowOperations';
 import { defineRowTable } from '../storage/tableDefinitions';
 import { runTransaction } from './databaseThunks';
 import { selectPartitions, selectSyncStatus } from './selectors';
@@ -67,17 +67,14 @@ export function importDiary({ accountId, rows }: DiaryImport): AppThunk<number> 
     let importedCount = 0;
     try {
       for (let index = 0; index < groupedRows.length; index += IMPORT_BATCH_SIZE) {
+        const batch = groupedRows.slice(index, index + IMPORT_BATCH_SIZE);
         importedCount += await session.database.runTransaction(async transaction => {
-          let batchCount = 0;
-          for (const row of groupedRows.slice(index, index + IMPORT_BATCH_SIZE)) {
-            const existing = await findRow(transaction, row);
-            const resolvedRow = resolveImportedRow(row, existing?.row, options);
-            if (resolvedRow) {
-              await putRow(transaction, resolvedRow, 'pending');
-              batchCount += 1;
-            }
-          }
-          return batchCount;
+          await openRowTables(transaction, batch);
+          const resolvedRows = batch.flatMap(
+            row => resolveImportedRow(row, findRow(transaction, row)?.row, options) ?? [],
+          );
+          resolvedRows.forEach(row => putRow(transaction, row, 'pending'));
+          return resolvedRows.length;
         });
       }
     } catch {

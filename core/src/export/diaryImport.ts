@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns';
 import { z } from 'zod';
 import { EXPORT_FORMAT, EXPORT_VERSION } from '../schemas/export.schemas';
 import { type Collection, type SyncRow, syncRowSchema } from '../schemas/sync.schemas';
@@ -29,6 +30,9 @@ const ENTRY_LABELS: Record<Collection, string> = {
   favourites: 'Favourite',
 };
 
+const TIMESTAMP_FIELDS = ['updatedAt', 'createdAt', 'eatenAt', 'loggedAt'];
+const OFFSET_TIMESTAMP_PATTERN = /^[\d-]{10}[T ][\d:.]+(?:Z|[+-]\d\d:?\d\d)$/;
+
 const headerSchema = z.looseObject({ format: z.literal(EXPORT_FORMAT), version: z.int().min(1) });
 const accountIdSchema = z.object({ id: z.string() });
 const entriesSchema = z.array(z.record(z.string(), z.unknown()));
@@ -58,7 +62,22 @@ function describeIssue(issue: z.core.$ZodIssue | undefined): string {
   if (issue?.code === 'too_small' && issue.origin === 'number') {
     return `"${field}" must be ${issue.inclusive ? 'at least' : 'more than'} ${issue.minimum}`;
   }
+  if (issue?.code === 'invalid_format' && issue.format === 'date') {
+    return `"${field}" must be a date written as YYYY-MM-DD`;
+  }
   return `"${field}" is missing or invalid`;
+}
+
+/** Converts instants that another tool rewrote with an explicit UTC offset back to UTC. */
+function normaliseTimestamps(entry: Record<string, unknown>): Record<string, unknown> {
+  const normalisedEntry = { ...entry };
+  for (const field of TIMESTAMP_FIELDS) {
+    const value = entry[field];
+    if (typeof value === 'string' && OFFSET_TIMESTAMP_PATTERN.test(value)) {
+      normalisedEntry[field] = parseISO(value).toJSON();
+    }
+  }
+  return normalisedEntry;
 }
 
 function parseCollection(collection: Collection, section: unknown): SyncRow[] {
@@ -66,7 +85,7 @@ function parseCollection(collection: Collection, section: unknown): SyncRow[] {
   const entries =
     entriesSchema.safeParse(collection === 'profile' ? profileEntries : section).data ??
     refuseFile(`The "${collection}" section of that file is missing or damaged.`);
-  return entries.map((entry, index) => {
+  return entries.map(normaliseTimestamps).map((entry, index) => {
     const { id, updatedAt } = entry;
     const result = syncRowSchema.safeParse({ collection, id, updatedAt, data: entry });
     const fault = `${ENTRY_LABELS[collection]} ${index + 1} in that file is damaged`;

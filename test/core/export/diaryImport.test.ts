@@ -32,7 +32,18 @@ it('reads an export that a Windows editor saved again', () => {
   expect(parseDiaryExport(editedText)).toEqual(parseDiaryExport(EXPORT_TEXT));
 });
 
+it.each(['2026-03-10 08:00:00Z', '2026-03-10T13:30:00+05:30', '2026-03-10T01:00:00.000-0700'])(
+  'reads %s as the same instant',
+  timestamp => {
+    const editedText = EXPORT_TEXT.replace('2026-03-10T08:00:00.000Z', timestamp);
+
+    expect(editedText).not.toBe(EXPORT_TEXT);
+    expect(parseDiaryExport(editedText)).toEqual(parseDiaryExport(EXPORT_TEXT));
+  },
+);
+
 it.each([
+  ['an ambiguous date', EXPORT_TEXT.replace('"2026-03-10"', '"10/03/2026"'), 'YYYY-MM-DD'],
   ['an empty file', ' \n', 'is empty'],
   ['a truncated file', EXPORT_TEXT.slice(0, -20), 'is cut short'],
   ['a CSV file', 'Date,Time\r\n', "isn't JSON"],

@@ -67,7 +67,7 @@ export function DataCard(): ReactElement {
       {selectedImport && (
         <Dialog
           title="Import this file?"
-          message={`It holds a diary with ${formatCount(mealCount, 'meal')}. What your diary lacks is added, including entries you deleted after the export. Nothing is removed or doubled.`}
+          message={`It holds a diary with ${formatCount(mealCount, 'meal')}. Entries that your diary lacks are added, even ones you deleted. Where both have an entry, the newer one is kept.`}
           confirmLabel="Import"
           onConfirm={() => transfer.confirmImport(selectedImport)}
           onCancel={transfer.cancelImport}

@@ -27,7 +27,7 @@ export function VerifyEmailNotice(): ReactElement | null {
     <Notice
       tone="information"
       icon="email-outline"
-      message={`Is ${account.email} yours?`}
+      message="Verify your e-mail to protect your diary."
       action={{ label: 'Verify', onPress: openVerification }}
       onDismiss={dismissNotice}
     />
