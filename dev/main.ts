@@ -1,5 +1,4 @@
 import path from 'node:path';
-import closeWithGrace from 'close-with-grace';
 import { createServer as createViteServer } from 'vite';
 import { loadConfig } from '../server/src/config';
 import type { SmsSender } from '../server/src/mail/sender.types';
@@ -45,15 +44,6 @@ async function startDevelopmentServers(): Promise<void> {
     server: { host: '127.0.0.1', proxy: createApiProxy(api.url) },
   });
   await preview.listen();
-
-  closeWithGrace(async ({ err }) => {
-    if (err) {
-      console.error(err);
-    }
-    await preview.close();
-    await api.close();
-    await mailSink.close();
-  });
 
   console.log(`
 Katori is running. Press Ctrl+C to stop it.

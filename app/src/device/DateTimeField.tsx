@@ -1,11 +1,9 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format } from 'date-fns';
 import { type ReactElement, useState } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { Button } from '../components/Button';
 import { Sheet } from '../components/Sheet';
 import { Touchable } from '../components/Touchable';
-import { formatTime } from '../helpers/date.helper';
 import { applyPickedDateTime } from '../helpers/dateTimeField.helper';
 import type { DateTimeFieldProps } from '../types/device.types';
 
@@ -37,8 +35,8 @@ export function DateTimeField(props: DateTimeFieldProps): ReactElement {
   return (
     <>
       <Touchable
+        accessibilityRole="button"
         aria-label={accessibilityLabel}
-        aria-valuetext={mode === 'date' ? format(value, 'd MMMM yyyy') : formatTime(value)}
         style={props.style}
         onPress={openPicker}
       >

@@ -159,6 +159,7 @@ export interface DateTimeFieldProps {
   minimumDate?: Date;
   maximumDate?: Date;
   onChange(value: Date): void;
+  /** Replaces `children` for screen readers, so it must include the value. */
   accessibilityLabel: string;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
