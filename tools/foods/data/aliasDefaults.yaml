@@ -8,6 +8,7 @@ chips: potato_chips
 dalia: vegetable_dalia
 keema: keema
 korma: veg_kurma
+lime juice: nimbu_pani
 mojito: virgin_mojito
 oats: rolled_oats
 pongal: pongal

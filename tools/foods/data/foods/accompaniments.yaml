@@ -209,7 +209,7 @@
   saltPercent: 0.5
   foods:
     raita:
-      aliases: veg raita, mixed raita, onion raita, pachadi, mosaru bajji, रायता
+      aliases: veg raita, mixed raita, onion raita, pachadi, mosaru bajji, रायता, mixed veg raita
       popularity: 3
       recipe: curd 108, cucumber 20, onion 12, tomato 10
     cucumber_raita:

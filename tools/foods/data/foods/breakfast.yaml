@@ -190,7 +190,7 @@
       recipe: dosa_grains 8, onion 2.5, oil 1
     pongal:
       name: Ven pongal
-      aliases: pongal, khara pongal, ghee pongal, पोंगल, பொங்கல்
+      aliases: pongal, khara pongal, ghee pongal, पोंगल, பொங்கல், huggi
       popularity: 2
       portions: bowl 240, katori 145, plate 250
       recipe: raw_rice 42, moong 18, ghee 13, cashews 4, black_pepper 0.7

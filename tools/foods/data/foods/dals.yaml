@@ -49,7 +49,7 @@
       recipe: masoor 29, masala 22, oil 4
       raw: masoor
     chana_dal:
-      aliases: chane ki dal, चना दाल
+      aliases: chane ki dal, चना दाल, bengal gram dal, bengal gram
       popularity: 2
       recipe: split_chana 35, masala 25, oil 4
       raw: split_chana
@@ -154,7 +154,7 @@
       cuisine: east
       recipe: dried_peas 36, potato 12, masala 25, mustard_oil 4
     usal:
-      aliases: matki usal, sprouts curry, moong usal, उसळ
+      aliases: matki usal, sprouts curry, moong usal, उसळ, usli, husali
       cuisine: west
       recipe: moth_beans 33, coconut_masala 25, oil 5
     ragda:

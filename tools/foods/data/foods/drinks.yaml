@@ -341,18 +341,18 @@
       portions: glass 260, packet 155, bottle 620
       recipe: mango 45, sugar 33
     nimbu_pani:
-      aliases: lemonade, shikanji, lime water, fresh lime juice, nimbu sharbat, fresh lime water, mint lime juice, नींबू पानी, शिकंजी, fresh lime, masala lemonade
+      aliases: lemonade, shikanji, lime water, fresh lime juice, nimbu sharbat, fresh lime water, mint lime juice, नींबू पानी, शिकंजी, fresh lime, masala lemonade, lime juice
       popularity: 3
       recipe: lemon_juice 18, sugar 18, salt 0.6
     lemon_water:
       name: Lemon water without sugar
-      aliases: lemon water, warm lemon water, nimbu pani without sugar, detox water
+      aliases: lemon water, warm lemon water, nimbu pani without sugar, detox water, water with lemon
       popularity: 2
       portions: glass 250
       recipe: lemon_juice 15
       density: 1
     honey_lemon_water:
-      aliases: honey water
+      aliases: honey water, water with honey, water with lemon and honey
       portions: glass 250
       recipe: lemon_juice 12, honey 10
       density: 1

@@ -32,7 +32,7 @@
   portions: piece 33
   foods:
     egg_white:
-      aliases: egg whites, boiled egg white, boiled egg whites, ande ki safedi
+      aliases: egg whites, boiled egg white, boiled egg whites, ande ki safedi, whites
       popularity: 3
       serving: 2
       usda: 01124

@@ -61,7 +61,7 @@
       portions: plate 290, katori 105
       recipe: raw_noodles 75, paneer 45, stir_fry 52, soy_sauce 8, oil 16
     american_chopsuey:
-      aliases: chopsuey, chop suey, veg american chopsuey, veg chopsuey
+      aliases: chopsuey, chop suey, veg american chopsuey, veg chopsuey, chinese chopsuey
       portions: plate 320
       recipe: raw_noodles 60, frying_oil 22, stir_fry 90, ketchup 40, cornflour 8, sugar 8, oil 6
     pad_thai:

@@ -98,7 +98,7 @@
       usda: 19056
       contains: grain, deepFried
     instant_noodles:
-      aliases: maggi, maggie, maggi noodles, masala maggi, plain maggi, yippee, top ramen, ramen, cup noodles, wai wai, मैगी
+      aliases: maggi, maggie, maggi noodles, masala maggi, plain maggi, yippee, top ramen, ramen, cup noodles, wai wai, मैगी, 2 minute noodles, maggi 2 minute noodles
       popularity: 3
       portions: packet 230, bowl 230, plate 230, katori 140
       recipe: maida 56, frying_oil 10, spices 2, onion 3, salt 2.1

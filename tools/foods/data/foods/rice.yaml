@@ -202,7 +202,7 @@
       recipe: raw_rice 30
       saltPercent: 0.3
     pakhala:
-      aliases: panta bhat, pazhaya sadam, fermented rice, poita bhat
+      aliases: panta bhat, pazhaya sadam, fermented rice, poita bhat, pakhala bhata
       cuisine: east
       portions: bowl 250
       recipe: raw_rice 42, curd 30

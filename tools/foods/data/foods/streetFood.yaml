@@ -65,7 +65,7 @@
       portions: plate 220
       recipe: papdi 30, ragda 130, raw_salad 28, chutneys 18, sev 12
     jhal_muri:
-      aliases: jhalmuri, churumuri, sukha bhel, masala muri
+      aliases: jhalmuri, churumuri, sukha bhel, masala muri, churmuri
       popularity: 2
       cuisine: east
       portions: plate 85, katori 40

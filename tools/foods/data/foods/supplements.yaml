@@ -41,7 +41,7 @@
       usda: 19015
       contains: grain, addedSugar
     peanut_butter:
-      aliases: पीनट बटर
+      aliases: पीनट बटर, pb
       popularity: 3
       portions: tbsp 16, tsp 5.5
       usda: 16098

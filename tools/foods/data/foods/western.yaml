@@ -69,7 +69,7 @@
       portions: piece 135
       recipe: bun 55, fried_egg 48, mayonnaise 12, raw_salad 19
     mutton_burger:
-      aliases: lamb burger
+      aliases: lamb burger, hamburger
       portions: piece 185
       recipe: bun 55, raw_keema 105, mayonnaise 13, raw_salad 26, oil 4
     hot_dog:

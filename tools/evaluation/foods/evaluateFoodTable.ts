@@ -13,7 +13,7 @@ const { values, positionals } = parseArgs({
 const [dataDirectory] = positionals;
 if (dataDirectory === undefined) {
   throw new Error(
-    'Usage: foods:evaluate -- <data directory> [--list] [--min-menus N] [--max-menus N]',
+    'Usage: evaluate:foods -- <data directory> [--list] [--min-menus N] [--max-menus N]',
   );
 }
 

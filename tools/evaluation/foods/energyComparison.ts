@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { getFood } from '@katori/core/foods/foodTable';
 import { parse } from 'yaml';
 import { z } from 'zod';
+import { getQuantile } from '../../bench/statistics';
 import { readCsvRows } from './readCsvRows';
 
 interface EnergyComparison {
@@ -40,8 +41,8 @@ function printSummary(label: string, comparisons: EnergyComparison[]): void {
   const differences = comparisons.map(comparison => comparison.differencePercent);
   console.log(
     `${label}: ${comparisons.length} comparisons,`,
-    `median absolute difference ${getMedian(differences.map(Math.abs)).toFixed(1)}%,`,
-    `median signed difference ${getMedian(differences).toFixed(1)}%`,
+    `median absolute difference ${getQuantile(differences.map(Math.abs), 0.5).toFixed(1)}%,`,
+    `median signed difference ${getQuantile(differences, 0.5).toFixed(1)}%`,
   );
 }
 
@@ -53,17 +54,10 @@ function compareEnergy(path: string, codesByFoodId: Record<string, string[]>): E
       throw new Error(`${path} lacks one of the codes of ${foodId}: ${codes.join(', ')}`);
     }
     const { kcal } = getFood(foodId).per100g;
-    const referenceKcal = getMedian(matchingRows.map(row => row.kcal));
+    const referenceKcal = getQuantile(
+      matchingRows.map(row => row.kcal),
+      0.5,
+    );
     return { foodId, kcal, referenceKcal, differencePercent: (kcal / referenceKcal - 1) * 100 };
   });
-}
-
-function getMedian(values: number[]): number {
-  const sortedValues = values.toSorted((a, b) => a - b);
-  const middleIndex = (values.length - 1) / 2;
-  return (
-    ((sortedValues[Math.floor(middleIndex)] ?? NaN) +
-      (sortedValues[Math.ceil(middleIndex)] ?? NaN)) /
-    2
-  );
 }

@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import { parseMeal } from '@katori/core/parser/parseMeal';
 import { CONFIDENCE_THRESHOLD } from '@katori/core/schemas/meal.schemas';
 import { z } from 'zod';
+import { formatShare } from '../formatShare';
 import { readCsvRows } from './readCsvRows';
 
 interface MenuCoverageOptions {
@@ -29,7 +30,7 @@ export function reportMenuCoverage(dataDirectory: string, options: MenuCoverageO
     items.every(item => item.confidence >= CONFIDENCE_THRESHOLD),
   );
   console.log(
-    `Menu names: ${resolvedResults.length} of ${results.length} resolve to a food,`,
-    `${confidentResults.length} with a confidence of at least ${CONFIDENCE_THRESHOLD}`,
+    `Menu names: ${formatShare(resolvedResults.length, results.length)} resolve to a food,`,
+    `${formatShare(confidentResults.length, results.length)} without a low-confidence flag`,
   );
 }
