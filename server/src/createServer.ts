@@ -8,6 +8,7 @@ import { registerAuthRoutes } from './accounts/auth.routes';
 import { registerAuthentication } from './accounts/authentication';
 import { OneTimeCodeService } from './accounts/OneTimeCodeService';
 import { SessionRepository } from './accounts/SessionRepository';
+import { registerCoachRoutes } from './coach/coach.routes';
 import type { Config } from './config';
 import type { Database } from './database/database';
 import { registerDayRoutes } from './diary/days.routes';
@@ -18,6 +19,7 @@ import { handleError } from './http/errorHandler';
 import { registerHealthRoutes } from './http/health.routes';
 import type { App } from './http/http.types';
 import { HttpError } from './http/HttpError';
+import { registerJsonParser } from './http/jsonParser';
 import { registerOpenApi } from './http/openApi';
 import { RequestLogController } from './http/RequestLogController';
 import { registerResponseHeaders } from './http/responseHeaders';
@@ -87,6 +89,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ap
 
   const app = createFastifyApp(config, logger);
   await registerResponseHeaders(app);
+  registerJsonParser(app);
   await app.register(multipart);
   registerAuthentication(app, services.sessions);
   await registerRateLimits(app, services.rateLimitCounters, config.RATE_LIMIT_MULTIPLIER);
@@ -109,6 +112,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ap
   registerPhotoRoutes(app, services);
   registerParsingRoutes(app, services);
   registerSpeechRoutes(app, services);
+  registerCoachRoutes(app, services);
 
   await jobQueue.startQueue();
   app.addHook('onClose', () => jobQueue.stopQueue());

@@ -34,6 +34,28 @@ export function createApiClient(baseUrl: string, token?: string) {
 }
 
 export type ApiClient = ReturnType<typeof createApiClient>;
+export type ApiResponse = Awaited<ReturnType<ApiClient['get']>>;
+
+/** Builds a multipart body. Byte arrays become files. */
+export function createForm(fields: Record<string, string | Uint8Array>) {
+  const form = new FormData();
+  for (const [name, value] of Object.entries(fields)) {
+    form.append(name, typeof value === 'string' ? value : new Blob([value]));
+  }
+  return form;
+}
+
+/** Lists the operations in the server's OpenAPI document. A `name` is like `GET /days/{date}`. */
+export async function listRoutes(baseUrl: string) {
+  const { body } = await createApiClient(baseUrl).get('/openapi.json');
+  const paths: Record<string, Record<string, { security: unknown[] }>> = body.paths;
+  return Object.entries(paths).flatMap(([path, operations]) =>
+    Object.entries(operations).map(([lowerCaseMethod, { security }]) => {
+      const method = lowerCaseMethod.toUpperCase();
+      return { name: `${method} ${path}`, method, path, isPublic: security.length === 0 };
+    }),
+  );
+}
 
 export function createEmailAddress() {
   return `${randomUUID()}@example.com`;

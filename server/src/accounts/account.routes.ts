@@ -65,6 +65,8 @@ export function registerAccountRoutes(app: App, dependencies: AccountDependencie
     },
     async (request, reply) => {
       await deleteAccount(dependencies, request.accountId);
+      // After restoring a backup, the operator repeats the deletions in the log.
+      request.log.warn({ accountId: request.accountId }, 'Account deleted');
       return reply.status(204).send();
     },
   );

@@ -15,6 +15,7 @@ export async function connectDatabase(config: Config, logger: Logger): Promise<D
     max: config.DATABASE_POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     application_name: 'katori',
   });
   // An 'error' event without a listener ends the process. A broken client always emits one, and

@@ -1,8 +1,9 @@
 import { createDaySummary } from '@katori/core/days/daySummary';
-import { countDaysBetween } from '@katori/core/days/localDate';
+import { compareByDate, countDaysBetween } from '@katori/core/days/localDate';
 import { localDateSchema, type LocalDate } from '@katori/core/schemas/common.schemas';
 import { daySummarySchema, waterLogSchema } from '@katori/core/schemas/diary.schemas';
 import { mealSchema } from '@katori/core/schemas/meal.schemas';
+import type { DatedTargets } from '@katori/core/schemas/profile.schemas';
 import type { SyncRow } from '@katori/core/schemas/sync.schemas';
 import { getTargetsForDate } from '@katori/core/targets/targetHistory';
 import { z } from 'zod';
@@ -25,13 +26,37 @@ const dateRangeSchema = z
     error: `"from" to "to" must cover 1 to ${MAX_RANGE_DAYS} days.`,
   });
 
-function createDay(rows: SyncRow[], date: LocalDate): z.infer<typeof daySchema> {
-  const meals = selectEntries(rows, 'meals')
-    .filter(meal => meal.date === date)
-    .sort((first, second) => first.eatenAt.localeCompare(second.eatenAt));
-  const waterLogs = selectEntries(rows, 'waterLogs').filter(log => log.date === date);
-  const calorieGoal = getTargetsForDate(selectEntries(rows, 'targets'), date)?.calorieGoal ?? NaN;
-  return { summary: createDaySummary({ date, meals, waterLogs, calorieGoal }), meals, waterLogs };
+type Day = z.infer<typeof daySchema>;
+type DayEntries = Omit<Day, 'summary'>;
+
+function groupEntriesByDate(rows: SyncRow[]): Map<LocalDate, DayEntries> {
+  const entriesByDate = new Map<LocalDate, DayEntries>();
+  function getEntries(date: LocalDate): DayEntries {
+    const entries = entriesByDate.get(date) ?? { meals: [], waterLogs: [] };
+    entriesByDate.set(date, entries);
+    return entries;
+  }
+  selectEntries(rows, 'meals').forEach(meal => getEntries(meal.date).meals.push(meal));
+  selectEntries(rows, 'waterLogs').forEach(log => getEntries(log.date).waterLogs.push(log));
+  return entriesByDate;
+}
+
+function createDay(date: LocalDate, entries: DayEntries, targetHistory: DatedTargets[]): Day {
+  // Without targets, no day meets its goal.
+  const calorieGoal = getTargetsForDate(targetHistory, date)?.calorieGoal ?? NaN;
+  return {
+    summary: createDaySummary({ date, ...entries, calorieGoal }),
+    meals: entries.meals.toSorted((first, second) => first.eatenAt.localeCompare(second.eatenAt)),
+    waterLogs: entries.waterLogs,
+  };
+}
+
+/** Returns the days that have a meal or water in `rows`, oldest first. */
+function createDays(rows: SyncRow[]): Day[] {
+  const targetHistory = selectEntries(rows, 'targets');
+  return [...groupEntriesByDate(rows)]
+    .map(([date, entries]) => createDay(date, entries, targetHistory))
+    .sort((first, second) => compareByDate(first.summary, second.summary));
 }
 
 export function registerDayRoutes(app: App, { diary }: { diary: DiaryRepository }): void {
@@ -47,7 +72,8 @@ export function registerDayRoutes(app: App, { diary }: { diary: DiaryRepository 
     },
     async request => {
       const { date } = request.params;
-      return createDay(await diary.findRowsInDateRange(request.accountId, date, date), date);
+      const [day] = createDays(await diary.findRowsInDateRange(request.accountId, date, date));
+      return day ?? createDay(date, { meals: [], waterLogs: [] }, []);
     },
   );
 
@@ -64,9 +90,7 @@ export function registerDayRoutes(app: App, { diary }: { diary: DiaryRepository 
     async request => {
       const { from, to } = request.query;
       const rows = await diary.findRowsInDateRange(request.accountId, from, to);
-      const entries = [...selectEntries(rows, 'meals'), ...selectEntries(rows, 'waterLogs')];
-      const dates = [...new Set(entries.map(entry => entry.date))].sort();
-      return { days: dates.map(date => createDay(rows, date).summary) };
+      return { days: createDays(rows).map(day => day.summary) };
     },
   );
 }

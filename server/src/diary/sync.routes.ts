@@ -7,7 +7,7 @@ import { pushRows } from './pushRows';
 
 const PULL_PAGE_SIZE = 1000;
 /** Holds a full push of the largest valid meals. */
-const MAX_BODY_BYTES = 10 * 1024 * 1024;
+const MAX_BODY_BYTES = 8 * 1024 * 1024;
 
 interface SyncDependencies {
   diary: DiaryRepository;

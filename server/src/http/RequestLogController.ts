@@ -1,5 +1,8 @@
 import { LogController, type FastifyReply, type FastifyRequest } from 'fastify';
 
+/** Load balancers and phones poll these routes, so they are logged at debug level. */
+const POLLED_ROUTES = new Set(['/health', '/reachability']);
+
 /** Logs one line per request, with the route's pattern and without the URL or the client's address. */
 export class RequestLogController extends LogController {
   override incomingRequest(): void {
@@ -18,6 +21,7 @@ export class RequestLogController extends LogController {
       durationMs: Math.round(reply.elapsedTime),
       ...(error && { err: error }),
     };
-    reply.log.info(fields, 'Request completed');
+    const level = POLLED_ROUTES.has(fields.route ?? '') ? 'debug' : 'info';
+    reply.log[level](fields, 'Request completed');
   }
 }

@@ -23,7 +23,6 @@ export function registerHealthRoutes(app: App, { database, models }: HealthDepen
     '/health',
     {
       config: { isPublic: true, rateLimit: false },
-      logLevel: 'warn',
       schema: { summary: 'Check the database and the models', response: { 200: healthSchema } },
     },
     async () => {
@@ -37,7 +36,6 @@ export function registerHealthRoutes(app: App, { database, models }: HealthDepen
     '/reachability',
     {
       config: { isPublic: true, rateLimit: false },
-      logLevel: 'warn',
       schema: {
         summary: "Answer the phone's connectivity check",
         response: { 204: noContentSchema },

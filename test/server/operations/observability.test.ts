@@ -17,15 +17,13 @@ function getLogEntries() {
 describe('the log', () => {
   test('has a JSON line with the route, status and duration of a request', async () => {
     await user.get('/days/2026-03-10');
-    await expect
-      .poll(getLogEntries)
-      .toContainEqual(
-        expect.objectContaining({
-          route: '/days/:date',
-          status: 200,
-          durationMs: expect.any(Number),
-        }),
-      );
+    await expect.poll(getLogEntries).toContainEqual(
+      expect.objectContaining({
+        route: '/days/:date',
+        status: 200,
+        durationMs: expect.any(Number),
+      }),
+    );
   });
 
   test('holds no token, password, address or food', async () => {

@@ -2,7 +2,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { getDatabaseUrl } from '../../../dev/database';
 import { loadConfig } from '../../../server/src/config';
 import { runServer } from '../../../server/src/runServer';
-import { createApiClient } from '../../support/apiClient';
+import { createApiClient, createForm } from '../../support/apiClient';
 import { createTestEnvironment, startTestServer } from '../../support/testServer';
 import { startDatabaseProxy } from '../support/databaseProxy';
 import { buildMealRow, syncRows } from '../support/rows';
@@ -58,15 +58,14 @@ test('replicas that start together on an empty database all become healthy', asy
 
 test('a model that fails to load gives 503 on its route and leaves the diary working', async () => {
   const server = await startTestServer({
-    resolvePhotoModel: () => Promise.reject(new Error('Download failed')),
+    resolveSpeechModel: () => Promise.reject(new Error('Download failed')),
     environment: { LOG_LEVEL: 'silent' },
   });
   onTestFinished(server.close);
   const user = await server.signUp();
-  const form = new FormData();
-  form.append('photo', new Blob(['photo']));
-  expect((await user.post('/meals/analyse', form)).status).toBe(503);
-  expect((await user.get('/health')).body.unavailableModels).toContain('photo');
+  const form = createForm({ audio: Buffer.from('audio') });
+  expect((await user.post('/meals/parse-voice', form)).status).toBe(503);
+  expect((await user.get('/health')).body.unavailableModels).toContain('speech');
   expect((await syncRows(user, [buildMealRow()])).rows).toHaveLength(1);
 });
 
