@@ -257,6 +257,7 @@
       popularity: 3
       cuisine: west
       recipe: raw_poha 52, onion 25, potato 20, oil 7, tempering 2
+      raw: raw_poha
 
 - category: breakfast
   meals: breakfast, snack
@@ -274,6 +275,7 @@
       cuisine: south
       portions: plate 190, katori 115
       recipe: raw_vermicelli 52, onion 15, vegetables 25, oil 7, tempering 2
+      raw: raw_vermicelli
     oats_upma:
       aliases: vegetable oats
       recipe: rolled_oats 42, vegetables 40, onion 15, oil 5, tempering 2
@@ -301,6 +303,7 @@
       cuisine: west
       portions: plate 190, katori 120
       recipe: sabudana 65, potato 30, roasted_peanuts 18, ghee 9
+      raw: sabudana
     indori_poha:
       aliases: sev poha, peanut poha, tarri poha
       cuisine: west

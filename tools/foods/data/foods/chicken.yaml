@@ -55,6 +55,7 @@
       popularity: 2
       portions: katori 140
       recipe: raw_chicken 110, masala 45, oil 8
+      raw: raw_chicken
     chicken_rezala:
       aliases: rezala, chicken chaap
       cuisine: east
@@ -98,6 +99,7 @@
       cuisine: panIndian
       portions: katori 120
       recipe: raw_liver 120, masala 38, oil 8
+      raw: raw_liver
     achari_chicken:
       aliases: achari murgh
       recipe: raw_chicken 88, masala 40, curd 18, mustard_oil 10

@@ -37,6 +37,7 @@
       popularity: 3
       portions: plate 280, katori 105
       recipe: raw_noodles 82, stir_fry 75, soy_sauce 8, oil 17
+      raw: raw_noodles
     egg_noodles:
       aliases: egg hakka noodles, egg chowmein
       popularity: 2

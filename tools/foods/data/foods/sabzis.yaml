@@ -171,22 +171,26 @@
       cuisine: north
       portions: katori 130
       recipe: tender_gourd 125, masala 35, oil 6
+      raw: tender_gourd
     parwal_sabzi:
       aliases: parwal, pointed gourd, potol, परवल
       cuisine: east
       portions: katori 110
       recipe: tender_gourd 130, masala 22, mustard_oil 7
+      raw: tender_gourd
     tindora_sabzi:
       aliases: tindora, tendli, kundru, ivy gourd, dondakaya, kovakkai, कुंदरू
       popularity: 2
       cuisine: west
       portions: katori 100
       recipe: tender_gourd 135, spices 2, oil 7
+      raw: tender_gourd
     snake_gourd_poriyal:
       aliases: snake gourd, pudalangai
       cuisine: south
       portions: katori 110
       recipe: tender_gourd 125, coconut 7, tempering 2, oil 3
+      raw: tender_gourd
     pumpkin_sabzi:
       aliases: kaddu, pumpkin, kaddu ki sabzi, pumpkin curry, bhopla, कद्दू
       popularity: 2
@@ -227,10 +231,12 @@
       cuisine: west
       portions: katori 105
       recipe: long_beans 105, masala 15, oil 5
+      raw: long_beans
     sem_sabzi:
       aliases: sem, sem phali, papdi sabzi, broad beans
       portions: katori 110
       recipe: flat_beans 95, potato 18, masala 15, oil 5
+      raw: flat_beans
     barbati_sabzi:
       aliases: barbati, payar thoran
       cuisine: east
@@ -256,6 +262,7 @@
       cuisine: north
       portions: katori 150
       recipe: mustard_greens 105, spinach 45, makki_atta 5, masala 20, ghee 7
+      raw: mustard_greens
     palak_sabzi:
       aliases: palak, spinach, palak saag, palak bhaji, cooked spinach, greens, leafy vegetables, पालक, saag
       popularity: 2
@@ -266,10 +273,12 @@
       cuisine: west
       portions: katori 100
       recipe: methi_leaves 130, onion 20, garlic 2, peanuts 4, oil 5
+      raw: methi_leaves
     chaulai_saag:
       aliases: lal saag, chaulai, keerai, keerai poriyal, cheera thoran, bathua saag, saga bhaja
       portions: katori 110
       recipe: amaranth_leaves 145, onion 15, garlic 2, oil 5
+      raw: amaranth_leaves
     haak:
       aliases: haak saag
       cuisine: north

@@ -75,6 +75,7 @@
       cuisine: south
       portions: katori 150
       recipe: raw_crab_meat 62, coconut_masala 48, oil 7
+      raw: raw_crab_meat
     clam_sukka:
       aliases: tisrya, clams, mussels
       cuisine: west
@@ -185,6 +186,7 @@
       cuisine: south
       portions: katori 100, plate 160
       recipe: raw_squid 125, rice_flour 8, spices 2, frying_oil 10
+      raw: raw_squid
     bombil_fry:
       aliases: bombil, bombay duck
       cuisine: west

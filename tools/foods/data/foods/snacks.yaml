@@ -218,6 +218,7 @@
       recipe: makhana 91, ghee 10
       yield: 100
       saltPercent: 1
+      raw: makhana
     banana_chips:
       aliases: kerala chips, plantain chips, upperi, केले के चिप्स
       popularity: 2

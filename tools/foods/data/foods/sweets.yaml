@@ -395,6 +395,7 @@
       aliases: seviyan, sevai, semiya payasam, vermicelli kheer, sewai, सेवई
       popularity: 2
       recipe: milk 140, raw_vermicelli 13, sugar 16, ghee 2.5, nuts 2
+      raw: raw_vermicelli
     sabudana_kheer:
       aliases: javvarisi payasam
       recipe: milk 130, sabudana 14, sugar 15

@@ -83,6 +83,7 @@
       portions: plate 280, bowl 230, katori 130
       recipe: raw_pasta 72, tomato 110, onion 18, capsicum 18, garlic 3, olive_oil 11, cheese 8
       saltPercent: 0.8
+      raw: raw_pasta
     white_sauce_pasta:
       aliases: alfredo pasta, penne alfredo, creamy pasta
       popularity: 2
@@ -111,6 +112,7 @@
       portions: plate 240, bowl 210, katori 125
       recipe: raw_pasta 62, masala 55, vegetables 25, oil 8
       saltPercent: 0.8
+      raw: raw_pasta
     mac_and_cheese:
       aliases: macaroni and cheese
       portions: bowl 240
