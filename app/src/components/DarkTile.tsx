@@ -4,6 +4,7 @@ import { colors } from '../constants/colors';
 import { radii, spacing } from '../constants/layout';
 import { AppText } from './AppText';
 import { Column } from './Column';
+import { Row } from './Row';
 
 /** The window width, at a font scale of 1, below which four tiles no longer fit in one row. */
 const MIN_FOUR_COLUMN_WIDTH = 360;
@@ -17,22 +18,28 @@ interface DarkTileProps {
 /** One of four macro tiles in a wrapping row on the dark card. */
 export function DarkTile({ label, value, children }: DarkTileProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
-  const flexBasis = width / fontScale < MIN_FOUR_COLUMN_WIDTH ? '40%' : '20%';
+  const isTwoColumn = width / fontScale < MIN_FOUR_COLUMN_WIDTH;
+  const valueText = (
+    <AppText variant="caption" color="textOnDark" align="center">
+      {value}
+    </AppText>
+  );
   return (
     <Column
       accessible
       role="group"
       aria-label={`${label} ${value}`}
       gap="xxs"
-      style={[styles.tile, { flexBasis }]}
+      style={[styles.tile, { flexBasis: isTwoColumn ? '40%' : '20%' }]}
     >
-      <AppText variant="label" color="textOnDark" align="center">
-        {label}
-      </AppText>
+      <Row gap="xxs" justify="center" wrap>
+        <AppText variant="label" color="textOnDark">
+          {label}
+        </AppText>
+        {isTwoColumn && valueText}
+      </Row>
       {children && <Column style={styles.content}>{children}</Column>}
-      <AppText variant="caption" color="textOnDark" align="center">
-        {value}
-      </AppText>
+      {!isTwoColumn && valueText}
     </Column>
   );
 }

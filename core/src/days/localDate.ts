@@ -1,4 +1,7 @@
-import { addDays, lightFormat, parseISO, set } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { set } from 'date-fns/set';
 import { millisecondsInDay } from 'date-fns/constants';
 import type { LocalDate } from '../schemas/common.schemas';
 

@@ -17,13 +17,15 @@ export function ReadoutField<Input extends FieldValues, Output>(
       keyboardType="decimal-pad"
       maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
       frameStyle={styles.frame}
-      style={styles.input}
+      style={[styles.input, props.unit !== undefined && !props.fill && styles.unitOffset]}
       {...props}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  // Balances the unit at the right, so that the value is centred over the ruler's needle.
+  unitOffset: { paddingLeft: 48 },
   frame: {
     borderRadius: radii.dialog,
     borderColor: colors.primaryBorder,

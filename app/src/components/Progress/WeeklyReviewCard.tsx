@@ -1,23 +1,17 @@
-import { addDaysToDate, parseLocalDate } from '@katori/core/days/localDate';
+import { parseLocalDate } from '@katori/core/days/localDate';
 import type { CalculatedTargets, TargetInputs } from '@katori/core/targets/calculateTargets';
-import {
-  createWeeklyReview,
-  MIN_LOGGED_DAY_COUNT,
-  MIN_WEIGH_IN_COUNT,
-  REVIEW_WINDOW_DAYS,
-} from '@katori/core/targets/weeklyReview';
+import { MIN_LOGGED_DAY_COUNT, MIN_WEIGH_IN_COUNT } from '@katori/core/targets/weeklyReview';
 import { format } from 'date-fns';
 import type { ReactElement } from 'react';
 import { formatWeightChange } from '../../helpers/measurement.helper';
 import { formatCount, formatKcal, formatNumber } from '../../helpers/number.helper';
 import { showToast } from '../../helpers/toast.helper';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
-import { useDaySummaries } from '../../hooks/useDaySummaries';
 import { useDismissedNotice } from '../../hooks/useDismissedNotice';
 import { useProfile } from '../../hooks/useProfile';
 import { useTargets } from '../../hooks/useTargets';
 import { useToday } from '../../hooks/useToday';
-import { useWeights } from '../../hooks/useWeights';
+import { useWeeklyReview } from '../../hooks/useWeeklyReview';
 import { saveTargets } from '../../store/diaryThunks';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -57,15 +51,8 @@ function ReviewOffer({ offer }: { offer: CalculatedTargets }): ReactElement | nu
 }
 
 export function WeeklyReviewCard({ inputs }: { inputs: TargetInputs }): ReactElement {
-  const today = useToday();
   const unit = useProfile().units.weight;
-  const currentTargets = useTargets(today);
-  const { weights } = useWeights();
-  const { summaries, ...loadState } = useDaySummaries(
-    addDaysToDate(today, -REVIEW_WINDOW_DAYS),
-    today,
-  );
-  const review = createWeeklyReview({ today, inputs, currentTargets, weights, summaries });
+  const { review, ...loadState } = useWeeklyReview(inputs);
   return (
     <Card title="Weekly review">
       <LoadBoundary loadStates={[loadState]}>

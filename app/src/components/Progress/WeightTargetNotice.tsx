@@ -6,6 +6,7 @@ import { useDismissedNotice } from '../../hooks/useDismissedNotice';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useTargets } from '../../hooks/useTargets';
 import { useToday } from '../../hooks/useToday';
+import { useWeeklyReview } from '../../hooks/useWeeklyReview';
 import { useWeights } from '../../hooks/useWeights';
 import { Notice } from '../Notice';
 
@@ -16,7 +17,9 @@ export function WeightTargetNotice({ inputs }: { inputs: TargetInputs }): ReactE
   const { isDismissed, dismissNotice } = useDismissedNotice(
     `weightTargets:${Math.round(inputs.weightKg)}`,
   );
-  if (!offer || isDismissed) {
+  // The weekly review's estimate replaces the formula, so that two offers never disagree.
+  const hasEstimate = useWeeklyReview(inputs).review.status === 'ready';
+  if (!offer || isDismissed || hasEstimate) {
     return null;
   }
   return (

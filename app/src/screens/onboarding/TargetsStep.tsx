@@ -1,6 +1,8 @@
 import type { Profile } from '@katori/core/schemas/profile.schemas';
 import { calculateTargets, getTargetInputs } from '@katori/core/targets/calculateTargets';
+import { predictExpenditure } from '@katori/core/targets/energyExpenditure';
 import { type ReactElement, useState } from 'react';
+import { CalorieBreakdown } from '../../components/Onboarding/CalorieBreakdown';
 import { OnboardingFrame } from '../../components/Onboarding/OnboardingFrame';
 import { SafetyNotices } from '../../components/Profile/SafetyNotices';
 import { TargetFields } from '../../components/Profile/TargetFields';
@@ -25,7 +27,8 @@ export function TargetsStep({ answers }: { answers: Required<OnboardingAnswers> 
   const today = useToday();
   const [isEditing, setIsEditing] = useState(false);
   const { weightKg, ...profileAnswers } = answers;
-  const suggestion = calculateTargets(getTargetInputs(answers, weightKg, today));
+  const inputs = getTargetInputs(answers, weightKg, today);
+  const suggestion = calculateTargets(inputs);
   const targetsForm = useTargetsForm(suggestion.targets, answers.units.volume);
 
   const submitForm = targetsForm.form.handleSubmit(targets =>
@@ -51,7 +54,14 @@ export function TargetsStep({ answers }: { answers: Required<OnboardingAnswers> 
         onEdit={isEditing ? undefined : () => setIsEditing(true)}
       />
       <SafetyNotices rules={suggestion.appliedRules} />
-      {isEditing && <TargetFields targetsForm={targetsForm} />}
+      {isEditing ? (
+        <TargetFields targetsForm={targetsForm} />
+      ) : (
+        <CalorieBreakdown
+          expenditureKcal={predictExpenditure(inputs)}
+          calorieGoal={suggestion.targets.calorieGoal}
+        />
+      )}
     </OnboardingFrame>
   );
 }
