@@ -8,7 +8,6 @@ import { registerAuthRoutes } from './accounts/auth.routes';
 import { registerAuthentication } from './accounts/authentication';
 import { OneTimeCodeService } from './accounts/OneTimeCodeService';
 import { SessionRepository } from './accounts/SessionRepository';
-import { registerCoachRoutes } from './coach/coach.routes';
 import type { Config } from './config';
 import type { Database } from './database/database';
 import { registerDayRoutes } from './diary/days.routes';
@@ -112,7 +111,6 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ap
   registerPhotoRoutes(app, services);
   registerParsingRoutes(app, services);
   registerSpeechRoutes(app, services);
-  registerCoachRoutes(app, services);
 
   await jobQueue.startQueue();
   app.addHook('onClose', () => jobQueue.stopQueue());
