@@ -15,7 +15,7 @@ import { UNIT_WORDS } from './vocabulary/unitWords';
 
 const MAX_PHRASE_WORD_COUNT = 3;
 const MIN_CORRECTED_LENGTH = 4;
-const MIN_CORRECTED_FILLER_LENGTH = 5;
+const MIN_CORRECTED_FILLER_LENGTH = 6;
 
 const SYMBOL_KEYWORDS: [string, Keyword][] = [
   ['.', { kind: 'separator', separator: 'sentence' }],

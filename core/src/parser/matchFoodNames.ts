@@ -144,21 +144,19 @@ function matchName(name: FoodName, tokens: NameToken[], start: number): NameMatc
 /** Matches names that are spaced differently from the text, such as "panipuri" or "ras malai". */
 function matchRespacedNames(tokens: NameToken[], start: number, index: FoodIndex): NameMatch[] {
   const matches: NameMatch[] = [];
-  const window = tokens.slice(start, start + MAX_RESPACED_WORD_COUNT);
-  for (let tokenCount = 1; tokenCount <= window.length; tokenCount++) {
-    const span = window.slice(0, tokenCount);
-    const words = getNameWords(span.map(({ word }) => word));
-    if (words.length < tokenCount || span.some(({ keyword, word }) => keyword && word.length < 3)) {
+  const words: string[] = [];
+  let hasKeyword = false;
+  for (const { word, keyword } of tokens.slice(start, start + MAX_RESPACED_WORD_COUNT)) {
+    if (!/^[a-z]+$/.test(word) || (keyword && (word.length < 3 || keyword.kind === 'separator'))) {
       break;
     }
+    words.push(getSingular(word));
+    hasKeyword ||= keyword !== undefined;
     for (const name of index.namesByKey.get(getNameKey(words)) ?? []) {
       const isSameSpelling = name.words.join('') === words.join('');
-      if (
-        name.words.length !== tokenCount &&
-        (isSameSpelling || span.every(({ keyword }) => !keyword))
-      ) {
+      if (name.words.length !== words.length && (isSameSpelling || !hasKeyword)) {
         const cost = RESPACED_COST + (isSameSpelling ? 0 : SPELLING_VARIANT_COST);
-        matches.push({ food: name.food, words: name.words, cost, tokenCount });
+        matches.push({ food: name.food, words: name.words, cost, tokenCount: words.length });
       }
     }
   }

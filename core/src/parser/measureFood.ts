@@ -11,6 +11,8 @@ import type { StatedAmount } from './term.types';
 
 /** Used when the table has no piece weight for a dish, as in "3 pieces of paneer curry". */
 const PIECES_PER_SERVING = 3;
+/** Of a root such as ginger. */
+const GRAMS_PER_INCH = 6;
 const QUARTER_BOTTLE_ML = 180;
 const DOUBLE_SIZE_FACTOR = 1.4;
 const COUNTED_UNITS: Unit[] = ['piece', 'slice'];
@@ -82,8 +84,12 @@ function measureHousehold(
   return { foodAmount: changeGrams(measured, (measured.grams ?? 0) * factor), isEstimate };
 }
 
-/** Rewrites the bare counts that mean something else for `food`. */
+/** Rewrites the numbers that mean something else for `food`. */
 function interpretCount(food: Food, amount: StatedAmount): StatedAmount {
+  // The length of a sandwich or the diameter of a pizza does not give its weight.
+  if (amount.inches !== undefined && isBasicIngredient(food) && food.category !== 'fruit') {
+    return { grams: amount.inches * GRAMS_PER_INCH };
+  }
   if (!isBareCount(amount)) {
     return amount;
   }

@@ -1,8 +1,8 @@
 import type { AmountTerm, Measure, StatedAmount, Term } from './term.types';
 import { findNeighbour, hasRole } from './termQueries';
 
-function hasMeasure({ unit, grams, ml, times }: StatedAmount): boolean {
-  return (unit ?? grams ?? ml ?? times) !== undefined;
+export function hasMeasure({ unit, grams, ml, inches, times }: StatedAmount): boolean {
+  return (unit ?? grams ?? ml ?? inches ?? times) !== undefined;
 }
 
 export function isMetric({ grams, ml }: StatedAmount): boolean {
@@ -26,6 +26,9 @@ function applyMeasure(amount: StatedAmount, measure: Measure, needsCount: boolea
     return amount;
   }
   const { count = 1, isCountImplicit, ...rest } = amount;
+  if ('inches' in measure) {
+    return { ...rest, inches: count };
+  }
   if ('grams' in measure) {
     return { ...rest, grams: count * measure.grams };
   }

@@ -7,6 +7,7 @@ import type { Mention, Term } from './term.types';
 import { hasRole, isMention, isSeparator } from './termQueries';
 import { findAdditive, PIECE_NAMES, SET_MEAL_WORDS } from './vocabulary/dishWords';
 
+const MAX_SET_MEAL_TERM_COUNT = 30;
 const MIN_SET_MEAL_COMPONENT_COUNT = 3;
 
 function hasAmount(mention: Mention): boolean {
@@ -76,7 +77,9 @@ function isItemisedSetMeal(sentence: Term[], position: number, { words }: Mentio
   ) {
     return false;
   }
-  const components = sentence.slice(position + 1).filter(isMention);
+  const components = sentence
+    .slice(position + 1, position + MAX_SET_MEAL_TERM_COUNT)
+    .filter(isMention);
   const hasStaple = components.some(
     ({ food }) => food?.category === 'rice' || food?.category === 'bread',
   );

@@ -1,5 +1,4 @@
-import type { FoodIndex } from '../search/foodIndex';
-import { searchFoods } from '../search/searchFoods';
+import { type FoodIndex, getNameKey, getNameWords } from '../search/foodIndex';
 import { getSingular } from '../search/wordForms';
 import { findMisspeltKeyword, findMisspeltUnit, isFamiliarWord, matchKeyword } from './keywords';
 import { createNameTokens, matchFoodNames, type NameMatch, type NameToken } from './matchFoodNames';
@@ -26,9 +25,10 @@ function readFood({ tokenCount, ...match }: NameMatch): Reading {
 }
 
 function readEmoji(words: string[], index: FoodIndex): Reading[] {
-  return searchFoods(words.join(' '), { index, limit: 1 }).map(food =>
-    readFood({ food, words, cost: 0, isEmoji: true, tokenCount: 1 }),
-  );
+  const names = index.namesByKey.get(getNameKey(getNameWords(words))) ?? [];
+  return names
+    .slice(0, 1)
+    .map(({ food }) => readFood({ food, words, cost: 0, isEmoji: true, tokenCount: 1 }));
 }
 
 function readUnknownWord(tokens: Token[], position: number, index: FoodIndex): Reading {

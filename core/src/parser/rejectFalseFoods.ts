@@ -1,7 +1,7 @@
 import { SPELLING_VARIANT_COST } from '../search/matchWord';
-import { hasExplicitCount, isBareCount } from './mergeAmounts';
+import { hasExplicitCount, hasMeasure } from './mergeAmounts';
 import type { Term } from './term.types';
-import { hasRole, splitClauses } from './termQueries';
+import { findNeighbour, hasRole, splitClauses } from './termQueries';
 import { AMBIGUOUS_WORDS } from './vocabulary/dishWords';
 
 /** A separator, an article, an adjective and the food. */
@@ -15,9 +15,19 @@ function isCertainFood(term: Term): boolean {
   );
 }
 
-function isAboutEating(term: Term): boolean {
+function isAboutEating(term: Term, position: number, terms: Term[]): boolean {
   if (term.kind === 'amount') {
-    return hasExplicitCount(term.amount) || !isBareCount(term.amount);
+    const isBesideFood = (['previous', 'next'] as const).some(
+      side =>
+        findNeighbour(
+          terms,
+          position,
+          side,
+          other =>
+            !hasRole(other, 'grammar', 'context') && ['filler', 'style'].includes(other.kind),
+        )?.kind === 'food',
+    );
+    return isBesideFood && (hasExplicitCount(term.amount) || hasMeasure(term.amount));
   }
   return hasRole(term, 'eating') || isCertainFood(term);
 }

@@ -1,3 +1,4 @@
+import { getUnitGrams } from '../foods/portions';
 import type { FoodIndex } from '../search/foodIndex';
 import { isCountable } from './foodTraits';
 import { matchKeyword } from './keywords';
@@ -55,11 +56,34 @@ function findParts(match: NameMatch, context: MatchContext): [NameMatch, NameMat
   return undefined;
 }
 
+/** "Plate idli" is a dish, but in "1 plate idli" the plate is a unit. */
+function startsWithUnit(
+  match: NameMatch,
+  { tokens, nameTokens, position, index }: MatchContext,
+): boolean {
+  const [first, ...rest] = nameTokens.slice(position, position + match.tokenCount);
+  const measure = first?.keyword?.kind === 'unit' ? first.keyword.measure : undefined;
+  if (
+    !measure ||
+    !('unit' in measure) ||
+    match.words.length === 1 ||
+    !getAmountKind(tokens, position - 1)
+  ) {
+    return false;
+  }
+  return matchFoodNames(rest, 0, index).some(({ food }) =>
+    getUnitGrams(food, measure.unit === 'spoon' ? 'tbsp' : measure.unit),
+  );
+}
+
 /**
  * Decides whether words that match one name mean two foods here. "1 plate idli sambar" is one
  * dish, but the 3 of "3 idli sambar" counts idlis, and "40 g oats with milk" weighs only the oats.
  */
 export function shouldSplitName(match: NameMatch, context: MatchContext): boolean {
+  if (startsWithUnit(match, context)) {
+    return true;
+  }
   const { tokens, position } = context;
   const isCombination = match.food.category === 'combination';
   const mayBeTwoFoods = isCombination || match.isReordered || match.conjunction === 'with';
@@ -80,7 +104,8 @@ export function shouldSplitName(match: NameMatch, context: MatchContext): boolea
   if (match.conjunction) {
     return (
       trailingKind !== undefined ||
-      (isCombination ? leadingKind !== 'vessel' : leadingKind === 'metric')
+      leadingKind === 'metric' ||
+      (isCombination && leadingKind === 'count')
     );
   }
   return (

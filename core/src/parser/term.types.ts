@@ -14,6 +14,7 @@ export type Measure =
   | { unit: Unit | 'spoon'; ml?: number; isPerUnit?: true }
   | { grams: number }
   | { ml: number }
+  | { inches: number }
   | { times: number };
 
 export type Style =
@@ -64,6 +65,7 @@ export interface StatedAmount {
   unit?: Unit | 'spoon';
   grams?: number;
   ml?: number;
+  inches?: number;
   /** How often the amount was eaten, as in "tea twice". */
   times?: number;
   /** Scales the weight of one unit, as in "a small bowl". */

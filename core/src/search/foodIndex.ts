@@ -1,7 +1,7 @@
 import type { Food } from '../foods/food.types';
 import { getAllFoods } from '../foods/foodTable';
 import { splitWords } from './normalizeText';
-import { getPhoneticKey } from './phoneticKey';
+import { getConsonantKey, getPhoneticKey } from './phoneticKey';
 import { getSingular } from './wordForms';
 import { createWordSet } from './wordList';
 
@@ -32,11 +32,12 @@ export interface FoodName {
 export interface IndexedWord {
   word: string;
   key: string;
+  consonantKey: string;
 }
 
 export interface FoodIndex {
   namesByWord: Map<string, FoodName[]>;
-  /** Keyed by `getNameKey`, which ignores the spaces in a name. */
+  /** Keyed by `getNameKey`. */
   namesByKey: Map<string, FoodName[]>;
   /** Keyed by the first letter of the phonetic key. */
   wordsByInitial: Map<string, IndexedWord[]>;
@@ -57,8 +58,29 @@ export function getNameWords(words: string[]): string[] {
   return (nameWords.length > 0 ? nameWords : words).map(getSingular);
 }
 
+function joinKeys(left: string, right: string): string {
+  return left.endsWith(right.charAt(0)) ? left + right.slice(1) : left + right;
+}
+
+/** Returns a phonetic key that does not depend on the spaces in a name. */
 export function getNameKey(nameWords: string[]): string {
-  return getPhoneticKey(nameWords.join(''));
+  return nameWords.map(getPhoneticKey).reduce(joinKeys, '');
+}
+
+export function createIndexedWord(word: string): IndexedWord {
+  const key = getPhoneticKey(word);
+  return { word, key, consonantKey: getConsonantKey(key) };
+}
+
+function createName(food: Food, text: string): FoodName {
+  const words = splitWords(text.replace('&', ' and '));
+  const conjunction = text.includes(',') ? ',' : words.find(word => CONJUNCTIONS.has(word));
+  return {
+    food,
+    words: getNameWords(words),
+    conjunction: conjunction && CONJUNCTIONS.get(conjunction),
+    isAlias: text !== food.name,
+  };
 }
 
 function createIndex(foods: readonly Food[]): FoodIndex {
@@ -67,23 +89,25 @@ function createIndex(foods: readonly Food[]): FoodIndex {
     namesByKey: new Map(),
     wordsByInitial: new Map(),
   };
+  // Phonetic keys dominate the build time on Hermes, so each word's is computed once.
+  const keysByWord = new Map<string, string>();
+  const addWord = (word: string): string => {
+    const indexedWord = createIndexedWord(word);
+    appendValue(index.wordsByInitial, indexedWord.key.charAt(0), indexedWord);
+    keysByWord.set(word, indexedWord.key);
+    return indexedWord.key;
+  };
+
   for (const food of foods) {
     for (const text of [food.name, ...food.aliases]) {
-      const allWords = splitWords(text.replace('&', ' and '));
-      const conjunction = allWords.find(word => CONJUNCTIONS.has(word)) ?? text.match(',')?.[0];
-      const name: FoodName = {
-        food,
-        words: getNameWords(allWords),
-        conjunction: conjunction && CONJUNCTIONS.get(conjunction),
-        isAlias: text !== food.name,
-      };
-      appendValue(index.namesByKey, getNameKey(name.words), name);
-      name.words.forEach(word => appendValue(index.namesByWord, word, name));
+      const name = createName(food, text);
+      let nameKey = '';
+      for (const word of name.words) {
+        nameKey = joinKeys(nameKey, keysByWord.get(word) ?? addWord(word));
+        appendValue(index.namesByWord, word, name);
+      }
+      appendValue(index.namesByKey, nameKey, name);
     }
-  }
-  for (const word of index.namesByWord.keys()) {
-    const key = getPhoneticKey(word);
-    appendValue(index.wordsByInitial, key.charAt(0), { word, key });
   }
   return index;
 }

@@ -1,12 +1,14 @@
 import { distance } from 'fastest-levenshtein';
-import type { FoodIndex, IndexedWord } from './foodIndex';
-import { getConsonantKey, getPhoneticKey } from './phoneticKey';
+import { createIndexedWord, type FoodIndex, type IndexedWord } from './foodIndex';
+import { getPhoneticKey } from './phoneticKey';
 import { getSynonyms } from './synonyms';
 import { getIndicStems } from './wordForms';
 
 /** Costs run from 0 for the same word; a misspelling costs its edits per letter plus this one. */
 export const SPELLING_VARIANT_COST = 0.04;
 const SYNONYM_COST = 0.03;
+const MAX_EDIT_COUNT = 2;
+const TRANSPOSITION_EDIT_COUNT = 0.6;
 const MAX_EDITS_PER_LETTER = 0.3;
 /** A word of one name may still be another name's word with a different vowel: kabab and kebab. */
 const MAX_EDITS_PER_LETTER_OF_INDEXED_WORD = 0.1;
@@ -29,20 +31,20 @@ export function isTransposition(typed: string, word: string): boolean {
 
 /** Counts a wrong vowel as half an edit, and two swapped letters as little more. */
 function getEditsPerLetter(typed: IndexedWord, indexed: IndexedWord): number {
-  const keyDistance = distance(typed.key, indexed.key);
   const spellingDistance = distance(typed.word, indexed.word);
   const length = Math.max(typed.key.length, indexed.key.length);
-  if (Math.min(keyDistance, spellingDistance) > 2 || spellingDistance > length / 2 + 0.5) {
+  if (spellingDistance > Math.ceil(length / 2)) {
     return Infinity;
   }
   if (spellingDistance === 2 && isTransposition(typed.word, indexed.word)) {
-    return 0.6 / length;
+    return TRANSPOSITION_EDIT_COUNT / length;
   }
-  const consonantDistance = distance(getConsonantKey(typed.key), getConsonantKey(indexed.key));
-  return Math.min(
-    (keyDistance + consonantDistance) / 2 / length,
-    spellingDistance / indexed.word.length,
-  );
+  const keyDistance = distance(typed.key, indexed.key);
+  if (Math.min(keyDistance, spellingDistance) > MAX_EDIT_COUNT) {
+    return Infinity;
+  }
+  const soundDistance = (keyDistance + distance(typed.consonantKey, indexed.consonantKey)) / 2;
+  return Math.min(soundDistance / length, spellingDistance / indexed.word.length);
 }
 
 function getSimilarInitials(initial: string): Set<string> {
@@ -63,17 +65,18 @@ function addSpellingVariants(index: FoodIndex, word: string, matches: WordMatche
 }
 
 function addMisspellings(index: FoodIndex, word: string, matches: WordMatches): void {
-  const typed = { word, key: getPhoneticKey(word) };
-  const maxEditsPerLetter = index.namesByWord.has(word)
-    ? MAX_EDITS_PER_LETTER_OF_INDEXED_WORD
-    : MAX_EDITS_PER_LETTER;
+  const typed = createIndexedWord(word);
+  const isIndexed = index.namesByWord.has(word);
+  const maxEditsPerLetter = isIndexed ? MAX_EDITS_PER_LETTER_OF_INDEXED_WORD : MAX_EDITS_PER_LETTER;
   for (const initial of getSimilarInitials(typed.key.charAt(0))) {
     for (const indexed of index.wordsByInitial.get(initial) ?? []) {
-      if (Math.abs(indexed.key.length - typed.key.length) <= 2) {
-        const editsPerLetter = getEditsPerLetter(typed, indexed);
-        if (editsPerLetter <= maxEditsPerLetter) {
-          addMatch(matches, indexed.word, SPELLING_VARIANT_COST + editsPerLetter);
-        }
+      const isCandidate = isIndexed
+        ? indexed.consonantKey === typed.consonantKey
+        : Math.abs(indexed.consonantKey.length - typed.consonantKey.length) <= 1 &&
+          Math.abs(indexed.key.length - typed.key.length) <= 2;
+      const editsPerLetter = isCandidate ? getEditsPerLetter(typed, indexed) : Infinity;
+      if (editsPerLetter <= maxEditsPerLetter) {
+        addMatch(matches, indexed.word, SPELLING_VARIANT_COST + editsPerLetter);
       }
     }
   }

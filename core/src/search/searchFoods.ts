@@ -2,7 +2,7 @@ import { distance } from 'fastest-levenshtein';
 import type { Food } from '../foods/food.types';
 import { MAX_NAME_LENGTH } from '../schemas/limits';
 import { type FoodIndex, type FoodName, getFoodIndex, getNameKey, getNameWords } from './foodIndex';
-import { matchWord, type WordMatches } from './matchWord';
+import { matchWord, SPELLING_VARIANT_COST, type WordMatches } from './matchWord';
 import { splitWords } from './normalizeText';
 import { getPhoneticKey } from './phoneticKey';
 
@@ -29,20 +29,24 @@ interface SearchOptions {
 }
 
 function matchPrefix(index: FoodIndex, prefix: string): WordMatches {
-  const matches = matchWord(index, prefix);
   const prefixKey = getPhoneticKey(prefix);
   // The sound of a single letter depends on the next one: "c" begins "cake", "chai" and "cereal".
   const initials = new Set(['', 'h', 'e'].map(next => getPhoneticKey(prefix + next).charAt(0)));
   const candidates = [...initials].flatMap(initial => index.wordsByInitial.get(initial) ?? []);
-  const mayBeMisspelt =
-    prefixKey.length >= MIN_MISSPELT_PREFIX_LENGTH &&
-    !candidates.some(({ word }) => word.startsWith(prefix));
+  const isKnownPrefix = candidates.some(({ word }) => word.startsWith(prefix));
+  const mayBeMisspelt = !isKnownPrefix && prefixKey.length >= MIN_MISSPELT_PREFIX_LENGTH;
+  const mayBeRespelt = !isKnownPrefix || prefixKey.length >= MIN_MISSPELT_PREFIX_LENGTH;
 
+  const matches = matchWord(index, prefix);
+  // "Pan" is more likely the start of "paneer" than a spelling of "paan".
+  for (const [word, cost] of isKnownPrefix ? matches : []) {
+    matches.set(word, cost >= SPELLING_VARIANT_COST ? cost + COSTS.phoneticPrefix : cost);
+  }
   for (const { word, key } of candidates) {
     let cost = Infinity;
     if (word.startsWith(prefix)) {
       cost = COSTS.prefix;
-    } else if (key.startsWith(prefixKey)) {
+    } else if (mayBeRespelt && key.startsWith(prefixKey)) {
       cost = COSTS.phoneticPrefix;
     } else if (mayBeMisspelt && distance(prefixKey, key.slice(0, prefixKey.length)) === 1) {
       cost = COSTS.misspeltPrefix;
@@ -94,7 +98,10 @@ export function searchFoods(query: string, options: SearchOptions = {}): Food[] 
   }
   for (const name of index.namesByKey.get(getNameKey(words)) ?? []) {
     const isExactName = name.words.join('') === words.join('');
-    addCost(name.food, getFoodCost(name.food) + (isExactName ? -COSTS.alias : COSTS.prefix));
+    addCost(
+      name.food,
+      getFoodCost(name.food) + (isExactName ? -COSTS.alias : COSTS.phoneticPrefix),
+    );
   }
   return [...costs]
     .sort(([, leftCost], [, rightCost]) => leftCost - rightCost)

@@ -7,7 +7,7 @@ const ENTRIES = splitList(`
   🥔 potato, 🍠 sweet potato, 🍄 mushroom, 🥜 peanuts, 🫘 rajma, 🍞 bread, 🥐 croissant, 🫓 roti,
   🥞 pancake, 🧇 waffle, 🧀 cheese, 🧈 butter, 🥚 egg, 🍳 fried egg, 🍗 chicken leg, 🍖 mutton,
   🥓 bacon, 🐟 fish, 🍤 prawns, 🦐 prawns, 🦀 crab, 🍔 burger, 🍟 fries, 🍕 pizza, 🌭 hot dog,
-  🥪 sandwich, 🌮 taco, 🌯 roll, 🧆 falafel, 🥗 salad, 🍿 popcorn, 🍚 rice, 🍛 curry rice,
+  🥪 sandwich, 🌮 taco, 🌯 roll, 🧆 falafel, 🥗 salad, 🍿 popcorn, 🍚 rice, 🍛 dal rice,
   🍜 noodles, 🍝 pasta, 🍲 soup, 🍣 sushi, 🥟 momos, 🍦 ice cream, 🍨 ice cream, 🍩 doughnut,
   🍪 cookie, 🎂 cake, 🍰 cake, 🧁 cupcake, 🍫 chocolate, 🍬 candy, 🍮 custard, 🍯 honey, 🥛 milk,
   ☕ coffee, 🍵 green tea, 🫖 tea, 🧃 juice, 🥤 cold drink, 🍺 beer, 🍻 beer, 🍷 wine, 🥃 whisky

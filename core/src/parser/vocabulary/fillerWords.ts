@@ -12,7 +12,8 @@ const DESCRIPTORS = `
   spiced, mild, tangy, salty, salted, unsalted, savoury, savory, crispy, crisp, crunchy, soft, fluffy,
   creamy, juicy, thick, thin, strong, kadak, ripe, ripe raw, chopped, sliced, diced, grated, minced, mashed,
   crushed, shredded, peeled, cubed, cut, finely, thinly, soaked, washed, ground, toasted, melted, frozen,
-  canned, eggless, boneless, skinless, stuffed, loaded, assorted, side, desi, to taste, in water, as needed, as required,
+  canned, eggless, boneless, skinless, stuffed, loaded, assorted, side, desi, slit, deseeded, julienned, pureed, beaten, whisked, rinsed, drained, halved, quartered, overnight,
+  optional, garnish, garnishing, tempering, for tadka, for frying, for cooking, marination, swadanusar, swad anusar, as per taste, to taste, in water, as needed, as required,
   less sugar, low sugar, less sweet, less salt, low salt, less spicy, kam chini, kam cheeni, chini kam,
   cheeni kam, kam namak, kam meetha, kam meethi, garam, garma, garmagaram, thanda, thandi, taza, taaza,
   sada, sadi, saada, saadi, teekha, teekhi, bheege, bhige, bhigoye, patli, patla, hua, hui, hue, huye,
@@ -75,7 +76,7 @@ const COUNTED_WORDS = `
   am, pm, a m, p m, oclock, o clock, baje, bje, vajta, mani, manikku, hour, hours, hr, hrs, ghanta, ghante, minute,
   minutes, min, mins, seconds, day, days, week, weeks, month, months, year, years, people, persons, person,
   ppl, logo, logon, of us, friends, colleagues, guests, kids, rupee, rupees, rupaye, rupay, bucks, percent,
-  kcal, cal, cals, calorie, calories, km, kms, k run, miles, steps, reps, sets, pushups, laps, inch, inches, cm,
+  kcal, cal, cals, calorie, calories, km, kms, k run, miles, steps, reps, sets, pushups, laps, cm,
   degrees, jan, feb, march, april, june, july, aug, sept, oct, nov, dec, बजे`;
 
 export const FILLER_WORDS: KeywordEntries = [

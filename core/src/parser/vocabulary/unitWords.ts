@@ -75,6 +75,8 @@ const WORDS_BY_MEASURE: [Measure, string, string][] = [
   [{ grams: 0.001 }, '', 'mg'],
   [{ grams: 1000 }, 'kilo, kilogram', 'kg, kgs, kilos, kilograms'],
   [{ grams: 250 }, 'pav kilo, paav kilo, pao kilo', ''],
+  [{ grams: 200 }, 'bunch, gaddi', 'bunches'],
+  [{ inches: 1 }, '', 'inch, inches'],
   [{ grams: 28.35 }, 'ounce', 'oz, ounces'],
   [{ grams: 453.6 }, '', 'lb, lbs, pound, pounds'],
   [{ grams: 15 }, 'bite, mouthful, niwala', 'bites, mouthfuls, niwale'],
@@ -119,7 +121,7 @@ export const UNIT_WORDS: KeywordEntries = [
   ],
   [
     { kind: 'servingFactor', factor: 1.5 },
-    'a lot of, lot of, lots of, loads of, plenty of, bahut sara, bahut sari, dher sara',
+    'a bunch of, a lot of, lot of, lots of, loads of, plenty of, bahut sara, bahut sari, dher sara',
   ],
   [{ kind: 'andAHalf' }, 'and a half, n a half'],
   [{ kind: 'each' }, 'each, apiece, per piece'],
