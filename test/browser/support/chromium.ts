@@ -3,6 +3,20 @@ import which from 'which';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const DISABLED_FEATURES = [
+  // Hidden pages and processes that Chromium starts for every browser context.
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // Features that use the network. Playwright disables them, but this list replaces its own.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+];
+
 function findChromium() {
   const executablePath =
     process.env.CHROMIUM_PATH ??
@@ -18,6 +32,8 @@ export function launchChromium(microphonePath?: string) {
   return chromium.launch({
     executablePath: findChromium(),
     args: [
+      '--disable-gpu',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
       '--use-fake-ui-for-media-stream',
       '--use-fake-device-for-media-stream',
       ...(microphonePath ? [`--use-file-for-fake-audio-capture=${microphonePath}%noloop`] : []),
