@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { lightFormat } from 'date-fns/lightFormat';
 import Papa from 'papaparse';
 import { compareByDate } from '../days/localDate';
 import { roundNumber } from '../numbers/roundNumber';
@@ -51,7 +51,7 @@ function escapeEmbeddedFormulas(text: string): string {
 }
 
 function createMealRows(meal: MealData): CsvRow[] {
-  const time = format(meal.eatenAt, 'HH:mm');
+  const time = lightFormat(meal.eatenAt, 'HH:mm');
   return meal.items.map(item => ({
     date: meal.date,
     Time: time,

@@ -1,4 +1,4 @@
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 import { EXPORT_FORMAT, EXPORT_VERSION } from '../schemas/export.schemas';
 import { type Collection, type SyncRow, syncRowSchema } from '../schemas/sync.schemas';
@@ -85,6 +85,7 @@ function parseCollection(collection: Collection, section: unknown): SyncRow[] {
   const entries =
     entriesSchema.safeParse(collection === 'profile' ? profileEntries : section).data ??
     refuseFile(`The "${collection}" section of that file is missing or damaged.`);
+  const seenIds = new Set<string>();
   return entries.map(normaliseTimestamps).map((entry, index) => {
     const { id, updatedAt } = entry;
     const result = syncRowSchema.safeParse({ collection, id, updatedAt, data: entry });
@@ -95,6 +96,10 @@ function parseCollection(collection: Collection, section: unknown): SyncRow[] {
     if ((collection === 'weightLogs' || collection === 'targets') && id !== entry.date) {
       refuseFile(`${fault}: "id" and "date" differ.`);
     }
+    if (seenIds.has(result.data.id)) {
+      refuseFile(`${fault}: "id" repeats an earlier entry.`);
+    }
+    seenIds.add(result.data.id);
     return result.data;
   });
 }

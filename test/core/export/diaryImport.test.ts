@@ -49,6 +49,11 @@ it.each([
   ['a CSV file', 'Date,Time\r\n', "isn't JSON"],
   ['other JSON', '{"meals":[]}', "isn't a Katori export"],
   ['a later version', changeExport({ version: 2 }), 'newer version of Katori'],
+  [
+    'a repeated id',
+    changeExport({ meals: [...exportVersion1.meals, ...exportVersion1.meals] }),
+    'Meal 2 in that file is damaged: "id" repeats an earlier entry.',
+  ],
   ['a missing section', changeExport({ meals: undefined }), '"meals" section'],
   [
     'a value out of range',
