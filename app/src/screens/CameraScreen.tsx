@@ -69,7 +69,6 @@ export function CameraScreen({ navigation, route }: MainScreenProps<'Camera'>): 
           style={styles.galleryButton}
         />
         <Touchable
-          accessibilityRole="button"
           aria-label="Take photo"
           disabled={isQueueing || hasCameraFailed}
           onPress={() => submitPhoto(async () => viewfinderRef.current?.capturePhoto())}

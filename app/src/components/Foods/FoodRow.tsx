@@ -39,7 +39,6 @@ export function FoodRow({
 }: FoodRowProps): ReactElement {
   return (
     <Touchable
-      accessibilityRole="button"
       aria-label={`${actionLabel} ${amount.name}, ${formatAmount(amount)}, ${formatKcal(amount.kcal)}`}
       onPress={onPress}
       style={styles.row}

@@ -46,7 +46,6 @@ export function CaptureCard({
         {hint}
       </AppText>
       <Touchable
-        accessibilityRole="button"
         aria-label={buttonLabel}
         aria-busy={isBusy}
         disabled={disabled || isBusy}

@@ -28,7 +28,6 @@ export function SavedMealBar({
       {isTypeShown && <MealTypeChips value={meal.type} onChange={changeType} />}
       <Row gap="xxs">
         <Touchable
-          accessibilityRole="button"
           aria-label={`Saved to ${meal.type}, ${summary}`}
           aria-expanded={isTypeShown}
           aria-live="polite"

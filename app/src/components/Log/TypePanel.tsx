@@ -1,7 +1,6 @@
 import { parseQuickAdd } from '@katori/core/meals/quickAdd';
 import type { LocalDate } from '@katori/core/schemas/common.schemas';
 import { MAX_MEAL_TEXT_LENGTH } from '@katori/core/schemas/limits';
-import type { FoodAmount } from '@katori/core/schemas/meal.schemas';
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback, useRef } from 'react';
 import { Keyboard, StyleSheet, type TextInput } from 'react-native';

@@ -23,7 +23,6 @@ export function MealRow({ meal }: { meal: Meal }): ReactElement {
   const syncLabel = syncState === 'synced' ? '' : `, ${SYNC_MARKS[syncState].label}`;
   return (
     <Touchable
-      accessibilityRole="button"
       aria-label={`${title}, ${description}${syncLabel}`}
       onPress={() => navigation.navigate('MealDetail', { mealId: meal.id, date: meal.date })}
       style={styles.row}

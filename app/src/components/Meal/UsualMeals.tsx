@@ -41,7 +41,6 @@ export function UsualMeals(): ReactElement | null {
     >
       {usualMeals.map(({ id, type, amounts }) => (
         <Touchable
-          accessibilityRole="button"
           key={id}
           aria-label={`Log usual ${type}: ${formatMealTitle(amounts)}, ${formatTotalKcal(amounts)}`}
           onPress={() => logFoods(amounts, { type })}

@@ -56,7 +56,6 @@ export function ItemCard({ item, review, markerNumber, onSearch }: ItemCardProps
         <Row gap="xs" wrap fill>
           {markerNumber > 0 && <ItemMarker number={markerNumber} confidence={item.confidence} />}
           <Touchable
-            accessibilityRole="button"
             aria-label={`${item.name}. Change food`}
             onPress={onSearch}
             style={styles.name}
@@ -77,7 +76,6 @@ export function ItemCard({ item, review, markerNumber, onSearch }: ItemCardProps
       <Row>
         <AmountStepper editor={editor} />
         <Touchable
-          accessibilityRole="button"
           aria-label={`Options for ${item.name}, ${formatAmount(item)}`}
           aria-expanded={isExpanded}
           onPress={() => setIsExpanded(!isExpanded)}

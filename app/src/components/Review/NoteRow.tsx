@@ -79,7 +79,6 @@ export function NoteRow({ review }: { review: ReviewDraft }): ReactElement {
   return (
     <>
       <Touchable
-        accessibilityRole="button"
         aria-label={note ? `${label}: ${note}. Edit` : 'Add a note'}
         onPress={() => setIsEditing(true)}
         style={styles.row}

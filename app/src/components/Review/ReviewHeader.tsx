@@ -59,7 +59,6 @@ export function ReviewHeader({
 
   const timePill = (
     <Touchable
-      accessibilityRole="button"
       aria-label={`Change date and time, ${dateLabel}, ${formatTime(eatenAt)}`}
       aria-expanded={isExpanded}
       onPress={() => setIsExpanded(!isExpanded)}

@@ -101,11 +101,7 @@ export function ReviewPhoto({ review, markedItems }: ReviewPhotoProps): ReactEle
           ))}
         </PhotoFrame>
         {photoKey !== null && (
-          <Touchable
-            accessibilityRole="button"
-            onPress={() => setIsExpanded(!isExpanded)}
-            style={styles.toggle}
-          >
+          <Touchable onPress={() => setIsExpanded(!isExpanded)} style={styles.toggle}>
             <Badge
               icon={isExpanded ? 'check' : 'gesture-tap'}
               label={isExpanded ? 'Done' : 'Missed a food?'}
