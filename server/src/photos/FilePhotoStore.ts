@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { z } from 'zod';
+import { writeFileAtomically } from '../writeFileAtomically';
 import type { PhotoStore } from './photoStore.types';
 
 /** Only a UUID becomes a path segment. */
@@ -13,15 +13,7 @@ export class FilePhotoStore implements PhotoStore {
 
   async writePhoto(accountId: string, photoKey: string, jpeg: Buffer): Promise<void> {
     await mkdir(this.getAccountDirectory(accountId), { recursive: true, mode: 0o700 });
-    const photoPath = this.getPhotoPath(accountId, photoKey);
-    // The rename is atomic, so a full disk never leaves a truncated photo.
-    const temporaryPath = `${photoPath}.${randomUUID()}.tmp`;
-    try {
-      await writeFile(temporaryPath, jpeg, { mode: 0o600, flush: true });
-      await rename(temporaryPath, photoPath);
-    } finally {
-      await rm(temporaryPath, { force: true });
-    }
+    await writeFileAtomically(this.getPhotoPath(accountId, photoKey), jpeg);
   }
 
   async readPhoto(accountId: string, photoKey: string): Promise<Buffer | undefined> {
