@@ -9,7 +9,7 @@ describe('recorder', () => {
   test('records metered mono audio to a plain path in the caches directory', async () => {
     await recorder.startRecording(jest.fn());
     expect(nativeSound.startRecorder).toHaveBeenCalledWith(
-      expect.stringMatching(/^\/caches\/[\w-]+\.m4a$/),
+      expect.stringMatching(/^\/caches\/account\/[\w-]+\.m4a$/),
       expect.objectContaining({ AudioChannels: 1 }),
       true,
     );

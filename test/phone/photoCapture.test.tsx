@@ -49,7 +49,7 @@ describe('gallery', () => {
 });
 
 describe('cropper', () => {
-  const { openCropper } = nativeModules.RNCImageCropPicker;
+  const { clean, openCropper } = nativeModules.RNCImageCropPicker;
   const photo = { uri: 'file:///tmp/capture.jpg', mimeType: 'image/jpeg' };
 
   beforeEach(() => {
@@ -80,6 +80,11 @@ describe('cropper', () => {
   test('rejects on any other error', async () => {
     openCropper.mockRejectedValue({ code: 'E_NO_IMAGE_DATA_FOUND' });
     await expect(cropper.cropPhoto(photo)).rejects.toEqual({ code: 'E_NO_IMAGE_DATA_FOUND' });
+  });
+
+  test('empties the library directory only where the result is stored elsewhere', async () => {
+    await cropper.cropPhoto(photo);
+    expect(clean).toHaveBeenCalledTimes(Platform.select({ android: 1, ios: 0 }));
   });
 
   describePlatform('ios', () => {

@@ -1,5 +1,5 @@
 import { Image, Platform } from 'react-native';
-import { openCropper } from 'react-native-image-crop-picker';
+import { clean as deleteCropperFiles, openCropper } from 'react-native-image-crop-picker';
 import { colors } from '../constants/colors';
 import { PHOTO_JPEG_QUALITY, PHOTO_LONG_EDGE_PIXELS } from '../constants/photo';
 import { getUploadSize } from '../helpers/photoSize.helper';
@@ -37,6 +37,10 @@ export const cropper: Cropper = {
         cropperChooseColor: colors.brand,
         cropperActiveWidgetColor: colors.brand,
       });
+      if (Platform.OS === 'android') {
+        // Deletes the full-size intermediate crop. On iOS this would delete the result.
+        await deleteCropperFiles();
+      }
       return createJpegFile(image.path);
     } catch (error) {
       if (hasErrorCode(error, 'E_PICKER_CANCELLED')) {

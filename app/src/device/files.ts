@@ -1,7 +1,7 @@
 import { CachesDirectoryPath, exists, unlink } from 'react-native-fs';
 import type { Files, LocalFile } from '../types/device.types';
 
-/** Holds downloaded photos and shared exports. It is deleted on sign-out. */
+/** Holds downloaded photos, recordings and shared exports. It is deleted on sign-out. */
 export const ACCOUNT_CACHE_DIRECTORY = `${CachesDirectoryPath}/account`;
 
 /** Native libraries return plain paths on one platform and `file://` URIs on the other. */
@@ -15,8 +15,13 @@ export function createJpegFile(pathOrUri: string): LocalFile {
 
 /** Deletes a file or a directory tree. A missing `path` is not an error. */
 export async function deletePath(path: string): Promise<void> {
-  if (await exists(path)) {
+  try {
     await unlink(path);
+  } catch (error) {
+    // The error code of a missing file differs by platform.
+    if (await exists(path)) {
+      throw error;
+    }
   }
 }
 

@@ -1,8 +1,9 @@
 import { clampNumber } from '@katori/core/numbers/clampNumber';
-import { CachesDirectoryPath } from 'react-native-fs';
+import { mkdir } from 'react-native-fs';
 import { type AudioSet, AudioSourceAndroidType, Sound } from 'react-native-nitro-sound';
 import { createId } from '../helpers/createId';
 import type { Recorder } from '../types/device.types';
+import { ACCOUNT_CACHE_DIRECTORY } from './files';
 import { microphonePermission } from './permissions';
 
 const LEVEL_INTERVAL_SECONDS = 0.1;
@@ -25,8 +26,9 @@ export const recorder: Recorder = {
     Sound.addRecordBackListener(({ currentMetering = SILENCE_DECIBELS }) => {
       onLevel(clampNumber(1 - currentMetering / SILENCE_DECIBELS, 0, 1));
     });
+    await mkdir(ACCOUNT_CACHE_DIRECTORY);
     // `startRecorder` takes a plain path, not a URI.
-    const path = `${CachesDirectoryPath}/recording-${createId()}.m4a`;
+    const path = `${ACCOUNT_CACHE_DIRECTORY}/recording-${createId()}.m4a`;
     const isMeteringEnabled = true;
     await Sound.startRecorder(path, AUDIO_SETTINGS, isMeteringEnabled);
   },

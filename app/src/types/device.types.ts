@@ -77,7 +77,7 @@ export interface PhotoFiles {
   cacheQueuedPhoto(photoId: string, photoKey: string): Promise<void>;
   /** Returns the cached copy, downloading it first if needed. Rejects on any status but 200. */
   loadServerPhoto(download: PhotoDownload): Promise<LocalFile>;
-  /** Deletes every cached server photo and shared file. Queued photos stay. */
+  /** Deletes every cached server photo, recording and shared file. Queued photos stay. */
   clearCache(): Promise<void>;
 }
 

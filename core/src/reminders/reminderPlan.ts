@@ -1,5 +1,8 @@
-import { addDays, addSeconds, compareAsc, set } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addSeconds } from 'date-fns/addSeconds';
+import { compareAsc } from 'date-fns/compareAsc';
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
+import { set } from 'date-fns/set';
 import { getLocalDate } from '../days/localDate';
 import type {
   PlannedReminder,

@@ -27,7 +27,7 @@ export const nativeModules = {
     resetGenericPasswordForOptions: async ({ service }) => keychainEntries.delete(service),
   },
   ImagePicker: { launchImageLibrary: jest.fn() },
-  RNCImageCropPicker: { openCropper: jest.fn() },
+  RNCImageCropPicker: { openCropper: jest.fn(), clean: jest.fn() },
   RNShare: {
     getConstants: () => ({}),
     isBase64File: async () => false,
