@@ -36,7 +36,7 @@ async function startDevelopmentServers(): Promise<void> {
     resolvePhotoModel: resolveDevelopmentPhotoModel,
     resolveSpeechModel: resolveDevelopmentSpeechModel,
   });
-  await createSampleAccountIfMissing(api.url);
+  await createSampleAccountIfMissing(api);
 
   const preview = await createViteServer({
     configFile: path.join(import.meta.dirname, 'web/vite.config.ts'),

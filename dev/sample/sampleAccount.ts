@@ -4,6 +4,9 @@ import {
   syncResponseSchema,
   type SyncRow,
 } from '@katori/core/schemas/sync.schemas';
+import { eq } from 'drizzle-orm';
+import { accounts } from '../../server/src/accounts/accounts.tables';
+import type { RunningServer } from '../../server/src/runServer';
 import { createSampleDiary } from './sampleDiary';
 
 export const SAMPLE_CREDENTIALS = { email: 'sample@example.com', password: 'katori-sample' };
@@ -41,11 +44,17 @@ export async function pushRows(apiUrl: string, token: string, rows: SyncRow[]): 
 }
 
 /** Leaves an existing sample account, and the changes made to it, as they are. */
-export async function createSampleAccountIfMissing(apiUrl: string): Promise<void> {
-  const response = await postJson(`${apiUrl}/auth/sign-up`, SAMPLE_CREDENTIALS);
-  const isEmailTaken = response.status === 409;
-  if (!isEmailTaken) {
-    const { token } = sessionSchema.parse(await readJson(response));
-    await pushRows(apiUrl, token, createSampleDiary(new Date()));
+export async function createSampleAccountIfMissing({
+  url,
+  database,
+}: RunningServer): Promise<void> {
+  const isSampleAccount = eq(accounts.email, SAMPLE_CREDENTIALS.email);
+  if ((await database.$count(accounts, isSampleAccount)) > 0) {
+    return;
   }
+  const response = await postJson(`${url}/auth/sign-up`, SAMPLE_CREDENTIALS);
+  const { token } = sessionSchema.parse(await readJson(response));
+  await pushRows(url, token, createSampleDiary(new Date()));
+  // A one-time code opens only an account whose address is verified.
+  await database.update(accounts).set({ isEmailVerified: true }).where(isSampleAccount);
 }

@@ -6,8 +6,8 @@ import { setUpBrowserTests } from './support/setUpBrowserTests';
 const { openSignedOut, getServer } = setUpBrowserTests();
 
 test('the sample login opens a two-week streak, also after a second start', async () => {
-  await createSampleAccountIfMissing(getServer().url);
-  await createSampleAccountIfMissing(getServer().url);
+  await createSampleAccountIfMissing(getServer());
+  await createSampleAccountIfMissing(getServer());
   const { phone } = await openSignedOut({ startTime: null });
   await phone.signIn(SAMPLE_CREDENTIALS);
   // The streak includes today once breakfast time has passed.
