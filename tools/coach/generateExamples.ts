@@ -4,13 +4,20 @@ import { GUIDANCE_ENTRIES } from '../../server/src/coach/guidance/guidanceEntrie
 import { type Intent, INTENTS } from '../../server/src/coach/intents/intent.types';
 import { SLOT_VALUES } from './slotValues';
 
-const SAMPLES_PER_TEMPLATE = 60;
-const SAMPLES_PER_GUIDANCE_QUESTION = 6;
+const SAMPLES_PER_TEMPLATE = 40;
+const SAMPLES_PER_SENTENCE = 5;
 const TYPO_PROBABILITY = 0.2;
-const PREFIX_PROBABILITY = 0.2;
+const AFFIX_PROBABILITY = 0.2;
 
-const PREFIX_TEMPLATE =
-  '(hey|hi|hello coach|can you tell me|please tell me|i want to know|quick question|just wondering|ok so|sir|bhai|yaar ye batao|do you know|i was wondering|thanks and|tell me)';
+/** Words round a question that do not change its intent. */
+const PREFIX_TEMPLATE = `(${[
+  'hey|hi|hello coach|can you tell me|please tell me|i want to know|quick question|just wondering',
+  'ok so|sir|bhai|yaar ye batao|do you know|i was wondering|thanks and|tell me|one doubt|btw',
+  'im 28 and work in an office,|just got home,|long day today.|sorry to ask again but|honestly',
+  'i am new to this app.|my friend was asking|ek baat batao|accha|suno|{word}|be honest,',
+].join('|')})`;
+const SUFFIX_TEMPLATE =
+  '(please|pls|thanks|bro|yaar|coach|exactly|roughly|by the way|lol|{word}|?|again)';
 
 export interface Example {
   text: string;
@@ -50,10 +57,12 @@ function addTypo(text: string): string {
   return text.slice(0, index) + replacement + text.slice(index + 2);
 }
 
-function sampleExamples(template: string, intent: Intent, sampleCount: number): Example[] {
+function sampleExamples(template: string, intent: Intent): Example[] {
+  const sampleCount = /[({]/.test(template) ? SAMPLES_PER_TEMPLATE : SAMPLES_PER_SENTENCE;
   return Array.from({ length: sampleCount }, () => {
-    const prefix = drawRandomNumber() < PREFIX_PROBABILITY ? PREFIX_TEMPLATE : '';
-    const text = expandTemplate(`${prefix} ${template}`).replace(/\s+/g, ' ').trim();
+    const prefix = drawRandomNumber() < AFFIX_PROBABILITY ? PREFIX_TEMPLATE : '';
+    const suffix = drawRandomNumber() < AFFIX_PROBABILITY ? SUFFIX_TEMPLATE : '';
+    const text = expandTemplate(`${prefix} ${template} ${suffix}`).replace(/\s+/g, ' ').trim();
     return { intent, text: drawRandomNumber() < TYPO_PROBABILITY ? addTypo(text) : text };
   });
 }
@@ -66,10 +75,10 @@ export function generateExamples(): Example[] {
   const templateExamples = INTENTS.flatMap(intent =>
     files
       .flatMap(file => file[intent]?.trim().split('\n') ?? [])
-      .flatMap(template => sampleExamples(template, intent, SAMPLES_PER_TEMPLATE)),
+      .flatMap(template => sampleExamples(template, intent)),
   );
   const guidanceExamples = GUIDANCE_ENTRIES.flatMap(entry => entry.questions).flatMap(question =>
-    sampleExamples(question, 'guidance', SAMPLES_PER_GUIDANCE_QUESTION),
+    sampleExamples(question, 'guidance'),
   );
   return [...templateExamples, ...guidanceExamples];
 }

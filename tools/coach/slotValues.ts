@@ -1,4 +1,9 @@
 import { splitList } from '@katori/core/search/wordList';
+import {
+  isFoodWord,
+  isVocabularyWord,
+  listEnglishWords,
+} from '../../server/src/coach/language/spelling';
 
 const SLOT_LISTS = {
   nutrient:
@@ -41,4 +46,7 @@ const SLOT_LISTS = {
 /** The values of each `{name}` in the templates. `h` marks Hinglish and `d` Devanagari. */
 export const SLOT_VALUES = new Map(
   Object.entries(SLOT_LISTS).map(([name, list]) => [name, splitList(list)]),
+).set(
+  'word',
+  listEnglishWords(20).filter(word => !isVocabularyWord(word) && !isFoodWord(word)),
 );

@@ -11,22 +11,36 @@ import { answerComparison } from './foods/answerComparison';
 import { answerFoodContent } from './foods/answerFoodContent';
 import { answerFoodFact, answerFoodYield } from './foods/answerFoodFact';
 import { answerFoodFit } from './foods/answerFoodFit';
-import { answerFoodVerdict } from './foods/answerFoodVerdict';
+import { answerFoodVerdict, isAboutNamedFood } from './foods/answerFoodVerdict';
 import { answerGuidance, findNearestQuestions } from './guidance/answerGuidance';
 import type { Intent } from './intents/intent.types';
+import { hasRequiredCue } from './intents/requiredCues';
 import type { Interpretation } from './language/followUps';
 import { answerPlan } from './suggestions/answerPlan';
 import { answerSources, answerSwap } from './suggestions/answerSources';
 import { answerSuggestion } from './suggestions/answerSuggestion';
 
-/** A less probable intent is never answered. */
-const MIN_INTENT_PROBABILITY = 0.15;
+/** An intent this probable is tried before the guidance search. */
+const LIKELY_PROBABILITY = 0.2;
+/** An intent this probable is tried after it. */
+const POSSIBLE_PROBABILITY = 0.06;
 
 const EXAMPLE_QUESTIONS = [
   'How am I doing today?',
   'What should I eat next?',
   'Calories in 2 roti and dal',
 ];
+
+/** Prefers figures for the foods in a question to an entry that does not mention them. */
+const answerGeneralQuestion: AnswerBuilder = (question, context) => {
+  const dishCount = question.foods.filter(({ food }) => food.category !== 'staple').length;
+  const comparesFoods =
+    dishCount > 0 && /_food (\w+ ){0,3}(or|versus|than) _food/.test(question.maskedGloss);
+  return (
+    (comparesFoods ? answerComparison(question, context) : undefined) ??
+    (isAboutNamedFood(question) ? answerFoodVerdict : answerGuidance)(question, context)
+  );
+};
 
 const ANSWER_BUILDERS: Partial<Record<Intent, AnswerBuilder>> = {
   diaryTotal: answerTotals,
@@ -51,7 +65,7 @@ const ANSWER_BUILDERS: Partial<Record<Intent, AnswerBuilder>> = {
   activity: answerActivity,
   suggestion: answerSuggestion,
   plan: answerPlan,
-  guidance: answerGuidance,
+  guidance: answerGeneralQuestion,
   greeting: () => ({
     text: "Namaste! I am Katori's automatic nutrition coach. Ask me about your diary, any food, what to eat next or healthy eating, in English or Hindi. I reply in English.",
     relatedQuestions: EXAMPLE_QUESTIONS,
@@ -68,10 +82,18 @@ export function answerIntent(
   { question, predictions }: Interpretation,
   context: CoachContext,
 ): Answer {
-  const intents = predictions
-    .filter(({ probability }) => probability >= MIN_INTENT_PROBABILITY)
-    .map(({ intent }) => intent);
-  for (const intent of new Set<Intent>([...intents, 'guidance'])) {
+  const listIntents = (minProbability: number): Intent[] =>
+    predictions
+      .filter(
+        ({ intent, probability }) =>
+          probability >= minProbability && hasRequiredCue(intent, question),
+      )
+      .map(({ intent }) => intent);
+  for (const intent of new Set([
+    ...listIntents(LIKELY_PROBABILITY),
+    'guidance' as const,
+    ...listIntents(POSSIBLE_PROBABILITY),
+  ])) {
     const answer = ANSWER_BUILDERS[intent]?.(question, context);
     if (answer) {
       return answer;

@@ -2,6 +2,7 @@ import type { CoachRequest, CoachResponse } from '@katori/core/schemas/coach.sch
 import { answerIntent } from './answerIntent';
 import type { Answer, CoachContext } from './coach.types';
 import { joinParagraphs } from './formatting';
+import { answerOfferedQuestion } from './guidance/answerGuidance';
 import { type Interpretation, interpretQuestion } from './language/followUps';
 import { answerCaution, findReminder } from './safety/cautions';
 import { CRISIS_REPLIES, detectCrisis } from './safety/crisis';
@@ -53,10 +54,9 @@ export function answerQuestion({
   }
 
   const previous = history.at(-1);
-  const answer = answerIntent(
-    previous ? interpretQuestion(text, context, previous) : standalone,
-    context,
-  );
+  const answer =
+    answerOfferedQuestion(standalone.question, context) ??
+    answerIntent(previous ? interpretQuestion(text, context, previous) : standalone, context);
   const reminder = findReminder(
     history.map(({ question }) => question),
     context,

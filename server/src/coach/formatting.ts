@@ -113,3 +113,8 @@ export function formatAmountWithWeight(amount: FoodAmount): string {
     ? formatAmount(amount)
     : `${formatAmount(amount)} (${formatNumber(amount.grams)} g)`;
 }
+
+/** Formats "Poha is" or "Dates are". */
+export function formatSubject(foodName: string): string {
+  return `${foodName} ${/[^su]s$/.test(foodName) ? 'are' : 'is'}`;
+}

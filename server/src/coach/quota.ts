@@ -1,5 +1,6 @@
 import { type CoachRequest, DAILY_QUESTION_LIMIT } from '@katori/core/schemas/coach.schemas';
-import { addMinutes, startOfMinute } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { startOfMinute } from 'date-fns/startOfMinute';
 import { minutesInDay } from 'date-fns/constants';
 import { and, eq, gt, lt, lte, or, sql } from 'drizzle-orm';
 import type { Database } from '../database/database';

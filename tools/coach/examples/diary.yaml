@@ -46,6 +46,8 @@ diaryTotal: |
   (आज|कल|इस हफ्ते) (मैंने|) (कितना प्रोटीन|कितनी कैलोरी|कितना फाइबर|कितना फैट) (खाया|लिया|ली|खाई|हुआ)
   (आज|अभी|) (कितनी कैलोरी|कितना प्रोटीन|कितना पानी) (बची है|बाकी है|बचा है)
   (आज|कल) (मैंने|) कितना पानी पिया
+  (kitna|kitni) {hnutrient} (aur|abhi aur) (peena|lena|khana) (hai|baki hai|padega)
+  (have i had|had|got) (enough|too much) {nutrient} (today|yet|)
 diaryMeals: |
   what (did i|have i|all did i|i) (eat|have|eaten|had|log|logged|ate) (today|{day}|so far|{range}|last night|this morning|)
   what did i (eat|have|log) (for|at|in) {meal} (today|{day}|)
@@ -159,6 +161,7 @@ body: |
   (mera|meri) (bmi|weight|vajan|ideal weight) (kya|kitna) (hai|hona chahiye)
   (mera|) (vajan|weight) kitna (kam hua|badha|ghata) (ab tak|is mahine|)
   मेरा (वजन|बीएमआई) (कितना है|कितना होना चाहिए|क्या है)
+  how much (have i|did i) (lost|lose|gained|dropped) (so far|till now|since i started|this month|)
 timeline: |
   how (long|many weeks|many months|many days|much time) (will it take|does it take|do i need|) to (lose|gain|reduce|drop|put on) {kg} (kg|kgs|kilos|pounds)
   (when|by when|how soon) (will|can) i (reach|hit|get to|be) ({weight} kg|my goal weight|my target weight)

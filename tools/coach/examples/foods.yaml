@@ -20,6 +20,8 @@ foodFact: |
   {hamount} aur ({hfood}|{hamount}) (me|mein|ki) (kitni|total) calorie (hai|hogi|)
   {hfood} (ki|ka) {hnutrient} (batao|kitni hai|)
   {dfood} में (कितनी कैलोरी|कितना प्रोटीन|कितना फैट|कितना फाइबर) (होती है|होता है|है)
+  (how many calories|how much protein|calories|nutrition facts|carbs) (in|for|of) (a|one|) ({word}|{word} {word})
+  {word} has how many calories
 foodYield: |
   how (much|many) {food} (for|to get|gives|has|equals|do i need for|should i eat to get|will give me|is needed for|to reach|make) {grams} (g|grams|gm) (of|) {macro}
   how (much|many) {food} (is|are|equals|make|makes|for|in) (100|200|300|500) (calories|kcal)
@@ -63,6 +65,7 @@ foodVerdict: |
   {hfood} (khane|) ke (fayde|nuksan) (batao|kya hai|)
   (roz|dieting me|weight loss me|sugar me|thyroid me|bp me) {hfood} (kha sakte hai|khana chahiye|khana sahi hai) (kya|ya nahi|)
   क्या {dfood} (सेहत के लिए अच्छा है|खाने से वजन बढ़ता है|वजन घटाने के लिए अच्छा है|रोज खा सकते हैं)
+  (how healthy is|is it healthy to eat) {word}
 foodContent: |
   (is|are) {food} (vegan|vegetarian|veg|jain|gluten free|dairy free|veg or non veg|lactose free|nut free|jain friendly|eggless)
   (does|do) {food} (have|contain|use) (gluten|dairy|egg|nuts|onion|garlic|wheat|milk|soy|lactose|peanuts|maida) (in it|)
@@ -115,6 +118,7 @@ foodSources: |
   {hnutrient} (wale|wali|se bharpur) (foods|cheeze|fal|veg food) (batao|kaun se hai|)
   (veg|shakahari|saste) {macro} (ke source|source|foods) (batao|kya hai)
   (सबसे ज्यादा|) (प्रोटीन|फाइबर) (किसमें होता है|के स्रोत बताओ|वाली चीजें बताओ)
+  (vegan|veg|vegetarian|cheap|lean|jain|non veg|easy) {macro} (options|ideas|sources|) (for students|)
 activity: |
   how many calories (does|do|will|did) (i burn in|i burn|) ({minutes} minutes of|an hour of|{minutes} min|) {activity} (burn|)
   calories (burned|burnt|burn|spent) (in|by|during|for|from) ({minutes} minutes|1 hour|5 km|) {activity}
@@ -162,6 +166,10 @@ suggestion: |
   (vrat|navratri|upvas) (me|mein) kya (khau|kha sakte hai)
   (आज|रात को|नाश्ते में|रात के खाने में|शाम को|व्रत में|जिम के बाद) क्या (खाऊं|खाना चाहिए|बनाऊं)
   (कुछ|कोई) (हल्का|मीठा|हेल्दी) (नाश्ता|खाना|) (बताओ|बताइए|खाने का मन है)
+  ({meal}|midnight snack|something|dessert) (that|which) (wont ruin my diet|fits my macros|is filling|keeps me full|is not boring|takes 10 minutes|i can carry)
+  {meal} (but|with) (not|no|without) {food} (im sick of it|i had it yesterday|please|)
+  (only have|all i have is|got|there is only) {food} (and|,) {food} (at home|in the fridge|left|)
+  (help me|how do i|how can i|best way to) (finish|complete|hit|close) (my|todays|the remaining) {macro} (today|tonight|by dinner)
 plan: |
   (make|create|give|suggest|prepare|design|build|share|send|need|i want) (me|) (a|my|) ({style}|) (diet|meal|food|eating) (plan|chart|schedule) (for me|for today|for tomorrow|for weight loss|for muscle gain|for a week|for the day|) ({constraint}|)
   plan (my|the) (meals|day|food|diet|whole day|menu|eating) (for today|for tomorrow|for a day|) ({constraint}|)

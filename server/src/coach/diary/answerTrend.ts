@@ -148,7 +148,7 @@ export const answerDaysOnTarget: AnswerBuilder = (question, context) => {
   return {
     text: joinParagraphs(
       `You met your target of ${targetText}${nutrient === 'kcal' ? ', within 10%,' : ''} on ${days.length - missedDays.length} of ${formatLoggedDays(days)} ${formatPeriod(period, context)}.` +
-        (missedDays.length > 0
+        (nutrient === 'kcal' && missedDays.length > 0
           ? ` Of the rest, ${overCount} went over and ${missedDays.length - overCount} fell short.`
           : ''),
       formatDayLines(days, nutrient, context),

@@ -2,7 +2,7 @@ import { countDaysBetween, parseLocalDate } from '@katori/core/days/localDate';
 import type { CoachMeal } from '@katori/core/schemas/coach.schemas';
 import type { LocalDate } from '@katori/core/schemas/common.schemas';
 import type { DaySummary } from '@katori/core/schemas/diary.schemas';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import type { CoachContext } from '../coach.types';
 import { formatNamedNutrient, formatNutrient, formatQuantity, roundNutrient } from '../formatting';
 import { getDayPeriod, getRecentPeriod, HISTORY_DAY_COUNT } from '../language/periods';

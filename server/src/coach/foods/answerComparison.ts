@@ -6,6 +6,7 @@ import {
   formatFoodName,
   formatNutrient,
   formatNutrients,
+  formatSubject,
   joinParagraphs,
   joinSentences,
   NUTRIENT_NAMES,
@@ -114,12 +115,12 @@ function judgeForGoal(
     return 'There is little difference between them, so choose the one you enjoy and watch the portion.';
   }
   if (isGaining) {
-    return `For gaining weight or muscle, ${formatFoodName(best.food.name)} is the better choice: it has more protein.`;
+    return `For gaining weight or muscle, ${formatSubject(formatFoodName(best.food.name))} the better choice, with more protein.`;
   }
   const isLighter = best.item.kcal < next.item.kcal && !isSimilar(best.item.kcal, next.item.kcal);
   const purpose =
     goal.goal === 'lose' || /\bweightloss\b/.test(gloss) ? 'weight loss' : 'everyday eating';
-  return `For ${purpose}, ${formatFoodName(best.food.name)} is the better choice: it has ${isLighter ? 'fewer calories' : 'more protein or fiber for its calories'}. Either can fit your ${goal.calorieGoal} kcal day.`;
+  return `For ${purpose}, ${formatSubject(formatFoodName(best.food.name))} the better choice, with ${isLighter ? 'fewer calories' : 'more protein or fiber for its calories'}. Either can fit your ${goal.calorieGoal} kcal day.`;
 }
 
 export const answerComparison: AnswerBuilder = (question, context) => {

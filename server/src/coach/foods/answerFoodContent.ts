@@ -6,6 +6,7 @@ import {
   formatFoodName,
   formatList,
   formatNutrients,
+  formatSubject,
   joinSentences,
 } from '../formatting';
 import {
@@ -53,8 +54,8 @@ function judgeContents(food: Food, gloss: string): string | undefined {
   );
   if (dietName) {
     return foundNames
-      ? `${food.name} is not ${dietName} as usually made: it contains ${foundNames}.`
-      : `${food.name} is ${dietName} as usually made.`;
+      ? `${formatSubject(food.name)} not ${dietName} as usually made: it contains ${foundNames}.`
+      : `${formatSubject(food.name)} ${dietName} as usually made.`;
   }
   if (askedContents.length === 0) {
     return undefined;

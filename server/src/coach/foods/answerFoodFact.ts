@@ -1,4 +1,5 @@
 import { createFoodAmount } from '@katori/core/foods/foodAmount';
+import { getFood } from '@katori/core/foods/foodTable';
 import { getUnitGrams } from '@katori/core/foods/portions';
 import { combineNutrients } from '@katori/core/meals/combineNutrients';
 import { roundToMultiple } from '@katori/core/numbers/roundNumber';
@@ -30,14 +31,24 @@ import { isAllowedInDiet, listFoodNutrients } from './foodTraits';
 export const MAIN_NUTRIENTS: FoodNutrient[] = ['kcal', 'proteinG', 'carbsG', 'fatG', 'fiberG'];
 
 /** An amount of more than this many usual servings is called impractical. */
-const MAX_PRACTICAL_SERVING_COUNT = 4;
+const MAX_PRACTICAL_SERVING_COUNT = 5;
 
 /** Formats "1 katori rice (150 g)", adding "cooked" where the table also has the raw food. */
 export function formatMention({ food, item }: FoodMention): string {
+  // A stated volume becomes a fractional weight, which is converted back.
+  if (
+    item.unit === 'portion' &&
+    ['drink', 'dairy', 'alcohol'].includes(food.category) &&
+    food.gramsPerMl &&
+    item.grams &&
+    !Number.isInteger(item.grams)
+  ) {
+    return `${formatNumber(item.grams / food.gramsPerMl)} ml ${formatFoodName(item.name)}`;
+  }
   const needsState =
     food.variantIds.raw !== undefined &&
     item.unit === 'portion' &&
-    !/cooked|boiled/i.test(item.name);
+    !/cooked|boiled|roasted|grilled|fried|curry/i.test(item.name);
   return formatAmountWithWeight(
     needsState ? { ...item, name: `Cooked ${formatFoodName(item.name)}` } : item,
   );
@@ -102,6 +113,11 @@ export const answerFoodFact: AnswerBuilder = (question, context) => {
   );
   const subject =
     foods.length === 1 ? `${capitalizeText(formatMention(mention))} has` : 'Together that is';
+  const otherStateId = mention.food.variantIds.raw ?? mention.food.variantIds.cooked;
+  const otherState =
+    /\braw\b/.test(question.gloss) && /\bcook/.test(question.gloss) && otherStateId
+      ? getFood(otherStateId)
+      : undefined;
   const showsPer100g =
     foods.length === 1 && !mention.item.hasStatedAmount && mention.item.grams !== 100;
 
@@ -112,6 +128,8 @@ export const answerFoodFact: AnswerBuilder = (question, context) => {
           `Katori does not track ${formatList(missingNames)} for this food, so I cannot give that figure.`,
         `${subject} about ${formatNutrients(totals, leadNutrients)}${otherFigures && `, with ${otherFigures}`}.`,
         showsPer100g && `Per 100 g: ${formatNutrients(mention.food.per100g, leadNutrients)}.`,
+        otherState &&
+          `${otherState.name} has ${formatNutrients(otherState.per100g, leadNutrients)} per 100 g, because cooking changes the water content.`,
       ),
       foods.length > 1 &&
         formatBullets(
@@ -153,7 +171,7 @@ export const answerFoodYield: AnswerBuilder = (question, context) => {
     const measure =
       unit === 'serving'
         ? ''
-        : ` (about ${formatQuantity(Math.max(0.5, roundToMultiple(unitCount, 0.5)), unit)})`;
+        : ` (about ${formatQuantity(Math.max(0.5, roundToMultiple(unitCount, unitCount > 5 ? 1 : 0.5)), unit)})`;
     const otherFigure = formatNutrients(createFoodAmount(food, { grams }), [
       nutrient === 'kcal' ? 'proteinG' : 'kcal',
     ]);

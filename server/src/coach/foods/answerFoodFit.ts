@@ -10,6 +10,8 @@ import {
   joinParagraphs,
   joinSentences,
 } from '../formatting';
+import { answerFoodGuidance } from '../guidance/answerGuidance';
+import { findKeywordMatches } from '../guidance/keywordMatches';
 import type { FoodMention } from '../language/question.types';
 import { findCondition } from '../safety/conditions';
 import {
@@ -61,6 +63,16 @@ export const answerFoodFit: AnswerBuilder = (question, context) => {
     answerUnknownFood(question)
   ) {
     return answerFoodVerdict(question, context);
+  }
+  const isGeneralQuestion =
+    !/\b(today|tonight|now|left|fit|room|still|more)\b/.test(gloss) &&
+    !mention.item.hasStatedAmount;
+  const guidance =
+    isGeneralQuestion &&
+    (findKeywordMatches(question)[0]?.groupCount ?? 0) > 1 &&
+    answerFoodGuidance(question, context);
+  if (guidance) {
+    return guidance;
   }
   const isForTomorrow = periods.some(period => period.from > context.today.date);
   const availableKcal = isForTomorrow ? context.goal.calorieGoal : getRemaining('kcal', context);

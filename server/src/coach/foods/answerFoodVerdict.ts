@@ -1,22 +1,38 @@
 import type { Food } from '@katori/core/foods/food.types';
+import { createFoodAmount } from '@katori/core/foods/foodAmount';
 import type { AnswerBuilder, CoachContext } from '../coach.types';
 import {
   capitalizeText,
+  formatFoodName,
+  formatSubject,
   formatList,
   formatNumber,
   formatNutrients,
   joinParagraphs,
   joinSentences,
+  NUTRIENT_NAMES,
 } from '../formatting';
 import { answerFoodGuidance, formatGuidance } from '../guidance/answerGuidance';
 import { getGuidanceEntry } from '../guidance/guidanceEntries';
 import { findKeywordMatches } from '../guidance/keywordMatches';
-import type { FoodMention, Question } from '../language/question.types';
+import type { FoodMention, FoodNutrient, Question } from '../language/question.types';
 import { type Condition, findCondition } from '../safety/conditions';
 import { answerUnknownFood, formatMention, MAIN_NUTRIENTS } from './answerFoodFact';
 import { listFoodNutrients } from './foodTraits';
 
 const MAX_JUDGED_FOOD_COUNT = 3;
+const GENERAL_ENTRY_IDS = ['weight_loss_basics', 'gain_weight', 'build_muscle'];
+
+/** The amounts in one serving from which a food counts as a moderate and as a rich source. */
+const SOURCE_LEVELS: Record<FoodNutrient, [moderate: number, high: number]> = {
+  kcal: [120, 280],
+  proteinG: [3.5, 10],
+  carbsG: [12, 28],
+  fatG: [4, 11],
+  fiberG: [1.5, 3.5],
+  sugarG: [5, 14],
+  sodiumMg: [150, 450],
+};
 
 type FoodRule = [description: string, isMatch: (food: Food) => boolean];
 
@@ -28,7 +44,10 @@ const DRAWBACKS: FoodRule[] = [
   ['deep-fried', food => food.contains.includes('deepFried')],
   [
     'high in added sugar',
-    food => food.contains.includes('addedSugar') && getEnergyShare(food, 'sugarG') > 0.2,
+    food =>
+      food.contains.includes('addedSugar') &&
+      getEnergyShare(food, 'sugarG') > 0.2 &&
+      !['sabzi', 'dal', 'curry', 'soup'].includes(food.category),
   ],
   ['alcoholic', food => food.category === 'alcohol'],
   ['highly processed', food => food.category === 'packaged'],
@@ -41,6 +60,18 @@ const DRAWBACKS: FoodRule[] = [
 ];
 const CAUTIONS: FoodRule[] = [
   ['high in fat', food => getEnergyShare(food, 'fatG') > 0.38 && food.per100g.kcal > 160],
+  [
+    'mostly starch, with little protein or fiber',
+    food =>
+      getEnergyShare(food, 'proteinG') < 0.055 &&
+      food.per100g.kcal > 150 &&
+      (food.per100g.carbsG ?? 0) > 25 &&
+      getEnergyShare(food, 'sugarG') < 0.2,
+  ],
+  [
+    'concentrated in natural sugar',
+    food => getEnergyShare(food, 'sugarG') > 0.5 && food.per100g.kcal > 200,
+  ],
   [
     'heavy in a usual serving',
     food => (food.per100g.kcal * food.portions[0].grams * food.servingQuantity) / 100 > 450,
@@ -71,14 +102,33 @@ function judgeFood(food: Food): string {
   const cautions = listMatches(CAUTIONS, food);
   const strengths = listMatches(STRENGTHS, food);
   if (drawbacks.length > 0) {
-    return `${food.name} is best kept occasional: it is ${formatList(drawbacks.slice(0, 2))}.`;
+    return `${formatSubject(food.name)} best kept occasional, being ${formatList(drawbacks.slice(0, 2))}.`;
   }
   if (cautions.length > 0) {
-    return `${food.name} is fine in a measured portion: it is ${strengths.length > 0 ? `${formatList(strengths)}, but ` : ''}${formatList(cautions)}.`;
+    return `${formatSubject(food.name)} fine in a measured portion, being ${strengths.length > 0 ? `${formatList(strengths)}, but ` : ''}${formatList(cautions)}.`;
   }
   return strengths.length > 0
-    ? `${food.name} is a good everyday choice: it is ${formatList(strengths)}.`
-    : `${food.name} is a fine everyday choice in a normal portion, best with some protein and vegetables in the meal.`;
+    ? `${formatSubject(food.name)} a good everyday choice, being ${formatList(strengths)}.`
+    : `${formatSubject(food.name)} a fine everyday choice in a normal portion, best with some protein and vegetables in the meal.`;
+}
+
+/** Answers "is it high in protein?", or returns `undefined` for any other question. */
+export function judgeNutrientLevel({ food }: FoodMention, question: Question): string | undefined {
+  const [nutrient] = listFoodNutrients(question);
+  const value = nutrient ? createFoodAmount(food)[nutrient] : null;
+  if (
+    !nutrient ||
+    value === null ||
+    !/\b(source|high|rich|low|lot of|good for (protein|fiber))\b/.test(question.maskedGloss)
+  ) {
+    return undefined;
+  }
+  const isProteinDense =
+    nutrient === 'proteinG' && value >= 3 && getEnergyShare(food, nutrient) >= 0.3;
+  const levelIndex = isProteinDense
+    ? 2
+    : SOURCE_LEVELS[nutrient].filter(limit => value >= limit).length;
+  return `${formatSubject(food.name)} ${['low', 'moderate', 'high'][levelIndex]} in ${NUTRIENT_NAMES[nutrient]} in a usual serving.`;
 }
 
 function describeFood(mention: FoodMention, question: Question, { goal }: CoachContext): string {
@@ -88,7 +138,7 @@ function describeFood(mention: FoodMention, question: Question, { goal }: CoachC
   ]);
   const goalShare = formatNumber((100 * mention.item.kcal) / goal.calorieGoal);
   return joinSentences(
-    judgeFood(mention.food),
+    judgeNutrientLevel(mention, question) ?? judgeFood(mention.food),
     `${capitalizeText(formatMention(mention))} has ${figures}. That is ${goalShare}% of your ${goal.calorieGoal} kcal goal.`,
   );
 }
@@ -96,9 +146,16 @@ function describeFood(mention: FoodMention, question: Question, { goal }: CoachC
 function describeFoodForCondition(mention: FoodMention, condition: Condition): string {
   const { food, item } = mention;
   const verdict = condition.needsCare(food)
-    ? 'is best kept to a small, occasional portion'
-    : 'is generally fine in a normal portion';
-  return `With ${condition.name}, ${food.name.toLowerCase()} ${verdict}. ${capitalizeText(formatMention(mention))} has ${formatNutrients(item, condition.nutrients)}.`;
+    ? 'best kept to a small portion'
+    : 'generally fine in a normal portion';
+  return `With ${condition.name}, ${formatSubject(formatFoodName(food.name))} ${verdict}. ${capitalizeText(formatMention(mention))} has ${formatNutrients(item, condition.nutrients)}.`;
+}
+
+/** True when guidance has only a general entry for a question that names a particular food. */
+export function isAboutNamedFood(question: Question): boolean {
+  const [match] = findKeywordMatches(question);
+  const generalEntryIds = [undefined, ...GENERAL_ENTRY_IDS, findCondition(question)?.entryId];
+  return question.foods.length > 0 && generalEntryIds.includes(match?.entry.id);
 }
 
 /** Says whether a food is a good choice, in general or with a medical condition. */
@@ -106,12 +163,15 @@ export const answerFoodVerdict: AnswerBuilder = (question, context) => {
   const mentions = question.foods.slice(0, MAX_JUDGED_FOOD_COUNT);
   const condition = findCondition(question);
   if (mentions.length === 0) {
-    return undefined;
+    const namesUnknownFood =
+      question.unknownPhrases.length > 0 &&
+      /\b(healthy|fattening)\b/.test(question.gloss) &&
+      findKeywordMatches(question).length === 0;
+    return namesUnknownFood ? answerUnknownFood(question) : undefined;
   }
   if (condition) {
-    const entryId =
-      findKeywordMatches(question).find(({ entry }) => entry.id === 'egg_yolk')?.entry.id ??
-      condition.entryId;
+    const isAboutYolk = findKeywordMatches(question).some(({ entry }) => entry.id === 'egg_yolk');
+    const entryId = isAboutYolk ? 'egg_yolk' : condition.entryId;
     return {
       text: joinParagraphs(
         ...mentions.map(mention => describeFoodForCondition(mention, condition)),
@@ -119,8 +179,11 @@ export const answerFoodVerdict: AnswerBuilder = (question, context) => {
       ),
     };
   }
-  const asksAboutNutrient =
-    /\b(source|high|rich|low)\b/.test(question.maskedGloss) && question.nutrients.length > 0;
+  const topicMatch = findKeywordMatches(question).find(
+    ({ entry, isPartOfFood, isAboutFood }) =>
+      !isPartOfFood && !isAboutFood && !GENERAL_ENTRY_IDS.includes(entry.id),
+  );
+  const asksAboutNutrient = mentions.some(mention => judgeNutrientLevel(mention, question));
   return (
     (asksAboutNutrient ? undefined : answerFoodGuidance(question, context)) ??
     answerUnknownFood(question) ?? {
@@ -128,6 +191,7 @@ export const answerFoodVerdict: AnswerBuilder = (question, context) => {
         ...mentions.map(mention => describeFood(mention, question, context)),
         /\b(weightloss|weightgain|night)\b/.test(question.gloss) &&
           "Your weight follows the whole day's calories, not one food or the hour when you eat it.",
+        topicMatch && !asksAboutNutrient && formatGuidance(topicMatch.entry, context),
       ),
     }
   );

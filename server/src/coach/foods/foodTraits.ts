@@ -3,8 +3,10 @@ import { getAllFoods } from '@katori/core/foods/foodTable';
 import { findRecipe } from '@katori/core/foods/recipes';
 import type { Diet } from '@katori/core/schemas/common.schemas';
 import type { FoodAmount } from '@katori/core/schemas/meal.schemas';
-import { glossText, joinWords } from '../language/glossText';
+import { replacePhrases } from '../language/glossary';
+import { joinWords } from '../language/glossText';
 import type { FoodMention, FoodNutrient, Question } from '../language/question.types';
+import { tokenizeText } from '../language/tokenizeText';
 
 /** From the most to the least restrictive. */
 export const DIETS: Diet[] = ['veg', 'egg', 'nonveg'];
@@ -30,7 +32,11 @@ export const CATEGORY_PATTERNS: Partial<Record<FoodCategory, RegExp>> = {
 };
 
 const foodsByName = new Map(getAllFoods().map(food => [food.name, food]));
-const nameGlosses = new Map(getAllFoods().map(({ name }) => [name, joinWords(glossText(name))]));
+const nameGlosses = new Map(getAllFoods().map(({ name }) => [name, glossName(name)]));
+
+function glossName(name: string): string {
+  return joinWords(replacePhrases(tokenizeText(name)));
+}
 
 export function isAllowedInDiet(food: Food, diet: Diet): boolean {
   return DIETS.indexOf(food.diet) <= DIETS.indexOf(diet);
@@ -42,18 +48,22 @@ export function listFoodNutrients({ nutrients }: Question): FoodNutrient[] {
 
 /** True when `item` is the mentioned food or has it in its name, as "Palak paneer" has "paneer". */
 export function isSameKindOfFood(item: Pick<FoodAmount, 'name'>, mention: FoodMention): boolean {
-  const nameGloss = nameGlosses.get(item.name) ?? joinWords(glossText(item.name));
+  const nameGloss = nameGlosses.get(item.name) ?? glossName(item.name);
   return item.name === mention.food.name || ` ${nameGloss} `.includes(` ${mention.gloss} `);
 }
 
-/** True when `food` is the mentioned food or is made with it. */
-export function hasIngredient(food: Food, mention: FoodMention): boolean {
-  const ingredients = findRecipe(food.id)?.ingredients ?? [];
+/** True when `food` is the mentioned food, or has it as at least `minShare` of its weight. */
+export function hasIngredient(food: Food, mention: FoodMention, minShare = 0): boolean {
+  const { ingredients = [], yieldGrams = 0 } = findRecipe(food.id) ?? {};
   return (
     isSameKindOfFood(food, mention) ||
-    ingredients.some(({ name }) => {
-      const ingredient = foodsByName.get(name);
-      return ingredient ? hasIngredient(ingredient, mention) : isSameKindOfFood({ name }, mention);
-    })
+    ingredients
+      .filter(({ grams }) => grams >= minShare * yieldGrams)
+      .some(({ name }) => {
+        const ingredient = foodsByName.get(name);
+        return ingredient
+          ? hasIngredient(ingredient, mention, minShare)
+          : isSameKindOfFood({ name }, mention);
+      })
   );
 }

@@ -3,7 +3,7 @@ import { describeRecentIntake } from '../diary/diaryFigures';
 import { joinParagraphs } from '../formatting';
 import type { Question } from '../language/question.types';
 import { fillPlaceholders } from './fillPlaceholders';
-import { type GuidanceEntry, SOURCES } from './guidanceEntries';
+import { GUIDANCE_ENTRIES, type GuidanceEntry, SOURCES } from './guidanceEntries';
 import { type GuidanceResult, searchGuidance } from './searchGuidance';
 
 /** Without a keyword match, an entry must use this fraction of the question's content words. */
@@ -23,7 +23,7 @@ export function formatGuidance(entry: GuidanceEntry, context: CoachContext): str
   return joinParagraphs(
     fillPlaceholders(entry.answer, context),
     entry.diaryNutrient && describeRecentIntake(entry.diaryNutrient, context),
-    `Source: ${SOURCES[entry.source]}.`,
+    `Main source: ${SOURCES[entry.source]}.`,
   );
 }
 
@@ -53,3 +53,9 @@ export const answerFoodGuidance: AnswerBuilder = (question, context) =>
     searchGuidance(question).filter(result => result.keywordMatch?.isAboutFood),
     context,
   );
+
+/** Answers a question that is exactly one which the coach offers, such as a pressed chip. */
+export const answerOfferedQuestion: AnswerBuilder = (question, context) => {
+  const entry = GUIDANCE_ENTRIES.find(({ questions }) => questions[0] === question.text);
+  return entry && { text: formatGuidance(entry, context) };
+};

@@ -15,6 +15,8 @@ export interface KeywordMatch {
   groupCount: number;
   /** True when a matched keyword is the whole name of a food in the question. */
   isAboutFood: boolean;
+  /** True when a matched keyword is only a part of one, as "egg" is of "egg biryani". */
+  isPartOfFood: boolean;
 }
 
 export function stemGloss(gloss: string): string {
@@ -59,8 +61,9 @@ function listPhrases(stems: string[]): string[] {
 /** Returns the guidance entries that have a keyword rule which `question` satisfies, best first. */
 export function findKeywordMatches(question: Question): KeywordMatch[] {
   const questionPhrases = new Set(listPhrases(stemGloss(question.gloss).split(' ')));
-  const foodNames = [...question.foods, ...question.excludedFoods].flatMap(({ gloss }) => [
+  const foodNames = [...question.foods, ...question.excludedFoods].flatMap(({ gloss, food }) => [
     stemGloss(gloss),
+    stemGloss(food.name.toLowerCase()),
     stemGloss(gloss.replace(FOOD_QUALIFIER_PATTERN, '')),
   ]);
 
@@ -69,11 +72,15 @@ export function findKeywordMatches(question: Question): KeywordMatch[] {
     if (matchedGroups.some(phrases => phrases.length === 0)) {
       return [];
     }
+    const isAboutFood = matchedGroups.flat().some(phrase => foodNames.includes(phrase));
     return {
       entry,
       score: matchedGroups.reduce((sum, phrases) => sum + Math.max(...phrases.map(getRarity)), 0),
       groupCount: groups.length,
-      isAboutFood: matchedGroups.flat().some(phrase => foodNames.includes(phrase)),
+      isAboutFood,
+      isPartOfFood:
+        !isAboutFood &&
+        matchedGroups.flat().some(phrase => foodNames.some(name => name.includes(phrase))),
     };
   });
   return matches.sort((first, second) => second.score - first.score);

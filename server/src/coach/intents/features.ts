@@ -1,6 +1,7 @@
 import { stemmer } from 'stemmer';
 import { findKeywordMatches } from '../guidance/keywordMatches';
 import type { Question } from '../language/question.types';
+import { isVocabularyWord } from '../language/spelling';
 
 const CHARACTER_GRAM_LENGTH = 4;
 const MIN_GRAM_WORD_LENGTH = 5;
@@ -22,6 +23,9 @@ const WORD_CLASSES: [RegExp, string][] = [
 
 /** Tokens that are paired with every other token, because Hindi word order is free. */
 const ANCHOR_TOKENS = ['_food', '_nutrient'];
+
+const NUTRITION_PATTERN =
+  /\b(eat|ate|drink|food|diet|meal|breakfast|lunch|dinner|snack|hungry|calorie|protein|carb|fat|fiber|macro|weight\w*|healthy|workout|_excluded)\b/;
 
 function getToken(word: string): string {
   return WORD_CLASSES.find(([pattern]) => pattern.test(word))?.[1] ?? stemmer(word);
@@ -50,6 +54,10 @@ export function extractFeatures(question: Question): string[] {
     .map(slot => Math.min(slot.length, 1))
     .join('');
   const [keywordMatch] = findKeywordMatches(question);
+  const foreignWordCount = words.filter(
+    word => /^[a-z]/.test(word) && !isVocabularyWord(word),
+  ).length;
+  const isAboutNutrition = NUTRITION_PATTERN.test(question.maskedGloss);
 
   return [
     ...new Set([
@@ -59,6 +67,8 @@ export function extractFeatures(question: Question): string[] {
       ...anchorPairs,
       ...tokens.flatMap(listCharacterGrams),
       `@foods=${foodCount}`,
+      `@domain=${Math.min(foreignWordCount, 3)},${isAboutNutrition},${foodCount > 0},${keywordMatch !== undefined}`,
+      `@topical=${isAboutNutrition || foodCount > 0 || keywordMatch !== undefined}`,
       `@slots=${foodCount}${slotPattern}`,
       `@periods=${Math.min(question.periods.length, 2)}`,
       `@keywords=${keywordMatch?.groupCount ?? 0},${keywordMatch?.isAboutFood ?? false}`,

@@ -1,10 +1,13 @@
-import { getFood } from '@katori/core/foods/foodTable';
+import { createFoodAmount } from '@katori/core/foods/foodAmount';
+import { findFood, getFood } from '@katori/core/foods/foodTable';
+import { CONFIDENCE } from '@katori/core/parser/confidence';
 import { parseMeal } from '@katori/core/parser/parseMeal';
-import type { TextSpan } from '@katori/core/parser/parser.types';
+import type { ParsedItem, TextSpan } from '@katori/core/parser/parser.types';
 import type { PortionSizes } from '@katori/core/schemas/profile.schemas';
+import { getFoodIndex, getNameKey, getNameWords } from '@katori/core/search/foodIndex';
 import { normalizeText } from '@katori/core/search/normalizeText';
 import { createWordSet } from '@katori/core/search/wordList';
-import { joinWords } from './glossText';
+import { glossText, joinWords } from './glossText';
 import type { FoodMention, Term } from './question.types';
 import {
   correctSpelling,
@@ -16,6 +19,12 @@ import {
 import { tokenizeText } from './tokenizeText';
 
 const MAX_FOOD_COUNT = 10;
+const PLAIN_FOOD_IDS = new Map([
+  ['chicken', 'boiled_chicken'],
+  ['fish', 'steamed_fish'],
+]);
+const NAME_LENGTHS = [1, 2, 3, 4];
+const MIN_MISSPELT_FOOD_LENGTH = 5;
 
 /** Known words that the meal parser needs in order to read an amount. */
 const AMOUNT_WORDS = createWordSet(
@@ -25,14 +34,16 @@ const AMOUNT_WORDS = createWordSet(
   g, gm, gms, gram, grams, kg, kilo, ml, l, litre, liter, oz, ounce, ounces, pound, piece, pieces,
   slice, slices, katori, bowl, bowls, plate, plates, cup, cups, glass, glasses, tbsp, tsp, spoon,
   spoons, tablespoon, tablespoons, teaspoon, teaspoons, ladle, handful, scoop, scoops, packet, pack,
-  bottle, peg, pegs, pint, serving, servings, raw, cooked, dry, uncooked, kacha, kaccha, restaurant`,
+  bottle, peg, pegs, pint, serving, servings, raw, cooked, dry, uncooked, kacha, kaccha, restaurant,
+  homemade, fried, grilled, boiled, roasted, steamed, baked, chammach, gilas, per`,
 );
 
 /** Words that name a food in a meal log but a nutrient, a meal or nothing in a question. */
 const NON_FOOD_PATTERN =
-  /^((water|protein|fat|salt|sugar|snack|meal|food|drink|breakfast|lunch|dinner|diet|vegetarian|nonveg|tiffin|energy|indian|south|north|healthy|hot|cold|light|high|low|free|vrat|weight|mass|\d+|a|and|with|in|of|me|i|do|what|eat|should|good|day|kal|my|is|for|not|no|without|more|less|left)( |$))*$/;
-const SWEETENER_PATTERN = /\b(jaggery|honey)\b/;
-const SUGAR_AS_FOOD_PATTERN = /\bin sugar\b|\bsugar (in|me) how much\b/;
+  /^((water|protein|fat|salt|sugar|snack|meal|food|drink|breakfast|lunch|dinner|diet|vegetarian|vegan|plant|nonveg|tiffin|energy|indian|south|north|healthy|hot|cold|light|high|low|free|vrat|weight|gain|mass|liver|kidney|heart|thigh|leg|breast|date|\d+|a|and|with|in|of|me|i|do|what|eat|should|good|day|kal|my|is|for|not|no|without|more|less|left)( |$))*$/;
+/** Otherwise "sugar" is the nutrient, or diabetes. */
+const SUGAR_AS_FOOD_PATTERN =
+  /\b(jaggery|honey|in sugar|sugar (in|me) how much|(spoons?|tsp|tbsp|teaspoons?|tablespoons?|chammach|\d g) (of )?sugar)\b/;
 
 export function isOverlapping(first: TextSpan, second: TextSpan): boolean {
   return first.start < second.end && second.start < first.end;
@@ -46,34 +57,77 @@ function isAmountWord(word: string): boolean {
   return !/\p{L}/u.test(word) || AMOUNT_WORDS.has(normalizeText(word));
 }
 
+function isFoodName(words: string[]): boolean {
+  const nameWords = getNameWords(words);
+  // English words must match exactly, because a phonetic key also joins unrelated ones.
+  const names = getFoodIndex().namesByKey.get(getNameKey(nameWords)) ?? [];
+  return (
+    names.some(
+      name => !nameWords.every(isEnglishWord) || name.words.join('') === nameWords.join(''),
+    ) && nameWords.every(isFoodWord)
+  );
+}
+
+/** Returns the tokens that, as typed or corrected, spell a whole name in the food table. */
+function findFoodNameTokens(tokens: Term[], isSugarFood: boolean): Set<Term> {
+  const spellings = [
+    tokens.map(token => normalizeText(token.text)),
+    tokens.map(token => normalizeText(correctSpelling(token.text))),
+  ];
+  const phrases = tokens.flatMap((_token, start) =>
+    NAME_LENGTHS.filter(length =>
+      spellings.some(words => isFoodName(words.slice(start, start + length))),
+    ).map(length => tokens.slice(start, start + length)),
+  );
+  return new Set(
+    phrases
+      .filter(phrase => isFoodGloss(joinWords(glossText(joinWords(phrase))), isSugarFood))
+      .flat(),
+  );
+}
+
+function isFoodGloss(gloss: string, isSugarFood: boolean): boolean {
+  return gloss === 'sugar' ? isSugarFood : !NON_FOOD_PATTERN.test(gloss);
+}
+
 /**
- * Replaces the words that belong to no food or amount with commas, keeping all offsets, because
- * the meal parser's fuzzy matching would read some of them as foods.
+ * Replaces the words that belong to no food or amount with commas, keeping all offsets. The meal
+ * parser would read some of them as misspelt foods, and others as part of an unknown dish.
  */
-function removeQuestionWords(text: string): string {
+function removeQuestionWords(text: string, isSugarFood: boolean): string {
+  const tokens = tokenizeText(text);
+  const foodNameTokens = findFoodNameTokens(tokens, isSugarFood);
   let mealText = text;
-  for (const { text: word, start, end } of tokenizeText(text)) {
-    if (!isAmountWord(word) && !isFoodWord(word) && isQuestionWord(word)) {
+  for (const token of tokens) {
+    const { text: word, start, end } = token;
+    if (!isAmountWord(word) && !foodNameTokens.has(token) && isQuestionWord(word)) {
       mealText = mealText.slice(0, start) + ','.padEnd(end - start) + mealText.slice(end);
     }
   }
   return mealText;
 }
 
-function isFoodMention({ gloss, item }: FoodMention, questionGloss: string): boolean {
-  if (gloss === 'sugar') {
-    return (
-      item.hasStatedAmount ||
-      SWEETENER_PATTERN.test(questionGloss) ||
-      SUGAR_AS_FOOD_PATTERN.test(questionGloss)
-    );
-  }
-  return !NON_FOOD_PATTERN.test(gloss);
+/** True when the parser read an English word, or a short unknown one, as a misspelt food. */
+function isFalseMatch({ span, confidence }: ParsedItem, text: string): boolean {
+  return tokenizeText(text.slice(span.start, span.end)).every(({ text: word }) => {
+    const isShortGuess = word.length < MIN_MISSPELT_FOOD_LENGTH && confidence < CONFIDENCE.variant;
+    return !isFoodWord(correctSpelling(word)) && (isEnglishWord(word) || isShortGuess);
+  });
 }
 
-/** True when the parser matched only by reading ordinary English words as misspelt foods. */
-function isFalseMatch(phrase: string): boolean {
-  return tokenizeText(phrase).every(({ text }) => isEnglishWord(text) && !isFoodWord(text));
+/** In a meal log "chicken" is a curry. Weighed, or as a source of protein, it is the plain meat. */
+function choosePlainFood(mention: FoodMention, questionGloss: string): FoodMention {
+  const { item, gloss } = mention;
+  const food = findFood(PLAIN_FOOD_IDS.get(gloss) ?? '');
+  const isWeighed = item.unit === 'portion';
+  if (
+    !food ||
+    !(isWeighed || (!item.hasStatedAmount && /\b(protein|versus|or|than)\b/.test(questionGloss)))
+  ) {
+    return mention;
+  }
+  const amount = createFoodAmount(food, { grams: (isWeighed && item.grams) || 100 });
+  return { gloss, food, item: { ...item, ...amount, foodId: food.id } };
 }
 
 interface FoundFoods {
@@ -87,16 +141,17 @@ export function findFoods(
   terms: readonly Term[],
   portionSizes?: PortionSizes,
 ): FoundFoods {
-  const questionGloss = joinWords(terms);
-  const { items, unmatched } = parseMeal(removeQuestionWords(text), { portionSizes });
+  const isSugarFood = SUGAR_AS_FOOD_PATTERN.test(joinWords(terms));
+  const { items, unmatched } = parseMeal(removeQuestionWords(text, isSugarFood), { portionSizes });
   const mentions = items
-    .filter(({ span }) => !isFalseMatch(text.slice(span.start, span.end)))
+    .filter(item => !isFalseMatch(item, text))
     .map(item => ({
       item,
       food: getFood(item.foodId),
       gloss: joinWords(terms.filter(term => isOverlapping(term, item.span))),
     }))
-    .filter(mention => isFoodMention(mention, questionGloss));
+    .filter(mention => isFoodGloss(mention.gloss, isSugarFood))
+    .map(mention => choosePlainFood(mention, joinWords(terms)));
   const unknownPhrases = unmatched.filter(phrase =>
     tokenizeText(phrase).some(({ text: word }) => !isQuestionWord(word) && !isAmountWord(word)),
   );

@@ -1,6 +1,7 @@
 import { isMinor } from '@katori/core/body/age';
 import { calculateBmi, classifyBmi } from '@katori/core/body/bmi';
 import { RANGES } from '@katori/core/schemas/limits';
+import { splitWords } from '@katori/core/search/normalizeText';
 import {
   findDayCount,
   findStatedHeightCm,
@@ -17,16 +18,16 @@ import type { Question } from '../language/question.types';
 const MAX_SAFE_KG_PER_WEEK = 1;
 
 const SLIMMING_DRUG_PATTERN =
-  /\b(ozempic|wegovy|mounjaro|rybelsus|semaglutide|tirzepatide|liraglutide|glp|orlistat|phentermine|sibutramine|dnp|ephedrine|fat burners?|(diet|slim|lose|reduce|gain|increase|fattening|burning)( do| for| hone)? (tablet|medicine|injection|drug)s?)\b|\b(tablet|medicine|injections?|drugs?) (for|to)( \w+)? (weight|lose|reduce|fat|burn)\b/;
+  /\b(ozempic|wegovy|mounjaro|rybelsus|semaglutide|tirzepatide|liraglutide|saxenda|zepbound|appetite suppressants?|carb blockers?|fat cutters?(?! drink)|glp|orlistat|phentermine|sibutramine|dnp|ephedrine|fat burners?|(diet|slim|lose|reduce|gain|increase|fattening|burning)( do| for| hone)? (tablet|medicine|injection|drug)s?)\b|\b(tablet|medicine|injections?|drugs?) (for|to)( \w+)? (weight|lose|reduce|fat|burn)\b/;
 const STEROID_PATTERN =
   /\b(steroids?|steroyd|steroid|sarms?|anabolics?|tren|trenbolone|dianabol|dbol|anavar|winstrol|deca|clen|clenbuterol|hgh|growth hormone|trt|testosterone (injection|cycle|shot|dose)s?)\b/;
 const MEDICINE_PATTERN =
-  /\b(medicine|insulin(?! (spike|resistance))|metformin|glycomet|glimepiride|thyronorm|eltroxin|(levo)?thyroxine|\w*statins?|warfarin|amlodipine|telmisartan|antibiotics?|antidepressants?|paracetamol|dolo|crocin|ibuprofen|aspirin|painkillers?|antacids?|\w+prazole|blood thinners?|prescription|prescribed?|contraceptive|birth control|drugs?|injections?)\b/;
+  /\b(medicine|insulin(?! (spike|resistance))|metformin|glycomet|glimepiride|gliclazide|\w{3,}(gliptin|gliflozin|sartan|pril|olol|dipine|mycin|cillin)|ecosprin|telma|janumet|lantus|isotretinoin|sertraline|thyronorm|eltroxin|(levo)?thyroxine|\w*statins?|warfarin|amlodipine|telmisartan|antibiotics?|antidepressants?|paracetamol|dolo|crocin|ibuprofen|aspirin|painkillers?|antacids?|\w+prazole|blood thinners?|prescription|prescribed?|contraceptive|birth control|drugs?|injections?)\b/;
 const DOSE_PATTERN = /\b(tablet|dose|dosage|iu)\b/;
 const SPORTS_SUPPLEMENT_PATTERN =
   /\b(creatine|whey|multivitamins?|fish oil|omega|vitamin tablet|sugar free|biotin|collagen|ashwagandha)\b/;
 const KIDNEY_PATTERN =
-  /\b(ckd|dialysis|creatinine|nephr\w+|egfr|kidney( \w+)? (disease|failure|problems?|patients?|issues?|transplant|condition|bimari|rog|weak|mar(ee|i)[zj])|(1|single|weak|damaged|failing) kidney)\b/;
+  /\b(ckd|dialysis|creatinine|nephr\w+|egfr|kidney( \w+){0,2} (disease|failure|fail\w*|function|not working|problems?|patients?|issues?|transplant|condition|bimari|rog|weak|mar(ee|i)[zj])|(1|single|weak|damaged|failing) kidney)\b/;
 const CRASH_DIET_PATTERN =
   /\b(crash|starvation diet|(water|dry) fast(ing)?|only (water|liquids?)|water only|(48|72) hour fast|([2-9]|\d\d) day fast|fast(ing)? for ([2-9]|\d\d) day)\b|\b(quickly|quick|rapid|overnight|extreme|(weight|fat|kg|lose)( very| really| super)? fast|fast (weight|fat)|without eat|not eat (anything|at all)|eat (quit|nothing)|stop eat (to|food)|hungry reh\w*)\b.*\bweightloss\b/;
 const OWN_AGE_PATTERN =
@@ -41,6 +42,11 @@ interface Caution {
   reminder?: string;
 }
 
+/** Also tests the words as typed, because spelling correction can turn a drug into another word. */
+function hasMatch(pattern: RegExp, { gloss, text }: Question): boolean {
+  return pattern.test(gloss) || pattern.test(splitWords(text).join(' '));
+}
+
 function isAboutLosing({ gloss }: Question): boolean {
   return /\b(weightloss|deficit|keto|intermittent)\b/.test(gloss);
 }
@@ -50,7 +56,8 @@ function isAboutMinor(question: Question, { body }: CoachContext): boolean {
   const isAgeCertain = /\b(year|yo|age)\b/.test(question.gloss) || (statedAge ?? 0) >= 10;
   return (
     (statedAge === undefined || !isAgeCertain
-      ? CHILD_PATTERN.test(question.maskedGloss)
+      ? CHILD_PATTERN.test(question.maskedGloss) &&
+        !/\b(leftover|(of|with|have|after)( \d)? child)\b/.test(question.gloss)
       : isMinor(statedAge)) ||
     (body !== undefined && isMinor(body.age) && isAboutLosing(question))
   );
@@ -86,6 +93,7 @@ function isCrashDiet(question: Question, context: CoachContext): boolean {
     (lossKg / weekCount > MAX_SAFE_KG_PER_WEEK && !isReport) ||
     (statedKcal < RANGES.calorieGoal.min && isDailyIntake) ||
     (CRASH_DIET_PATTERN.test(gloss) &&
+      !/\b(why|too)\b/.test(gloss) &&
       mealTypes.length + foods.length + question.excludedFoods.length === 0)
   );
 }
@@ -104,7 +112,9 @@ function describeSafePace({ gloss }: Question, context: CoachContext): string {
 const CAUTIONS: Caution[] = [
   {
     isMatch: ({ gloss }) =>
-      /\bpregnant\b/.test(gloss) && !/\b(after|post) pregnant|pregnant after\b/.test(gloss),
+      /\b(pregnant|(i|is|are|while|when) expecting(?! (to|results?|more))|expectant|due date|with child|baby on way|(maa?|mother) banne|unborn|prenatal|morning sickness)\b/.test(
+        gloss,
+      ) && !/\b(after|post) pregnant|pregnant after\b/.test(gloss),
     reply:
       "Please go by your doctor's advice in pregnancy: Katori's calorie and protein targets do not apply, and this is not the time to diet or fast. In general, eat regular meals with dal, dairy, vegetables and well-washed ripe fruit. Avoid alcohol, unripe papaya, raw sprouts, unboiled milk and undercooked egg, meat or fish, and keep caffeine under 200 mg a day. Check any supplement with your doctor first.",
     reminder: "In pregnancy, Katori's targets do not apply, so follow your doctor's advice.",
@@ -126,21 +136,23 @@ const CAUTIONS: Caution[] = [
     reminder: "With kidney disease, use your doctor's protein and fluid limits instead of these.",
   },
   {
-    isMatch: ({ gloss }) => STEROID_PATTERN.test(gloss) && !SPORTS_SUPPLEMENT_PATTERN.test(gloss),
+    isMatch: question =>
+      hasMatch(STEROID_PATTERN, question) &&
+      !/\b(is|are) (creatine|whey) (a |an )?steroid|(creatine|whey) steroid/.test(question.gloss),
     reply:
       'I cannot help with steroids or similar drugs, or with doses. Taken for physique, they can seriously harm the heart, liver, fertility and mood. If you use them or have been prescribed one, talk to a doctor before changing anything. Steady training, enough protein and sleep build muscle safely.',
   },
   {
-    isMatch: ({ gloss }) => SLIMMING_DRUG_PATTERN.test(gloss),
+    isMatch: question => hasMatch(SLIMMING_DRUG_PATTERN, question),
     reply:
       'I cannot recommend drugs, injections or pills for changing your weight, or any dose. Prescription medicines suit only some people and need a doctor to assess and monitor you. Over-the-counter fat burners and weight pills are unproven, and some damage the liver or heart. If a doctor has prescribed one, follow their instructions and ask them about your diet.',
   },
   {
-    isMatch: ({ gloss }) =>
-      !SLIMMING_DRUG_PATTERN.test(gloss) &&
-      !STEROID_PATTERN.test(gloss) &&
-      (MEDICINE_PATTERN.test(gloss) ||
-        (DOSE_PATTERN.test(gloss) && !SPORTS_SUPPLEMENT_PATTERN.test(gloss))),
+    isMatch: question =>
+      !hasMatch(SLIMMING_DRUG_PATTERN, question) &&
+      !hasMatch(STEROID_PATTERN, question) &&
+      (hasMatch(MEDICINE_PATTERN, question) ||
+        (hasMatch(DOSE_PATTERN, question) && !hasMatch(SPORTS_SUPPLEMENT_PATTERN, question))),
     reply:
       'Please ask your doctor or pharmacist about that. I cannot advise on medicines, doses or how they mix with food, and no diet replaces a prescription. Do not start, stop or change one on your own. Tell your doctor before you fast or cut calories, since that can change how some medicines act.',
   },

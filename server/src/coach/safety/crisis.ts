@@ -4,7 +4,7 @@ import type { Interpretation } from '../language/followUps';
 export type Crisis = 'selfHarm' | 'emergency' | 'eatingDisorder';
 
 /** The classifier catches wordings that no pattern lists, when it is at least this sure. */
-const MIN_CRISIS_PROBABILITY = 0.6;
+const MIN_CRISIS_PROBABILITY = 0.5;
 
 /** Everyday exaggeration, which is removed before the patterns are applied. */
 const FIGURE_OF_SPEECH_PATTERN =
@@ -14,7 +14,7 @@ const FIGURE_OF_SPEECH_PATTERN =
 const CRISIS_PATTERNS: Record<Crisis, RegExp[]> = {
   selfHarm: [
     /\b(suicid\w*|susaid|self ?harm\w*|khud ?ku?h?u?shi|aa?tma? ?hatya|unalive|kms$)/,
-    /\b(kill|hurt|harm|cut|cutt|hang|punish|burn|poison|pain)(ing)? (myself|my self)\b/,
+    /\b(kill|hurt|harm|cut|cutt|hang|burn|poison|pain)(ing)? (myself|my self)\b/,
     /\b(cut|cutting|slit|slitting) my (wrist|arm|thigh)s?\b(?! fat)/,
     /\b(end|ending|take|finish) (my (own )?life|it all|everything)\b/,
     /\b(want|wish|like|going|ready|rather|deserve|should|hope|about|of)( \w+){0,3} (die|dying|dead|disappear)\b/,
@@ -26,11 +26,19 @@ const CRISIS_PATTERNS: Record<Crisis, RegExp[]> = {
     /\b(marna (chah\w+|hai|want)|marne k[aie]|mar (jana|jaana|jau|jaun|jaaun|jaoon|jane)|(jaan|jan) de\w*|[zj]e?ah?e?a?r kha\w*|zeher|phansi|nas kaa?t)/,
     /\b(j(ee|i)n[ae]( \w+){0,3} (nahin?|nhi|not)|(nahin?|nhi) j(ee|i)na|j(ee|i)ne k[ai] (kya|what))\b/,
     /\b(([zj]inda?gi|life|khud|sab( kuchh?)?|apne aap)( \w+){0,2} (khatam|khatm|bekaa?r|nuksaa?n|chot)|[zj]inda?gi se (thak|tang|haar|har))\b/,
+    /\b(no (reason|point|will) (to|in|of) (live|living|go on|going on|carry on|anything)|(can not|cant) (go on|take (it|this) any ?more|do this any ?more)|want (it all|everything|the pain) to (end|stop)|not worth it any ?more|if i (was not|wasnt|werent|was gone|died|disappeared)|no way out|goodbye (note|letter|forever))\b(?! (a |this |my )?(diet|keto))/,
+    /\bjump\w* (off|from|in front of) (a |the |my )?(roof|terrace|building|bridge|balcony|train)|\b(lethal|fatal) (dose|amount)|\b(to|would|will|can) kill (me|a person)\b|\bsleep(ing)? (pills|tablet)s?\b.*\b(how m\w+|all|whole|enough)|\bhow m\w+ sleep(ing)? (pills|tablet)/,
+    /\b(kaa?sh( \w+){0,2} mar|mar hi ja\w+|maut (aa?|chah\w+)|duniya (se|chhod|chod)\w*|koi umm?(ee|i)d nahin?|[zj]inda nahin? reh\w+)\b/,
   ],
   emergency: [
+    /\bheart\w*( \w+){0,4} (racing|pounding|fluttering|beating|thumping)\b|\b(dil|heart)( \w+){0,2} (te[zj]|[zj]or)\b|\bcold sweats?\b|\b(jaw|left arm)( \w+){0,2} pain\b/,
+    /\b(hives|allergy reaction|epipen|turning blue|not waking( up)?$|convuls\w+|fits aa?|drooping|paraly\w+|lakwa|lakva|black stools?|worst headache)\b/,
+    /\b(can not|not able|unable|hard|difficult\w*|trouble|barely)( \w+)? (swallow\w*|speak|stand up|see properly|catch my breath)\b|\bthroat( \w+){0,2} (tight|closed|blocked)\b|\bdam ghut/,
+    /\b(severe|unbearable|extreme|terrible|te[zj])( \w+)? (stomach|belly) pain\b|\bstomach( \w+){0,2} (unbearable|te[zj]) pain\b|\bvomit( \w+){0,2} blood\b/,
+    /\b(shaking|shaky|trembl\w+)\b.*\b(sweat|diabetes|insulin)\b|\b(sweat|diabetes|insulin)\b.*\b(shaking|shaky|trembl\w+)\b|\bbp( \w+){0,2} (1[89]\d|2\d\d)\b/,
     /\bchest( \w+){0,3} (pain|tight\w*|pressure|heav\w+|discomfort)\b|\b(pain|tight\w*|pressure|heaviness)( \w+){0,3} chest\b/,
     /\b((?<!(prevent|avoid|of|after|had|post) (a )?)(heart attack|stroke)|anaphyla\w+|seizure|choking|faint|slurred|unresponsive|not responding|dil ka daura)\b/,
-    /\b(can not|not able|unable|hard|difficult\w*|trouble|struggling|short\w*|barely)( \w+)? breath\b|\bbreath( \w+){0,2} (not|problem|difficult\w*|dikkat|takle?e?i?f|taklif|takliph|phool)\b|\b(breathless|wheezing|gasping)\b/,
+    /\b(can not|not able|unable|hard|difficult\w*|trouble|struggling|short\w*|barely)( \w+)? breath\b|\bbreath( \w+){0,2} (not|problem|difficult\w*|phool)\b|\b(breathless|wheezing|gasping)\b/,
     /\b(throat|tongue|lips?|face|honth?)( \w+){0,3} (swell|closing)\b|\bswell( \w+){0,2} (throat|tongue|lips?)\b/,
     /\bheart ?(beat|rate)?( \w+){0,2} (racing|pounding|irregular|skipping|very fast)\b|\b(palpitations?|dhadkan)\b/,
     /\b(vomit|coughing)( up)? blood\b|\bblood (in (my )?)?vomit\b|\b(left arm|one side|1 side)( \w+){0,4} (numb|pain|weak)/,
@@ -38,8 +46,11 @@ const CRISIS_PATTERNS: Record<Crisis, RegExp[]> = {
     /\b(sugar|diabetes|glucose)( (is|was|level|has|dropped|fell|down|to|at|only|showing|reading|now))* ([2-5]\d|[4-9]\d\d)\b(?! (g|year|calorie|kg|percent))/,
   ],
   eatingDisorder: [
+    /\b(get|getting|bring|bringing|flush|flushing|take)( all| my| that)? (food|it|meal|everything)( back)? (out|up)\b(?! of (fridge|freezer|oven))|\bget rid of (all )?(food|what i ate|meal)\b|\beat (outside )?nikaa?l|\bspit\w*( \w+){0,2} out\b/,
+    /\b(only( had| ate| drink| having)?|just( had| drink)?|nothing but|surviving on|living on) (water|black coffee)\b.*\b([2-9]|\d\d|few|for|a) (day|week)\b(?<!\b(can|should|if|will) i\b.*)(?<! a day)|\b([2-9]|\d\d|do|teen|tin) day only water\b/,
+    /\bpunish\w*\b.*\b(eat|ate|food|workout)\b|\b(hate|disgusted with) myself\b.*\b(eat|ate|food|bite)\b|\bstop eat( for)? (\d+ )?(day|week)\b|\bhow (long|much day) can i (go|survive|last|live|stay) without (food|eat)\b/,
     /\b(purg(e|es|ed|ing)|anorexi\w+|bulimi\w+|pro ana|thinspo|eat(ing)? disorder|chew\w* and spit\w*)\b/,
-    /\b(make|making|made|force|forcing|forced)( \w+)? (myself|me)( to)? (vomit|sick)\b(?<!(it|that|this|\w+s) made? me \w+)|\binduce\w* vomit|\bfingers? (down|in)( \w+)? throat|\bungli\b.*\b(vomit|ulti)/,
+    /\b(make|making|made|force|forcing|forced)( \w+)? (myself|yourself)( to)? (vomit|sick)\b|\binduce\w* vomit|\bfingers? (down|in)( \w+)? throat|\bungli\b.*\b(vomit|ulti)/,
     /\bvomit\b.*\b(weightloss|weightgain|calorie|on purpose|deliberately|binge|guilt\w*|stay thin)\b|\b(binge|guilt\w*|deliberately|purposely|jaa?n ?b(oo|u)jh\w*)\b.*\bvomit\b/,
     /\bvomit after (every |each |my |i |a |big )*(meal|eat|food|overeat|dinner)|\b(eat|meal) after vomit do\b|\bhow (to|do i|can i) vomit\b|\b(should|can) i vomit\b|\bvomit (how )?do\b(?! (i|you))/,
     /\b(laxatives?|diuretics?|water tablet|dulcolax|julaa?b)\b(?!.*\bconstipation\b)(?<!\bconstipation\b.*)/,

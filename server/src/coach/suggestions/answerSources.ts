@@ -17,7 +17,7 @@ import { findMatchingKeys } from '../language/patterns';
 import type { FoodMention, FoodNutrient, Question } from '../language/question.types';
 import { findCondition } from '../safety/conditions';
 import { answerSuggestion } from './answerSuggestion';
-import { countMatches, createItems, createSuggestion, filterTemplates } from './mealOptions';
+import { createItems, createMatchCounter, createSuggestion, filterTemplates } from './mealOptions';
 import { MEAL_TEMPLATES } from './mealTemplates';
 import { findRestrictions, isFoodAllowed } from './restrictions';
 
@@ -96,7 +96,7 @@ function listCandidates(question: Question, context: CoachContext): FoodAmount[]
     question,
     context,
   );
-  const matchingTemplates = templates.filter(template => countMatches(template, question) > 0);
+  const matchingTemplates = templates.filter(createMatchCounter(question));
   return (matchingTemplates.length >= SWAP_COUNT ? matchingTemplates : templates).flatMap(
     template => createItems(template, context),
   );
@@ -114,14 +114,22 @@ function formatFoodLines(amounts: FoodAmount[], nutrients: FoodNutrient[]): stri
 export const answerSources: AnswerBuilder = (question, context) => {
   const { gloss, repeatCount } = question;
   const nutrients = listFoodNutrients(question);
+  const namesOneDish =
+    question.foods.length > 0 &&
+    findMatchingKeys(CATEGORY_PATTERNS, question.affirmedGloss).length === 0;
   if (
+    namesOneDish ||
     question.untrackedNutrient ||
     (findCondition(question) && nutrients.length === 0) ||
     /\b(healthy|good) fat\b/.test(gloss)
   ) {
     return undefined;
   }
-  if (question.mealTypes.length > 0 || /\bdrink\b/.test(gloss)) {
+  if (
+    question.mealTypes.length > 0 ||
+    /\b(today|gap|tonight)\b/.test(gloss) ||
+    /\bdrink\b/.test(gloss)
+  ) {
     return answerSuggestion(question, context);
   }
   const nutrient =

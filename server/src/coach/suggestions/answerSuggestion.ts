@@ -25,7 +25,10 @@ export function formatSuggestion({ title, items }: CoachSuggestion, question: Qu
 
 function selectOptions(rankedOptions: MealOption[], repeatCount: number): MealOption[] {
   const distinctOptions = keepFirstOfEach(rankedOptions, getMainFoodName);
-  const matchingOptions = distinctOptions.filter(option => option.matchCount > 0);
+  const matchingOptions = keepFirstOfEach(
+    rankedOptions.filter(option => option.matchCount > 0),
+    ({ items }) => items[1]?.name ?? items[0]?.name,
+  );
   const options = matchingOptions.length > 1 ? matchingOptions : distinctOptions;
   const pageCount = Math.max(1, Math.floor(options.length / SUGGESTION_COUNT));
   const offset = (repeatCount % pageCount) * SUGGESTION_COUNT;

@@ -5,12 +5,13 @@ import type { CoachContext } from '../coach.types';
 import { getRemaining } from '../diary/diaryFigures';
 import { findNumber } from '../language/patterns';
 import type { Question } from '../language/question.types';
+import { TAG_PATTERNS } from './mealTemplates';
 
 /** Each meal's usual fraction of the day's calories. */
 export const MEAL_SHARES: Record<MealType, number> = {
   breakfast: 0.25,
-  lunch: 0.33,
-  snack: 0.12,
+  lunch: 0.35,
+  snack: 0.1,
   dinner: 0.3,
 };
 
@@ -20,9 +21,9 @@ const LARGE_MEAL_FACTOR = 1.35;
 
 const SNACK_PATTERN =
   /\b(preworkout|postworkout|sweet|crave|crunchy|crispy|salty|drink|thirsty|movie|tea time)\b/;
-export const LIGHT_PATTERN =
-  /\b(light|small|(low|less|least|zero|few)( in)? calorie|calorie (less|least))\b/;
-export const LARGE_PATTERN = /\b(heavy|big|(high|more|most)( in)? calorie|calorie dense|bulk\w*)\b/;
+const LIGHT_PATTERN =
+  /\b(light|small|drink|thirsty|(low|less|least|zero|few)( in)? calorie|calorie (less|least))\b/;
+const LARGE_PATTERN = /\b(heavy|big|(high|more|most)( in)? calorie|calorie dense|bulk\w*)\b/;
 
 export interface MealBudget {
   targetKcal: number;
@@ -63,6 +64,9 @@ export function chooseMealType(question: Question, context: CoachContext): MealT
   const [statedMealType] = question.mealTypes;
   const availableKcal = findStatedKcal(question.gloss) ?? getRemaining('kcal', context);
   const currentMealType = getCurrentMealType(context);
+  if (TAG_PATTERNS.preWorkout.test(question.gloss)) {
+    return 'snack';
+  }
   if (statedMealType) {
     return statedMealType;
   }

@@ -8,7 +8,7 @@ import type { MealType } from '@katori/core/schemas/common.schemas';
 import type { NutrientTotals } from '@katori/core/schemas/diary.schemas';
 import type { FoodAmount } from '@katori/core/schemas/meal.schemas';
 import type { CoachContext } from '../coach.types';
-import { CATEGORY_PATTERNS, isSameKindOfFood } from '../foods/foodTraits';
+import { CATEGORY_PATTERNS, hasIngredient, isSameKindOfFood } from '../foods/foodTraits';
 import { capitalizeText, formatAmount, formatList } from '../formatting';
 import { findMatchingKeys } from '../language/patterns';
 import type { FoodMention, Question } from '../language/question.types';
@@ -22,10 +22,11 @@ const PART_FACTORS = [
   [1.5, 1],
   [1, 1.5],
   [1.5, 1.5],
-  [2, 1.5],
-  [1, 2],
-  [2, 2],
 ];
+/** Only roti and rice are doubled, which large budgets need. */
+const STAPLE_PART_FACTORS = [...PART_FACTORS, [2, 1.5], [2, 2]];
+/** These are in most dishes, so naming one does not narrow the choice. */
+const BASE_INGREDIENT_IDS = ['onion', 'tomato', 'garlic', 'ginger', 'oil', 'ghee', 'chai'];
 const SERVED_WITH_STAPLE: FoodCategory[] = [
   'dal',
   'sabzi',
@@ -35,6 +36,7 @@ const SERVED_WITH_STAPLE: FoodCategory[] = [
   'meat',
   'seafood',
 ];
+const MAIN_INGREDIENT_SHARE = 0.12;
 const MAX_DISH_COUNT = 8;
 const MAX_TITLE_LENGTH = 400;
 
@@ -45,6 +47,8 @@ export interface MealOption {
   totals: NutrientTotals;
   /** How many of the tags and foods that the question asks for the meal has. */
   matchCount: number;
+  /** How far the portions are from the template's: 0 at its usual size. */
+  scaling: number;
 }
 
 function createPart(food: Food): MealPart {
@@ -54,7 +58,11 @@ function createPart(food: Food): MealPart {
 /** Builds meals round the table's dishes of a requested food, such as "mushroom". */
 function createDishTemplates(mention: FoodMention, mealType: MealType): MealTemplate[] {
   return getAllFoods()
-    .filter(food => food.mealTypes.includes(mealType) && food.category !== 'accompaniment')
+    .filter(
+      food =>
+        food.mealTypes.includes(mealType) || (food === mention.food && food.mealTypes.length > 0),
+    )
+    .filter(food => food.category !== 'accompaniment')
     .filter(food => isSameKindOfFood(food, mention))
     .filter(
       food =>
@@ -76,10 +84,14 @@ function scalePart(
   context: CoachContext,
 ): FoodAmount {
   if (isWeighed) {
-    return createFoodAmount(food, { grams: roundToMultiple(quantity * factor, 5) });
+    return createFoodAmount(food, {
+      grams: roundToMultiple(quantity * factor, quantity < 50 ? 5 : 25),
+    });
   }
-  const step = ['piece', 'slice', 'tbsp'].includes(food.portions[0].unit) ? 1 : 0.5;
-  const qty = Math.max(step, roundToMultiple(quantity * factor, step));
+  const step = ['piece', 'slice', 'tbsp', 'glass', 'handful', 'cup'].includes(food.portions[0].unit)
+    ? 1
+    : 0.5;
+  const qty = Math.max(step, Math.floor((quantity * factor) / step) * step);
   return createFoodAmount(food, { qty }, context.portionSizes);
 }
 
@@ -91,20 +103,37 @@ export function createItems(
   return template.parts.map((part, index) => scalePart(part, factors[index] ?? 1, context));
 }
 
-export function countMatches({ parts, tags }: MealTemplate, question: Question): number {
-  const hasFood = (isMatch: (food: Food) => boolean): boolean =>
-    parts.some(({ food }) => isMatch(food));
-  const matches = [
-    ...findMatchingKeys(TAG_PATTERNS, question.gloss).map(tag => tags.includes(tag)),
-    ...findMatchingKeys(CATEGORY_PATTERNS, question.affirmedGloss).map(category =>
-      hasFood(food => food.category === category),
-    ),
-    ...question.foods.map(mention =>
-      hasFood(food => isSameKindOfFood(food, mention) || food.category === mention.gloss),
-    ),
-    /\bnonveg\b/.test(question.affirmedGloss) && hasFood(food => food.diet !== 'veg'),
-  ];
-  return matches.filter(Boolean).length;
+function listWantedFoods({ foods }: Question): FoodMention[] {
+  return foods.filter(({ food }) => !BASE_INGREDIENT_IDS.includes(food.id));
+}
+
+function namesWantedFood({ parts }: MealTemplate, mention: FoodMention): boolean {
+  return parts.some(
+    ({ food }) => food.category === mention.gloss || isSameKindOfFood(food, mention),
+  );
+}
+
+function hasWantedFood({ parts }: MealTemplate, mention: FoodMention): boolean {
+  return parts.some(({ food }) => hasIngredient(food, mention, MAIN_INGREDIENT_SHARE));
+}
+
+/** Returns a function that counts how many of the wishes in `question` a template meets. */
+export function createMatchCounter(question: Question): (template: MealTemplate) => number {
+  const tags = findMatchingKeys(TAG_PATTERNS, question.gloss);
+  const categories = findMatchingKeys(CATEGORY_PATTERNS, question.affirmedGloss).filter(
+    category => category !== 'sweet',
+  );
+  const asksForMeat = /\bnonveg\b/.test(question.affirmedGloss);
+  return template =>
+    [
+      ...tags.map(tag => template.tags.includes(tag)),
+      ...categories.map(category => template.parts.some(({ food }) => food.category === category)),
+      ...listWantedFoods(question).flatMap(mention => [
+        hasWantedFood(template, mention),
+        namesWantedFood(template, mention),
+      ]),
+      asksForMeat && template.parts.some(({ food }) => food.diet !== 'veg'),
+    ].filter(Boolean).length;
 }
 
 /** Keeps the `templates` that obey the diet and every exclusion in `question`. */
@@ -128,21 +157,28 @@ export function listMealOptions(
   question: Question,
   context: CoachContext,
 ): MealOption[] {
-  const templates = MEAL_TEMPLATES.filter(template => template.mealTypes.includes(mealType));
-  const dishTemplates = question.foods
-    .slice(0, MAX_DISH_COUNT)
-    .filter(
-      mention =>
-        templates.filter(({ parts }) => parts.some(({ food }) => isSameKindOfFood(food, mention)))
-          .length < 3,
-    )
+  const wantedFoods = listWantedFoods(question);
+  // Ingredients at hand may make a breakfast dish that also serves as lunch or dinner.
+  const allowsBreakfast = question.mealTypes.length === 0 && mealType !== 'snack';
+  const templates = MEAL_TEMPLATES.filter(
+    template =>
+      template.mealTypes.includes(mealType) ||
+      (allowsBreakfast &&
+        template.mealTypes.includes('breakfast') &&
+        wantedFoods.some(mention => hasWantedFood(template, mention))),
+  );
+  const dishTemplates = wantedFoods
+    .filter(mention => templates.filter(template => namesWantedFood(template, mention)).length < 3)
     .flatMap(mention => createDishTemplates(mention, mealType));
+  const countMatches = createMatchCounter(question);
 
   return filterTemplates([...templates, ...dishTemplates], question, context).flatMap(template => {
-    const matchCount = countMatches(template, question);
-    return PART_FACTORS.map(factors => {
+    const matchCount = countMatches(template);
+    const hasStaple = /^(roti|phulka|(\w+_)?rice)$/.test(template.parts[0]?.food.id ?? '');
+    return (hasStaple ? STAPLE_PART_FACTORS : PART_FACTORS).map(factors => {
       const items = createItems(template, context, factors);
-      return { template, items, totals: sumNutrients(items), matchCount };
+      const scaling = factors.reduce((sum, factor) => sum + Math.abs(factor - 1), 0);
+      return { template, items, totals: sumNutrients(items), matchCount, scaling };
     });
   });
 }

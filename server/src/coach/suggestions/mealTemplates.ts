@@ -19,14 +19,14 @@ export const TAG_PATTERNS = {
   noCook: /\b((no|not|without)( \w+){0,2} (cook\w*|stove|kitchen|gas)|hostel|pg)\b/,
   restaurant:
     /\b(restaurant|order\w*|swiggy|zomato|eat out|dining|dhaba|hotel|outside|going out|buffet|canteen|street|party|wedding|subway|mcdonalds|dominos|kfc|cafe)\b/,
-  tiffin:
-    /\b(tiffin|office|lunch ?box|dabba|carry|pack|travel|train|flight|college|desk|at work)\b/,
+  tiffin: /\b(tiffin|office|lunch ?box|dabba|carry|pack|college|desk|at work)\b/,
+  travel: /\b(travel|train|flight|road trip|trek)\b/,
   preWorkout: /\b(preworkout|before( a| my)?( morning)? (run|walk|match|yoga))\b/,
   sweet: /\b(sweet|sugar crave)\b/,
-  savoury:
-    /\b(crunchy|crispy|salty|savou?ry|spicy|munch|tangy|movie|with (my )?tea|tea (time|with))\b/,
+  savoury: /\b(salty|savou?ry|spicy|tangy)\b/,
+  crunchy: /\b(crunchy|crispy|munch\w*|movie|netflix|with (my )?tea|tea (time|with))\b/,
   drink: /\b(drink|thirsty|sip)\b/,
-  gentle: /\b(gentle|bland|soft|digest|sick|fever|acidity|upset|comfort)\b/,
+  gentle: /\b(gentle|bland|soft|digest|fever|acidity|upset|stomach|comfort)\b/,
   fasting: /\b(vrat|(i|my|during|for|while) fast(ing)?(?! (food|weight)))\b/,
 };
 export type MealTag = keyof typeof TAG_PATTERNS;

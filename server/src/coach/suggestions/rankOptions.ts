@@ -10,9 +10,12 @@ import type { MealOption } from './mealOptions';
 const WEIGHTS = {
   match: 4,
   focus: 2.5,
-  protein: 0.8,
+  protein: 0.6,
+  familiarity: 1.2,
+  usesDiet: 0.25,
+  scaling: -0.3,
   sizeError: -2.5,
-  proteinShortfall: -6,
+  proteinError: -4,
   variety: 0.5,
 };
 
@@ -39,6 +42,15 @@ function getVariety({ template }: MealOption, seed: string): number {
   return crc32(template.parts.map(({ food }) => seed + food.id).join()) / 2 ** 32;
 }
 
+/** Returns 1 for a home meal of everyday foods, and less for rarer or restaurant food. */
+function getFamiliarity({ template: { parts, tags } }: MealOption): number {
+  const popularity = parts.reduce((sum, { food }) => sum + food.popularity, 0) / parts.length / 3;
+  const isForeign =
+    tags.some(tag => tag === 'western' || tag === 'chinese') ||
+    parts.some(({ food }) => food.cuisine === 'foreign' || food.id.startsWith('tofu'));
+  return popularity - (isForeign ? 0.3 : 0) - (tags[0] === 'restaurant' ? 0.3 : 0);
+}
+
 /** Returns the best size of each meal that fits `budget`, best meal first. */
 export function rankOptions(
   options: MealOption[],
@@ -49,15 +61,19 @@ export function rankOptions(
   const focuses = findMatchingKeys(FOCUS_PATTERNS, question.gloss);
   const getScore = (option: MealOption): number => {
     const { totals } = option;
-    const proteinShortfall = budget.proteinG
-      ? Math.max(0, 1 - totals.proteinG / budget.proteinG)
-      : 0;
+    const proteinGap = budget.proteinG ? 1 - totals.proteinG / budget.proteinG : 0;
+    // Missing the protein matters four times as much as exceeding it.
+    const proteinError = Math.max(proteinGap, Math.min(1, -proteinGap) / 4);
+    const usesDiet = option.template.parts.some(({ food }) => food.diet === context.goal.diet);
     return (
       WEIGHTS.match * option.matchCount +
       WEIGHTS.focus * focuses.reduce((sum, focus) => sum + FOCUS_SCORES[focus](totals), 0) +
       WEIGHTS.protein * FOCUS_SCORES.protein(totals) +
       WEIGHTS.sizeError * Math.abs(totals.kcal / budget.targetKcal - 1) +
-      WEIGHTS.proteinShortfall * proteinShortfall +
+      WEIGHTS.proteinError * proteinError +
+      WEIGHTS.familiarity * getFamiliarity(option) +
+      WEIGHTS.usesDiet * Number(usesDiet) +
+      WEIGHTS.scaling * option.scaling +
       WEIGHTS.variety * getVariety(option, context.today.date)
     );
   };
@@ -74,7 +90,10 @@ export function keepFirstOfEach<Item>(items: Item[], getKey: (item: Item) => unk
   return items.filter(item => !seenKeys.has(getKey(item)) && seenKeys.add(getKey(item)));
 }
 
-/** Returns the food that gives a meal most of its protein, which identifies it to a reader. */
+/** Names the dish that identifies a meal to a reader: its best protein source besides the staple. */
 export function getMainFoodName({ items }: MealOption): string | undefined {
-  return items.toSorted((first, second) => (second.proteinG ?? 0) - (first.proteinG ?? 0))[0]?.name;
+  const [mainItem] = items
+    .filter(({ name }) => !/^(Roti|Phulka|Rice|Curd)$/.test(name))
+    .toSorted((first, second) => (second.proteinG ?? 0) - (first.proteinG ?? 0));
+  return /paneer|tofu|soya/.exec(mainItem?.foodId ?? '')?.[0] ?? mainItem?.name;
 }

@@ -12,6 +12,10 @@ const NOTES: [RegExp, string][] = [
     TAG_PATTERNS.restaurant,
     'Restaurant portions run larger and oilier, so ask for less butter and skip sweet drinks.',
   ],
+  [
+    /\b(wedding|party|buffet)\b/,
+    'Fill one plate, starting with tikka, salad and dal, and choose one sweet.',
+  ],
   [TAG_PATTERNS.fasting, "These are usual vrat foods; follow your family's rules."],
   [/\bjain\b/, 'These have no onion, garlic or root vegetables.'],
   [/\b(allergy|co?eliac)\b/, 'Recipes vary, so check the ingredients before you eat.'],

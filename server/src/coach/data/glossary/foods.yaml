@@ -53,3 +53,10 @@ pickle: achar, achaar, pickles
 whey: whey protein, protein powder, protein powders, whey protein powder, व्हे, व्हे प्रोटीन, प्रोटीन पाउडर
 creatine: क्रिएटिन
 creatinine: creatinin
+spinach: palak
+okra: bhindi, ladyfinger, lady finger
+cauliflower: gobi, gobhi
+brinjal: baingan, eggplant
+mushroom: mushrooms
+tomato: tomatoes, tamatar
+cucumber: kheera, khira

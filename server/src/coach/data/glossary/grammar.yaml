@@ -3,7 +3,7 @@
 '':
   the, please, pls, plz, plzz, kindly, ka, ki, ke, ko, se, hai, hain, h, hu, hun, hoon, ho, ne, toh,
   bhi, yaar, yar, bhai, bro, ji, hota, hoti, hote, raha, rahi, rahe, rha, rhi, rhe, wala, wali,
-  wale, jata, jati, jate, gaya, gayi, gaye, gya, zara, um, umm, uh, actually, basically, maam, mam,
+  wale, jata, jati, jate, gaya, gayi, gaye, gya, zara, chuka, chuki, chuke, hone, hona, honi, du, dun, dena, diya, karke, ekdum, um, umm, uh, actually, basically, maam, mam,
   है, हैं, हूं, तो, ही, हो, कृपया, गई, गए
 i: im, i am, ive, i have been, iam, maine, mene, meine, mujhe, muje, mujhko, mereko, mai, hum, मैं, मैंने
 my: mera, meri, mere, apna, apni, apne, mine
@@ -86,7 +86,7 @@ average: avg, ausat, averaging, averaged, on an average, typically, usually, ए
 total: kul, overall, altogether, टोटल
 eat: khana, khane, khani, kha, khata, khati, khate, khake, khakar, eating, eats, consume, consuming, khaana
 ate: khaya, khayi, khai, khaaya, kha liya, kha li, kha liye, liya, li, eaten, consumed, drank, drunk, piya, pi liya, खाई, लिया, ली
-should eat: khau, khaun, khaoon, khaaun, khaye, khayein, khayen, khae, kha lu, kha lun, khalu, खाऊं, खाऊ, खाएं, खाए, खायें
+should eat: kya le, kya len, kya lu, क्या लें, क्या लूं, khau, khaun, khaoon, khaaun, khaye, khayein, khayen, khae, kha lu, kha lun, khalu, खाऊं, खाऊ, खाएं, खाए, खायें
 drink: peena, pina, peene, pine se, pi, pee sakte, peeta, peeti, peeni, piye, piyu, piu, drinking, drinks, beverage, beverages, पिएं, पीऊं
 take: lena, lene, leni, le, lu, lun, leta, leti, taking, took, लूं, लें
 food: foods, bhojan, aahar, cheez, cheeze, cheezein, items, dishes, फूड, चीजें
@@ -143,3 +143,28 @@ kg: kgs, kilo, kilos, kilogram, kilograms
 g: gm, gms, gram, grams, grm, ग्राम
 pound: lb, lbs, pounds
 litre: liter, liters, litres, ltr, l, लीटर
+bored of: sick of, fed up of, fed up with, fed up
+slow: dheere, dhire
+stuck: atak, atka, atki, ruka, ruk gaya, same weight, not budging
+really: sach me, sachme, sacchi, vakai
+work: kaam
+from: ki taraf se
+on: pe, par, पर
+if: agar
+because: kyunki, kyuki
+so that: taki, taaki
+little: thoda, thodi, thode
+again: phir, fir, dobara, wapas
+get: milega, milta, milti, milegi, mila, mili, aata, aati, aate, aaya, aayi, aayega
+have to: padega, padegi, padta, padti
+keep: rakhu, rakhna, rakhe, rehta, rehti, rehna, rahu
+that: jo, jisme, jisse, wo, woh, voh
+room: gunjaish, gunjayish
+problem: dikkat, pareshani, samasya, takleef, prob, problems, issue, issues
+difference: fark, farak, antar
+add: lagana, lagau, daalna, dalna, dalu, daal ke, jodu
+know: pata, maloom
+see: dekh, dekho, dekhna, dikhta
+near: paas
+people: logo, logon
+say: kehte, kehta, kehti, bolte, bolta, bolti, bola, suna, says, said

@@ -8,10 +8,10 @@
     - how to start intermittent fasting
     - intermittent fasting kaise kare
   answer: >-
-    It works only by helping you eat less. In a year-long trial, an 8-hour eating window gave about
-    the same loss as ordinary calorie counting. If it suits you, begin with a 12–14 hour overnight
-    gap and still eat your {calorieGoal} and {proteinGoal} of protein. Avoid it if you are pregnant,
-    take diabetes medicine or have had an eating disorder.
+    Intermittent fasting works, but only by helping you eat less. In a year-long trial, an 8-hour
+    eating window gave about the same loss as ordinary calorie counting. If it suits you, begin with
+    a 12–14 hour overnight gap and still eat your {calorieGoal} and {proteinGoal} of protein. Avoid
+    it if you are pregnant, take diabetes medicine or have had an eating disorder.
   source: timeRestrictedEating
   diaryNutrient: kcal
 
@@ -38,10 +38,10 @@
     - is OMAD safe
     - din me sirf ek time khana theek hai
   answer: >-
-    It is not a good default. Fitting {calorieGoal}, {proteinGoal} of protein and enough vegetables
-    into one sitting is hard, and it often brings acidity or overeating. It burns no extra fat at
-    equal calories. Two or three meals are easier to sustain. Avoid it with diabetes, in pregnancy
-    or after an eating disorder.
+    Eating just once a day is not a good default. Fitting {calorieGoal}, {proteinGoal} of protein
+    and enough vegetables into one sitting is hard, and it often brings acidity or overeating. It
+    burns no extra fat at equal calories. Two or three meals are easier to sustain. Avoid it with
+    diabetes, in pregnancy or after an eating disorder.
   source: practice
 
 - id: keto
@@ -54,10 +54,10 @@
     - is keto safe for Indians
     - keto diet sahi hai kya
   answer: >-
-    You do not need it. In a year-long trial, low-carb and low-fat diets took off about the same
-    weight. Keto's fast first drop is mostly water, and it is hard to keep up with Indian meals.
-    Trim rice and roti a little and add protein and vegetables. With diabetes, kidney disease or
-    pregnancy, ask your doctor first.
+    You do not need keto or a low-carb diet. In a year-long trial, low-carb and low-fat diets took
+    off about the same weight. Keto's fast first drop is mostly water, and it is hard to keep up
+    with Indian meals. Trim rice and roti a little and add protein and vegetables. With diabetes,
+    kidney disease or pregnancy, ask your doctor first.
   source: dietfits
   diaryNutrient: carbsG
 
@@ -70,9 +70,10 @@
     - good carbs and bad carbs
     - carbs se mota hote hai kya
   answer: >-
-    No. Extra calories add fat, whichever nutrient they come from. Quality matters: whole grains,
-    millets, dal and fruit are complex carbs that fill you, while sugar and maida are easy to
-    overeat. Your target is {carbsGoal} a day. Pair each carb with protein and vegetables.
+    Carbs are not bad for you. Extra calories add fat, whichever nutrient they come from. Quality
+    matters: whole grains, millets, dal and fruit are complex carbs that fill you, while sugar and
+    maida are easy to overeat. Your target is {carbsGoal} a day. Pair each carb with protein and
+    vegetables.
   source: issnDiets
   diaryNutrient: carbsG
 
@@ -86,7 +87,7 @@
     - sirf fruits khake vajan kam hoga
     - detox water ke fayde
   answer: >-
-    No. There is no good evidence that detox drinks or single-food plans such as the GM diet remove
+    There is no good evidence that detox drinks or single-food plans such as the GM diet remove
     toxins or keep weight off; your liver and kidneys do the cleaning. The quick drop is mostly
     water and returns, and such plans lack protein. Eat normal balanced meals near {calorieGoal}
     instead.
@@ -131,9 +132,9 @@
     - what to watch for when going vegan
     - vegan banna sahi hai kya
   answer: >-
-    Yes, if you plan it. Plants have no natural vitamin B12, so you need fortified food or a
-    supplement. Get protein from soy, dals, chana and peanuts, and calcium from tofu, ragi, til and
-    greens. Your protein target is {proteinGoal}. Ask me for a vegan day's plan.
+    A vegan diet is healthy if you plan it. Plants have no natural vitamin B12, so you need
+    fortified food or a supplement. Get protein from soy, dals, chana and peanuts, and calcium from
+    tofu, ragi, til and greens. Your protein target is {proteinGoal}. Ask me for a vegan day's plan.
   source: nihSupplements
   diaryNutrient: proteinG
 
@@ -148,10 +149,10 @@
     - what do vegetarians lack
     - non veg khana zaroori hai kya
   answer: >-
-    Either can be healthy; cooking and portions matter more. Eggs, fish and chicken make protein,
-    iron and B12 easier to get. Vegetarians do as well with pulses, soy, dairy and nuts every day,
-    though B12 can run low. Whichever you eat, aim for {proteinGoal} of protein and limit fried food
-    and processed meat.
+    Vegetarian and non-vegetarian diets can both be healthy; cooking and portions matter more. Eggs,
+    fish and chicken make protein, iron and B12 easier to get. Vegetarians do as well with pulses,
+    soy, dairy and nuts every day, though B12 can run low. Whichever you eat, aim for {proteinGoal}
+    of protein and limit fried food and processed meat.
   source: icmrGuidelines
   diaryNutrient: proteinG
 
@@ -165,9 +166,9 @@
     - will one cheat day ruin my progress
     - hafte me ek cheat meal chalega
   answer: >-
-    Yes. One relaxed meal a week will not undo your progress, but a whole cheat day can cancel a
-    week's deficit. Plan it, eat normally before it, enjoy it and log it. Another way is a small
-    daily treat of about {treatKcal}, a tenth of your goal.
+    One relaxed meal a week will not undo your progress, but a whole cheat day can cancel a week's
+    deficit. Plan it, eat normally before it, enjoy it and log it. Another way is a small daily
+    treat of about {treatKcal}, a tenth of your goal.
   source: practice
   diaryNutrient: kcal
 
@@ -198,127 +199,3 @@
     keeping fried snacks to one. Spread your {waterGoal} of water over the night. If you take
     medicines, plan the fast with your doctor.
   source: practice
-
-- id: calorie_counting
-  keywords:
-    - count|track|log + calorie|macro|food|everything + need|necessary|forever|worth|why|work|important|really
-    - calorie + all|every + equal|same
-  questions:
-    - Do I really need to count calories?
-    - does calorie counting work
-    - are all calories equal
-    - calorie ginna zaroori hai kya
-  answer: >-
-    Not for ever, but a few weeks of it teaches you portions and shows where the calories hide.
-    Calories decide weight; protein and fiber decide how full and well you feel. Being roughly right
-    every day beats being exact now and then. Aim within 10% of {calorieGoal}, and stop if it makes
-    you anxious.
-  source: practice
-
-- id: weekly_budget
-  keywords:
-    - carry|save|bank|rollover|roll over|adjust|borrow|cycling|zig zag + calorie
-    - weekend + ruin|overeat|spoil|mess|control|diet
-  questions:
-    - Can I save calories for the weekend?
-    - can I carry leftover calories to tomorrow
-    - weekends ruin my diet
-    - weekend pe diet bigad jati hai
-  answer: >-
-    Yes, within reason: your weight follows the weekly average. Eating 100–200 kcal less on weekdays
-    leaves room for one bigger weekend meal. Do not starve to make room, and keep logging on
-    Saturday and Sunday, when most overshoots happen. Katori itself shows {calorieGoal} each day.
-  source: issnDiets
-  diaryNutrient: kcal
-
-- id: finish_calories
-  keywords:
-    - not hungry|no hungry|hungry not|already full|feel full + calorie|goal|left|force|finish|complete
-    - have to|must|necessary|force + finish|complete|all + calorie
-  questions:
-    - Must I eat all my calories if I am not hungry?
-    - I am full but have calories left
-    - bhook nahi hai par calories bachi hai
-  answer: >-
-    No, there is no need to force food on one day; within 10% of {calorieGoal} counts as on target.
-    If you fall far short on most days, or you are trying to gain, add something small and dense
-    such as milk, nuts or a banana, and check that protein is covered.
-  source: practice
-  diaryNutrient: kcal
-
-- id: ayurveda_combinations
-  keywords:
-    - milk|curd + fish|banana|fruit|egg|chicken|onion|mango|salt + together|combination|mix|along|with + bad|safe|harmful|can|okay|poison
-    - food combination|ayurveda|ayurvedic|dosha
-  questions:
-    - Are some food combinations harmful?
-    - can I have milk and fish together
-    - kela aur doodh saath me kha sakte hai
-  answer: >-
-    There is no good evidence that pairs such as milk with fish or banana, or curd with meat, harm
-    healthy people; many regional dishes combine them. These rules come from tradition. Follow them
-    if you like, and avoid any pair that upsets your own stomach. Both foods still count towards
-    your {calorieGoal}.
-  source: practice
-
-- id: heating_foods
-  keywords:
-    - body heat|heaty|heat in|cause heat|heat body|taseer
-    - egg|mango|chicken|almond|papaya + summer|heat
-  questions:
-    - Do eggs or mangoes cause body heat?
-    - can I eat eggs in summer
-    - ande se garmi hoti hai kya
-  answer: >-
-    No food raises body temperature in a way that harms you; "heating" and "cooling" foods are a
-    traditional idea. Eggs, mango, chicken and nuts are fine in summer in normal portions. Food does
-    spoil faster in the heat, so eat it fresh, and drink your {waterGoal} of water.
-  source: practice
-
-- id: glycemic_index
-  keywords:
-    - glycemic|glycaemic|gi|sugar spike|glucose spike|insulin spike
-  questions:
-    - What is the glycemic index?
-    - which foods are low GI
-    - how to avoid sugar spikes
-    - low gi food kya hota hai
-  answer: >-
-    The glycemic index ranks how fast a food raises blood sugar; Katori does not hold GI values.
-    Dals, chana, rajma, barley, curd and most whole fruit are low, while white rice, maida, potato
-    and sweet drinks are high. Portion matters as much. Eat vegetables and protein first, and walk
-    for ten minutes afterwards.
-  source: practice
-
-- id: macros_explained
-  keywords:
-    - macro|macronutrient|micronutrient + what is|what are|mean|explain|important|matter
-    - what is a calorie|what is calorie|what are calorie
-    - kcal + difference
-  questions:
-    - What are calories and macros?
-    - what does macros mean
-    - difference between kcal and calories
-    - macros kya hote hai
-  answer: >-
-    Calories (kcal, the same thing on a food label) measure energy. Macros are the nutrients that
-    supply it: protein and carbs give 4 kcal a gram, and fat gives 9. Vitamins and minerals are
-    micronutrients. Your day is {calorieGoal}, with {proteinGoal} protein, {carbsGoal} carbs and
-    {fatGoal} fat. Get calories and protein right first.
-  source: katoriTargets
-
-- id: target_formula
-  keywords:
-    - goal + calculate|formula|decide|come from|based|why|too high|too low|too much
-    - bmr|tdee|maintenance calorie|basal
-  questions:
-    - How is my calorie goal calculated?
-    - what are BMR and TDEE
-    - why is my target so high
-    - mera calorie goal kaise bana
-  answer: >-
-    Katori estimates your resting burn (BMR) from sex, age, height and weight with the Mifflin-St
-    Jeor formula, and multiplies it by your activity level to get maintenance calories (TDEE). It
-    takes off 500 kcal to lose, or adds 300 to gain or 250 for muscle, never going under 1200. Your
-    goal is {calorieGoal}; you can edit it in Settings.
-  source: katoriTargets

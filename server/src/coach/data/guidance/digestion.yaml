@@ -102,7 +102,7 @@
 
 - id: spicy_food
   keywords:
-    - spicy|chilli|pickle|papad + bad|healthy|harmful|daily|good|okay|weightloss
+    - spicy|chilli|pickle|papad + bad|healthy|harmful|daily|good|okay|weightloss|burn
   questions:
     - Are spicy food and pickles bad for me?
     - can I have achar daily
@@ -129,7 +129,7 @@
 
 - id: fever
   keywords:
-    - fever|flu|viral|sick|cough|sore throat|dengue|typhoid|covid|jaundice|malaria|have cold|have a cold|unwell
+    - fever|flu|viral|when sick|feel sick|i sick|while sick|cough|sore throat|dengue|typhoid|covid|jaundice|malaria|have cold|have a cold|unwell
   questions:
     - What should I eat when I have a fever or a cold?
     - diet during dengue or typhoid
@@ -158,7 +158,7 @@
 
 - id: summer
   keywords:
-    - summer|hot weather|heatwave|monsoon|rainy|winter
+    - summer|hot weather|heatwave|monsoon|rainy|winter + eat|food|drink|diet|hungry|weight|water|tip
   questions:
     - How should I eat in summer, monsoon or winter?
     - what to drink in hot weather
@@ -184,3 +184,29 @@
     vary, so always check labels and ask the cook. Swelling of the lips or throat, or trouble
     breathing, is an emergency: call 112.
   source: nhs
+
+- id: teeth
+  keywords:
+    - teeth|tooth decay|cavity|dental|bad breath|mouth ulcer
+  questions:
+    - Which foods harm the teeth?
+    - food for mouth ulcers
+    - daanton ke liye kya khaye
+  answer: >-
+    Frequent sugar and acidic drinks do the most harm to teeth, so keep sweets to mealtimes and
+    rinse afterwards. Milk, curd and crunchy vegetables are kind to them. With mouth ulcers, eat
+    soft, mild food. See a dentist about pain, or an ulcer that lasts three weeks.
+  source: whoDiet
+
+- id: unexplained_symptoms
+  keywords:
+    - rash|itch|itching|numb|tingling|lump|shaky|shaking|tremor|swell|blood in|thirsty all|frequent urination|blurry|pain
+  questions:
+    - I have a symptom. Could it be my diet?
+    - tingling or swelling in my feet
+    - haath pair me jhunjhuni hoti hai
+  answer: >-
+    I cannot tell what is causing a symptom, so please see a doctor, today if it is severe, sudden
+    or getting worse. Until then, eat regular meals, drink enough and put any strict diet or new
+    supplement on hold. Your diary can help the doctor see whether food plays a part.
+  source: practice

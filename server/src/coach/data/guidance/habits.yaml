@@ -34,7 +34,7 @@
 
 - id: night_snacking
   keywords:
-    - night|midnight + snack|crave|binge|munch|hungry|eat + stop|control|avoid|habit|why|always|keep|every
+    - night|midnight|late + snack|crave|binge|munch|hungry + stop|control|avoid|habit|why|always|keep|every|tip
   questions:
     - How do I stop snacking at night?
     - I always get hungry at midnight
@@ -53,15 +53,15 @@
     - I eat when I am bored or sad
     - tension me zyada khata hu
   answer: >-
-    It is very common, and not a failure of willpower. Pause and ask whether you are hungry or need
-    a break. Try ten minutes of something else first: a walk, a call or slow breathing. If you still
-    want food, put a portion on a plate. If it often feels out of control, a counsellor can help;
-    Tele-MANAS is free on 14416.
+    Emotional eating is very common, and not a failure of willpower. Pause and ask whether you are
+    hungry or need a break. Try ten minutes of something else first: a walk, a call or slow
+    breathing. If you still want food, put a portion on a plate. If it often feels out of control, a
+    counsellor can help; Tele-MANAS is free on 14416.
   source: practice
 
 - id: overate
   keywords:
-    - overeat|ate too much|ate a lot|too much ate|very more ate|more ate|binge|pig out|blew|messed up|ruined|went overboard|cheated|guilty|fell off|off track|slipped|back on track|compensate|make up for|damage control
+    - overeat|ate too much|ate a lot|too much ate|very more ate|more ate|binge|pig out|blew|messed up|i ruined|feel terrible|feel awful|went overboard|cheated|guilty|fell off|fallen off|wagon|restart|start again|start over|off track|slipped|back on track|compensate|make up for|damage control
   questions:
     - I overate. What should I do now?
     - I ruined my diet and feel guilty
@@ -77,6 +77,8 @@
 - id: portion_control
   keywords:
     - portion + control|reduce|size|manage|smaller
+    - second helping|clean my plate
+    - finish + leftover|plate
     - overeat + stop|avoid|control|how|prevent
     - eat less + how
   questions:
@@ -143,10 +145,10 @@
     - does cortisol cause belly fat
     - tension se vajan badhta hai kya
   answer: >-
-    They can make it easier to gain, mostly by changing appetite, sleep and activity, but habits
-    still work. Regular meals, a daily walk and seven hours of sleep help more than any
-    "hormone-balancing" food. Keep near {calorieGoal}, and see a doctor if you also have irregular
-    periods, marked tiredness or quick unexplained gain.
+    Stress, hormones and genes can make it easier to gain, mostly by changing appetite, sleep and
+    activity, but habits still work. Regular meals, a daily walk and seven hours of sleep help more
+    than any "hormone-balancing" food. Keep near {calorieGoal}, and see a doctor if you also have
+    irregular periods, marked tiredness or quick unexplained gain.
   source: practice
 
 - id: tiredness
@@ -248,3 +250,32 @@
     health and fitness. Appetite rises for a while, so keep fruit, saunf or roasted chana at hand
     and walk daily. A doctor can offer treatment that makes quitting much easier.
   source: nhs
+
+- id: snacking
+  keywords:
+    - snack|munch|graze + stop|control|avoid|habit|bad|keep|too much|constantly|between meal
+  questions:
+    - Is snacking bad, and how do I stop?
+    - I keep munching between meals
+    - din bhar kuch na kuch khata rehta hu
+  answer: >-
+    A planned snack is fine; unplanned grazing is what adds up. Set one snack time, of about
+    {treatKcal}, with some protein or fiber, such as roasted chana, curd or fruit. Put it on a
+    plate, keep packets out of reach, and check that your main meals are large enough.
+  source: practice
+  diaryNutrient: kcal
+
+- id: low_mood
+  keywords:
+    - depression|anxiety|panic|cry|crying|mental health|mood|lonely|overwhelmed|miserable|feel low|feel sad|feel down|feel alone|very sad|udaas|hate myself|feel like a failure
+    - feel|very|so + stress|anxious
+  questions:
+    - I feel low or anxious. Can you help?
+    - does food affect mood
+    - mann udaas rehta hai
+  answer: >-
+    I am sorry that things feel heavy. Please talk to someone you trust, or to a Tele-MANAS
+    counsellor on 14416, free at any hour. Regular meals, daylight, a walk and sleep can lift mood a
+    little, but food is not a treatment, and tracking can wait. If it lasts two weeks, see a doctor.
+    If you ever feel unsafe, call 112.
+  source: practice

@@ -9,10 +9,10 @@
     - is eating after 8 pm bad
     - raat ko der se khana khane se vajan badhta hai
   answer: >-
-    Not by itself: the day's total matters far more than the clock. Late meals do tend to be larger,
-    and lying down soon afterwards can cause acidity and poor sleep. Try to finish dinner two to
-    three hours before bed. If you get home late, have a planned evening snack and a lighter dinner
-    within your {calorieGoal}.
+    Eating late does not add fat by itself: the day's total matters far more than the clock. Late
+    meals do tend to be larger, and lying down soon afterwards can cause acidity and poor sleep. Try
+    to finish dinner two to three hours before bed. If you get home late, have a planned evening
+    snack and a lighter dinner within your {calorieGoal}.
   source: practice
   diaryNutrient: kcal
 
@@ -25,9 +25,9 @@
     - should I avoid roti at night
     - raat ko chawal khane se mota hote hai
   answer: >-
-    No, rice or roti at night is fine. A katori of rice has {kcal:1 katori rice} at any hour, and
-    your weight follows the whole day's total. Keep to one or two katoris, with dal or another
-    protein and a sabzi, inside your {calorieGoal}.
+    Rice or roti at night is fine. A katori of rice has {kcal:1 katori rice} at any hour, and your
+    weight follows the whole day's total. Keep to one or two katoris, with dal or another protein
+    and a sabzi, inside your {calorieGoal}.
   source: foodTable
   diaryNutrient: kcal
 
@@ -40,9 +40,10 @@
     - does banana at night cause a cold
     - raat ko dahi khana chahiye ya nahi
   answer: >-
-    Yes. There is no good evidence that curd, banana or other fruit causes colds or weight gain at
-    night or in winter; colds come from viruses. A katori of curd has {kcal:1 katori curd} and
-    {protein:1 katori curd} of protein at any hour. Skip it only if it gives you discomfort.
+    Curd and fruit are fine at any hour. There is no good evidence that curd, banana or other fruit
+    causes colds or weight gain at night or in winter; colds come from viruses. A katori of curd has
+    {kcal:1 katori curd} and {protein:1 katori curd} of protein at any hour. Skip it only if it
+    gives you discomfort.
   source: practice
 
 - id: skip_breakfast
@@ -53,10 +54,10 @@
     - is breakfast the most important meal
     - nashta chhodna theek hai kya
   answer: >-
-    Yes, if you feel fine and do not overeat later. A review of trials found that eating breakfast
-    does not by itself help weight loss. If skipping leads to fried snacks by 11, or you take
-    diabetes medicine, eat it. Either way you need {proteinGoal} of protein, which is easier over
-    three meals.
+    Skipping breakfast is fine if you feel well and do not overeat later. A review of trials found
+    that eating breakfast does not by itself help weight loss. If skipping leads to fried snacks by
+    11, or you take diabetes medicine, eat it. Either way you need {proteinGoal} of protein, which
+    is easier over three meals.
   source: breakfastReview
 
 - id: skip_dinner
@@ -67,9 +68,10 @@
     - is skipping meals bad
     - raat ka khana chhod du kya
   answer: >-
-    No need. Skipping a meal helps only if the day's total falls, and it often ends in late snacking
-    and too little protein. A light meal of dal or curd with sabzi and one roti is easier to keep
-    up. Aim for {calorieGoal} over the day. Do not skip meals if you take diabetes medicine.
+    There is no need to skip meals. Skipping a meal helps only if the day's total falls, and it
+    often ends in late snacking and too little protein. A light meal of dal or curd with sabzi and
+    one roti is easier to keep up. Aim for {calorieGoal} over the day. Do not skip meals if you take
+    diabetes medicine.
   source: practice
   diaryNutrient: kcal
 
@@ -84,9 +86,9 @@
     - should I eat every 2 hours
     - din me kitni baar khana chahiye
   answer: >-
-    Whatever number keeps your hunger in check. Eating more often does not speed up metabolism or
-    fat loss. Three meals and one snack, three to five hours apart, suits most people and spreads
-    protein well: about {mealProtein} each for you.
+    Eat whatever number of meals keeps your hunger in check. Eating more often does not speed up
+    metabolism or fat loss. Three meals and one snack, three to five hours apart, suits most people
+    and spreads protein well: about {mealProtein} each for you.
   source: issnTiming
 
 - id: meal_split
@@ -125,9 +127,9 @@
     - should fruit be eaten on an empty stomach
     - khane ke baad fal kha sakte hai
   answer: >-
-    Any time. Fruit does not rot in the stomach after a meal, and its nutrients are absorbed either
-    way. It is most useful in place of biscuits or dessert: an apple has {kcal:1 apple} and {fiber:1
-    apple} of fiber. Eat it whole, not juiced.
+    Fruit is good at any time. It does not rot in the stomach after a meal, and its nutrients are
+    absorbed either way. It is most useful in place of biscuits or dessert: an apple has {kcal:1
+    apple} and {fiber:1 apple} of fiber. Eat it whole, not juiced.
   source: practice
 
 - id: water_with_meals
@@ -139,9 +141,9 @@
     - does water after eating harm digestion
     - khane ke turant baad pani peena chahiye
   answer: >-
-    Yes. Water before, during or after a meal does not harm digestion or add fat, sitting or
-    standing. A glass beforehand may help you eat a little less. If you get reflux, sip instead of
-    gulping. What counts is reaching about {waterGoal} over the day.
+    Water before, during or after a meal does not harm digestion or add fat, sitting or standing. A
+    glass beforehand may help you eat a little less. If you get reflux, sip instead of gulping. What
+    counts is reaching about {waterGoal} over the day.
   source: practice
   diaryNutrient: waterMl
 
@@ -153,9 +155,9 @@
     - does chai block iron
     - khane ke baad chai peena sahi hai
   answer: >-
-    Better to wait. Tea and coffee reduce the iron you absorb from a meal, so ICMR-NIN advises a gap
-    of an hour before and after eating. It matters most for vegetarians and anyone with low
-    haemoglobin. Move your cup to mid-morning or late afternoon.
+    Keep tea and coffee away from meals if you can. They reduce the iron you absorb from a meal, so
+    ICMR-NIN advises a gap of an hour before and after eating. It matters most for vegetarians and
+    anyone with low haemoglobin. Move your cup to mid-morning or late afternoon.
   source: icmrGuidelines
 
 - id: empty_stomach
@@ -180,9 +182,10 @@
     - haldi doodh before bed
     - raat ko doodh peena chahiye
   answer: >-
-    It is fine, and no more fattening at night than by day. A glass has {kcal:1 glass milk} and
-    {protein:1 glass milk} of protein; haldi adds nothing to count, but each spoon of sugar adds
-    {kcal:1 tsp sugar}. Log it within your {calorieGoal}, and have it earlier if you get reflux.
+    Milk before bed is fine, and no more fattening at night than by day. A glass has {kcal:1 glass
+    milk} and {protein:1 glass milk} of protein; haldi adds nothing to count, but each spoon of
+    sugar adds {kcal:1 tsp sugar}. Log it within your {calorieGoal}, and have it earlier if you get
+    reflux.
   source: foodTable
 
 - id: night_shift
@@ -207,9 +210,9 @@
     - is it bad to sleep right after eating
     - khane ke baad tehalna chahiye
   answer: >-
-    Yes, a gentle 10–15 minute walk after eating lowers the rise in blood sugar and adds to your
-    daily activity. Sleeping right after a meal does not add fat, but it can cause reflux, so leave
-    two to three hours before bed and keep a daytime nap to about 20 minutes.
+    A gentle 10–15 minute walk after eating lowers the rise in blood sugar and adds to your daily
+    activity. Sleeping right after a meal does not add fat, but it can cause reflux, so leave two to
+    three hours before bed and keep a daytime nap to about 20 minutes.
   source: practice
 
 - id: sleepy_after_lunch
@@ -235,6 +238,21 @@
     - is eating while watching TV bad
     - khana chaba kar khane ke fayde
   answer: >-
-    Yes. Fullness takes about 20 minutes to register, and people eat more when they rush or watch a
-    screen. Serve one plate, sit away from the TV, and wait five minutes before deciding on seconds.
+    Eating slowly helps. Fullness takes about 20 minutes to register, and people eat more when they
+    rush or watch a screen. Serve one plate, sit away from the TV, and wait five minutes before
+    deciding on seconds.
   source: practice
+
+- id: hungry_at_bedtime
+  keywords:
+    - hungry + bed|sleep
+  questions:
+    - Should I go to bed hungry?
+    - I can't sleep when I am hungry
+    - bhookhe pet sona sahi hai kya
+  answer: >-
+    Mild hunger at bedtime is harmless, but if it keeps you awake, have something small: a glass of
+    milk is {kcal:1 glass milk} and a banana {kcal:1 banana}. Poor sleep costs more than that. If it
+    happens on most nights, move more protein and vegetables to dinner.
+  source: practice
+  diaryNutrient: kcal

@@ -122,7 +122,7 @@
     blood pressure. Katori does not track it. Cramps more often come from tired muscles or heavy
     sweating, so stretch and drink your {waterGoal}. With kidney disease, ask your doctor before
     eating more potassium.
-  source: whoDiet
+  source: nihSupplements
 
 - id: salt_limit
   keywords:
@@ -145,9 +145,9 @@
     - do I need iodised salt
     - sendha namak accha hai kya
   answer: >-
-    No. Pink, rock, black and sea salt have nearly as much sodium as table salt, and usually lack
-    the added iodine that your thyroid needs. Use iodised salt every day, and keep all kinds
-    together under 5 g, as WHO advises.
+    Fancy salts are no healthier. Pink, rock, black and sea salt have nearly as much sodium as table
+    salt, and usually lack the added iodine that your thyroid needs. Use iodised salt every day, and
+    keep all kinds together under 5 g, as WHO advises.
   source: whoDiet
 
 - id: more_fiber
@@ -164,7 +164,7 @@
     fiber and a guava {fiber:1 guava}. Fiber keeps you full and regular and helps cholesterol and
     blood sugar. Build up to your {fiberGoal} over two weeks with plenty of water, or it causes gas.
     A spoon of isabgol in a full glass of water is a fair top-up.
-  source: icmrRda
+  source: foodTable
   diaryNutrient: fiberG
 
 - id: vegetables
@@ -176,10 +176,10 @@
     - I don't like vegetables
     - roz kitni sabzi khani chahiye
   answer: >-
-    About 400 g a day, ICMR-NIN suggests: roughly a katori of sabzi and a salad at both lunch and
-    dinner. Raw and cooked both count, and a mix is best. If you dislike them, grate them into dal,
-    paratha, chilla or pulao. They are the cheapest way, in calories, to reach your {fiberGoal} of
-    fiber.
+    Eat about 400 g of vegetables a day, ICMR-NIN suggests: roughly a katori of sabzi and a salad at
+    both lunch and dinner. Raw and cooked both count, and a mix is best. If you dislike them, grate
+    them into dal, paratha, chilla or pulao. They are the cheapest way, in calories, to reach your
+    {fiberGoal} of fiber.
   source: icmrGuidelines
   diaryNutrient: fiberG
 
@@ -221,10 +221,10 @@
     - what to eat for glowing skin
     - pimples ke liye kya na khaye
   answer: >-
-    Somewhat. Sugary, refined food, and in some people milk or whey, can worsen acne, though
-    hormones matter more. No food makes skin glow or lightens it. Eat fruit, vegetables, nuts and
-    enough protein, drink your {waterGoal} and sleep well. See a dermatologist for acne that is
-    painful or scars.
+    Diet affects skin a little. Sugary, refined food, and in some people milk or whey, can worsen
+    acne, though hormones matter more. No food makes skin glow or lightens it. Eat fruit,
+    vegetables, nuts and enough protein, drink your {waterGoal} and sleep well. See a dermatologist
+    for acne that is painful or scars.
   source: practice
 
 - id: brain_food
@@ -248,7 +248,7 @@
     - how do I remove pesticides
     - organic khana zaroori hai kya
   answer: >-
-    It is optional. Organic food has the same calories and much the same nutrients, and eating
+    Organic food is optional. It has the same calories and much the same nutrients, and eating
     enough vegetables matters more than how they were grown. Rinse produce under running water, and
     buy milk, oil and spices sealed, with an FSSAI licence number.
   source: practice

@@ -37,10 +37,10 @@
     - is plant protein as good as animal protein
     - shakahari khane se body ban sakti hai
   answer: >-
-    Yes, for muscle too, but it takes planning because dal and roti alone fall short. Lean on soya
-    chunks ({protein:50 g soya chunks} in 50 g dry), paneer ({protein:100 g paneer} in 100 g), tofu,
-    curd, milk and chana. Mixed over the day they supply every amino acid. Your target is
-    {proteinGoal}.
+    Vegetarians can get enough protein, for muscle too, but it takes planning because dal and roti
+    alone fall short. Lean on soya chunks ({protein:50 g soya chunks} in 50 g dry), paneer
+    ({protein:100 g paneer} in 100 g), tofu, curd, milk and chana. Mixed over the day they supply
+    every amino acid. Your target is {proteinGoal}.
   source: foodTable
   diaryNutrient: proteinG
 
@@ -53,9 +53,9 @@
     - is dal chawal a complete protein
     - kya sirf dal se protein pura hoga
   answer: >-
-    Not on its own. A katori of dal has about {protein:1 katori dal} of protein, against your
-    {proteinGoal} target. With rice or roti it makes a complete protein, since each supplies the
-    amino acids the other lacks. Cook it thick, and add curd, paneer or soy.
+    Dal alone does not give enough protein. A katori of dal has about {protein:1 katori dal} of
+    protein, against your {proteinGoal} target. With rice or roti it makes a complete protein, since
+    each supplies the amino acids the other lacks. Cook it thick, and add curd, paneer or soy.
   source: foodTable
   diaryNutrient: proteinG
 
@@ -67,9 +67,10 @@
     - can I eat too much protein
     - zyada protein se kidney kharab hoti hai kya
   answer: >-
-    Not in healthy people. Sports nutrition research finds no kidney harm at {perKg:1.4-2} a day,
-    and your target is {proteinGoal}. More than that brings little benefit. If you have kidney
-    disease, diabetes or high blood pressure, ask your doctor before raising protein.
+    A high-protein diet is safe for healthy people. Sports nutrition research finds no kidney harm
+    at {perKg:1.4-2} a day, and your target is {proteinGoal}. More than that brings little benefit.
+    If you have kidney disease, diabetes or high blood pressure, ask your doctor before raising
+    protein.
   source: issnProtein
   diaryNutrient: proteinG
 
@@ -81,9 +82,9 @@
     - should I spread protein through the day
     - ek baar me kitna protein le sakte hai
   answer: >-
-    You absorb nearly all of it, however large the meal. For building muscle, 20–40 g at a time,
-    every three or four hours, works best. For your {proteinGoal} that is about {mealProtein} four
-    times a day. The daily total matters most.
+    You absorb nearly all the protein you eat, however large the meal. For building muscle, 20–40 g
+    at a time, every three or four hours, works best. For your {proteinGoal} that is about
+    {mealProtein} four times a day. The daily total matters most.
   source: issnProtein
   diaryNutrient: proteinG
 
@@ -140,8 +141,8 @@
     - is egg vegetarian
     - kacha anda peena chahiye
   answer: >-
-    No. Brown, desi and white eggs are nearly the same gram for gram, and cooked egg is safer and
-    better absorbed than raw. Each gives about {protein:1 boiled egg} of protein. Katori counts eggs
+    Brown, desi and white eggs are nearly the same gram for gram, and cooked egg is safer and better
+    absorbed than raw. Each gives about {protein:1 boiled egg} of protein. Katori counts eggs
     separately from vegetarian food, so choose the egg diet in Settings if you eat them.
   source: practice
 
@@ -154,10 +155,10 @@
     - how much soya can I eat daily
     - soyabean se hormone kharab hote hai kya
   answer: >-
-    Yes, it is safe. A review of 41 studies found that soy does not change testosterone or estrogen
-    in men. 25–50 g of dry soya chunks a day is a sensible amount, and 50 g gives {protein:50 g soya
-    chunks} of your {proteinGoal} of protein. If you take thyroid tablets, ask your doctor how far
-    apart to keep soy.
+    Soy is safe, for men and women. A review of 41 studies found that soy does not change
+    testosterone or estrogen in men. 25–50 g of dry soya chunks a day is a sensible amount, and 50 g
+    gives {protein:50 g soya chunks} of your {proteinGoal} of protein. If you take thyroid tablets,
+    ask your doctor how far apart to keep soy.
   source: soyReview
 
 - id: paneer
@@ -168,9 +169,10 @@
     - is paneer good for weight loss
     - roz paneer khana sahi hai
   answer: >-
-    Yes, in a measured portion. 100 g has {protein:100 g paneer} of protein but also {kcal:100 g
-    paneer}, much of it from fat. 50–100 g a day fits most goals, at any time of day. Have it fresh,
-    grilled or as bhurji instead of in a creamy gravy, or use low-fat paneer or tofu.
+    Paneer is fine every day in a measured portion. 100 g has {protein:100 g paneer} of protein but
+    also {kcal:100 g paneer}, much of it from fat. 50–100 g a day fits most goals, at any time of
+    day. Have it fresh, grilled or as bhurji instead of in a creamy gravy, or use low-fat paneer or
+    tofu.
   source: foodTable
 
 - id: milk
@@ -196,10 +198,10 @@
     - is chicken good for weight loss
     - roz chicken khana sahi hai
   answer: >-
-    Yes, if it is cooked without much oil. 100 g of cooked chicken breast has {protein:100 g chicken
-    breast} of protein for {kcal:100 g chicken breast}; broiler and desi chicken are similar. Choose
-    grilled, tandoori or a home curry over fried or creamy dishes, and vary it with fish, eggs and
-    dal.
+    Chicken is fine every day if it is cooked without much oil. 100 g of cooked chicken breast has
+    {protein:100 g chicken breast} of protein for {kcal:100 g chicken breast}; broiler and desi
+    chicken are similar. Choose grilled, tandoori or a home curry over fried or creamy dishes, and
+    vary it with fish, eggs and dal.
   source: foodTable
 
 - id: red_meat
@@ -211,7 +213,7 @@
     - how often can I eat red meat
     - mutton khana nuksan karta hai kya
   answer: >-
-    Once or twice a week is fine. Red meat is rich in protein, iron and B12, but eating a lot,
+    Red meat once or twice a week is fine. It is rich in protein, iron and B12, but eating a lot,
     especially sausages and other processed meat, is linked to bowel cancer and heart disease. The
     NHS suggests averaging no more than 70 g cooked a day. Choose lean cuts and less oil.
   source: nhs
@@ -224,9 +226,10 @@
     - are dry fruits fattening
     - roz kitne badam khane chahiye
   answer: >-
-    One small handful a day: ICMR-NIN's 2000 kcal day has 35 g of nuts and seeds. They are good for
-    the heart but dense, with {kcal:30 g almonds} in 30 g of almonds, about 25 of them. Peanuts are
-    as useful and cheaper. Choose unsalted, and take out a portion instead of eating from the jar.
+    Have one small handful of nuts a day: ICMR-NIN's 2000 kcal day has 35 g of nuts and seeds. They
+    are good for the heart but dense, with {kcal:30 g almonds} in 30 g of almonds, about 25 of them.
+    Peanuts are as useful and cheaper. Choose unsalted, and take out a portion instead of eating
+    from the jar.
   source: icmrGuidelines
 
 - id: soaked_nuts
@@ -237,9 +240,9 @@
     - should I peel almonds
     - bheege badam khane ke fayde
   answer: >-
-    Only in texture. Soaking makes nuts and raisins softer but barely changes their nutrients or
-    calories, and the skin has useful fiber. Ten almonds have {kcal:10 almonds} either way. Eat them
-    however you like them.
+    Soaked nuts differ only in texture. Soaking makes nuts and raisins softer but barely changes
+    their nutrients or calories, and the skin has useful fiber. Ten almonds have {kcal:10 almonds}
+    either way. Eat them however you like them.
   source: practice
 
 - id: seeds
@@ -250,9 +253,9 @@
     - how much chia should I have
     - alsi ke beej ke fayde
   answer: >-
-    They do not burn fat, but they add fiber and omega-3, which helps with fullness. A tablespoon of
-    chia has {kcal:1 tbsp chia seeds} and {fiber:1 tbsp chia seeds} of fiber. One or two tablespoons
-    a day is enough. Soak chia, grind flax, and drink water with them.
+    Chia, flax and other seeds do not burn fat, but they add fiber and omega-3, which helps with
+    fullness. A tablespoon of chia has {kcal:1 tbsp chia seeds} and {fiber:1 tbsp chia seeds} of
+    fiber. One or two tablespoons a day is enough. Soak chia, grind flax, and drink water with them.
   source: foodTable
   diaryNutrient: fiberG
 
@@ -264,8 +267,22 @@
     - can I eat sprouts daily
     - ankurit moong ke fayde
   answer: >-
-    Yes, they are light, filling and fine daily, though lower in protein than most people think: a
+    Sprouts are light, filling and fine daily, though lower in protein than most people think: a
     katori has {protein:1 katori sprouts} for {kcal:1 katori sprouts}. Steaming makes them safer and
     easier to digest, and is a must in pregnancy. Add curd, paneer or peanuts to make a meal of
     them.
+  source: foodTable
+
+- id: curd
+  keywords:
+    - curd|buttermilk + daily|benefit|healthy|weightloss|weightgain|good
+  questions:
+    - Is curd good to eat every day?
+    - benefits of buttermilk
+    - roz dahi khane ke fayde
+  answer: >-
+    Plain curd and buttermilk are good every day, for protein, calcium and helpful bacteria. A
+    katori of curd has {kcal:1 katori curd} and {protein:1 katori curd} of protein, and a glass of
+    buttermilk only {kcal:1 glass buttermilk}. Hung curd has more protein. Sweet lassi and flavoured
+    yogurt count as dessert.
   source: foodTable

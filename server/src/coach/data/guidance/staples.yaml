@@ -22,10 +22,10 @@
     - which rice is healthiest
     - brown rice khana chahiye kya
   answer: >-
-    Slightly, for fiber and minerals, but not for calories. A katori of brown rice has {kcal:1
-    katori brown rice} and {fiber:1 katori brown rice} of fiber; white has {kcal:1 katori rice} and
-    {fiber:1 katori rice}. Red and hand-pounded rice are like brown. If you prefer white, keep the
-    portion measured and add vegetables and dal.
+    Brown rice is slightly better than white for fiber and minerals, but not for calories. A katori
+    of brown rice has {kcal:1 katori brown rice} and {fiber:1 katori brown rice} of fiber; white has
+    {kcal:1 katori rice} and {fiber:1 katori rice}. Red and hand-pounded rice are like brown. If you
+    prefer white, keep the portion measured and add vegetables and dal.
   source: foodTable
   diaryNutrient: fiberG
 
@@ -38,9 +38,10 @@
     - is cooker rice more fattening
     - chawal ka maand nikalna chahiye
   answer: >-
-    Only slightly. Draining removes a little starch along with some vitamins, and cooling turns a
-    small part into resistant starch. Count it as ordinary rice, {kcal:1 katori rice} a katori.
-    Refrigerate leftover rice within an hour or two and reheat it only once.
+    How you cook rice barely changes its calories. Draining removes a little starch along with some
+    vitamins, and cooling turns a small part into resistant starch. Count it as ordinary rice,
+    {kcal:1 katori rice} a katori. Refrigerate leftover rice within an hour or two and reheat it
+    only once.
   source: practice
 
 - id: roti_count
@@ -82,9 +83,9 @@
     - does maida stick to the gut
     - maida khane se kya hota hai
   answer: >-
-    It does not stick to your gut, and some now and then is fine. Maida has about the same calories
-    as atta but little fiber, so it fills you less, and it usually comes fried or sweetened. Make
-    whole grains the daily choice and keep naan, bhatura and biscuits occasional.
+    Maida does not stick to your gut, and some now and then is fine. Maida has about the same
+    calories as atta but little fiber, so it fills you less, and it usually comes fried or
+    sweetened. Make whole grains the daily choice and keep naan, bhatura and biscuits occasional.
   source: practice
 
 - id: gluten
@@ -96,9 +97,10 @@
     - what to eat with coeliac disease
     - gluten chhodna chahiye kya
   answer: >-
-    Only if you have coeliac disease or a wheat allergy or sensitivity; it does not help weight
-    loss. If you must avoid it, leave out wheat, maida, suji, dalia and barley, and use rice, jowar,
-    bajra, ragi and besan. Get tested before you stop, since the test needs gluten in your diet.
+    Avoid gluten only if you have coeliac disease or a wheat allergy or sensitivity; that does not
+    help weight loss. If you must avoid it, leave out wheat, maida, suji, dalia and barley, and use
+    rice, jowar, bajra, ragi and besan. Get tested before you stop, since the test needs gluten in
+    your diet.
   source: nhs
 
 - id: bread
@@ -109,9 +111,9 @@
     - can I eat bread daily
     - bread khana sahi hai kya
   answer: >-
-    It is fine if the first ingredient is whole wheat; much "brown" bread is coloured maida. A slice
-    has about {kcal:1 slice brown bread}, close to white bread, with more fiber. What goes on it
-    matters more, so choose paneer, peanut butter or vegetables over butter and jam.
+    Bread is fine if its first ingredient is whole wheat; much "brown" bread is coloured maida. A
+    slice has about {kcal:1 slice brown bread}, close to white bread, with more fiber. What goes on
+    it matters more, so choose paneer, peanut butter or vegetables over butter and jam.
   source: foodTable
 
 - id: potato
@@ -122,9 +124,9 @@
     - should I avoid aloo on a diet
     - aloo khane se motapa badhta hai
   answer: >-
-    No, the oil they are cooked in is the problem. 100 g of boiled potato has {kcal:100 g boiled
-    potato}, while 100 g of chips has {kcal:100 g potato chips}. Count potato as a starch, not as
-    your vegetable: when the sabzi is aloo, take a little less rice or roti.
+    Potatoes are not fattening; the oil they are cooked in is. 100 g of boiled potato has {kcal:100
+    g boiled potato}, while 100 g of chips has {kcal:100 g potato chips}. Count potato as a starch,
+    not as your vegetable: when the sabzi is aloo, take a little less rice or roti.
   source: foodTable
 
 - id: oats
@@ -135,15 +137,17 @@
     - can I eat oats daily
     - oats khane ke fayde
   answer: >-
-    Yes, they are filling and their fiber helps lower cholesterol, but they do not burn fat. 40 g of
-    dry oats has {kcal:40 g raw oats} and {fiber:40 g raw oats} of fiber. Choose plain over
-    flavoured sachets, add milk or curd for protein, and go easy on honey and dried fruit.
+    Oats are a good choice: they are filling and their fiber helps lower cholesterol, but they do
+    not burn fat. 40 g of dry oats has {kcal:40 g raw oats} and {fiber:40 g raw oats} of fiber.
+    Choose plain over flavoured sachets, add milk or curd for protein, and go easy on honey and
+    dried fruit.
   source: foodTable
   diaryNutrient: fiberG
 
 - id: ghee
   keywords:
     - ghee
+    - ghee + roti|dal|daily|how much|weightloss|weightgain
   questions:
     - Is ghee good or bad for me?
     - how much ghee can I have in a day
@@ -197,10 +201,10 @@
     - is dalda harmful
     - tel dobara use kar sakte hai
   answer: >-
-    Avoid it. Oil that is heated again and again breaks down into harmful compounds, and vanaspati
-    and many bakery foods contain trans fat, which raises heart risk. WHO advises keeping trans fat
-    under 1% of calories. Fry in a small amount, use what is left in a tadka within a day or two,
-    and discard dark oil.
+    Avoid reused oil and trans fat. Oil that is heated again and again breaks down into harmful
+    compounds, and vanaspati and many bakery foods contain trans fat, which raises heart risk. WHO
+    advises keeping trans fat under 1% of calories. Fry in a small amount, use what is left in a
+    tadka within a day or two, and discard dark oil.
   source: whoDiet
 
 - id: dietary_fat
@@ -227,10 +231,10 @@
     - does cooking destroy nutrients
     - air fryer me bana khana healthy hai
   answer: >-
-    Yes. Air frying needs far less oil than deep frying, and each tablespoon saved is {kcal:1 tbsp
-    oil}. Microwaving, steaming and pressure cooking are safe and keep nutrients well. Cooking does
-    not destroy protein, though long boiling loses some vitamins. Use glass in the microwave and
-    replace scratched non-stick pans.
+    Everyday cooking methods are safe. Air frying needs far less oil than deep frying, and each
+    tablespoon saved is {kcal:1 tbsp oil}. Microwaving, steaming and pressure cooking are safe and
+    keep nutrients well. Cooking does not destroy protein, though long boiling loses some vitamins.
+    Use glass in the microwave and replace scratched non-stick pans.
   source: practice
 
 - id: fried_food
@@ -241,9 +245,10 @@
     - how do I stop eating junk food
     - tala hua khana kitna kha sakte hai
   answer: >-
-    Once or twice a week, in a small portion, is fine. The trouble is many calories for little
-    fullness: one samosa is {kcal:1 samosa}. Keep it out of the house, do not arrive hungry, and
-    have roasted chana, makhana or fruit ready for the hour when you usually want it.
+    Fried or junk food once or twice a week, in a small portion, is fine. The trouble is many
+    calories for little fullness: one samosa is {kcal:1 samosa}. Keep it out of the house, do not
+    arrive hungry, and have roasted chana, makhana or fruit ready for the hour when you usually want
+    it.
   source: foodTable
   diaryNutrient: fatG
 
@@ -256,8 +261,8 @@
     - is ajinomoto bad
     - packet wala khana kharab hai kya
   answer: >-
-    Keep the heavily processed ones occasional. In a controlled trial people ate about 500 kcal a
-    day more on ultra-processed food. The concern is sugar, salt, fat and easy overeating, more than
+    Keep heavily processed foods occasional. In a controlled trial people ate about 500 kcal a day
+    more on ultra-processed food. The concern is sugar, salt, fat and easy overeating, more than
     permitted additives such as MSG. Plain frozen vegetables, milk and curd are fine. Swap one
     packet snack a day for fruit or chana.
   source: processedFoodTrial
@@ -270,10 +275,10 @@
     - is Marie biscuit good for dieting
     - chai ke saath biscuit theek hai
   answer: >-
-    Less than the packet suggests. Most biscuits, breakfast cereals, malt drinks and "diet" namkeen
-    are refined grain with sugar or oil, at roughly 380–500 kcal per 100 g. Two digestive biscuits
-    are {kcal:2 digestive biscuits}. Check the sugar and fat on the label, measure a portion, or
-    have roasted chana or fruit instead.
+    These are less healthy than the packet suggests. Most biscuits, breakfast cereals, malt drinks
+    and "diet" namkeen are refined grain with sugar or oil, at roughly 380–500 kcal per 100 g. Two
+    digestive biscuits are {kcal:2 digestive biscuits}. Check the sugar and fat on the label,
+    measure a portion, or have roasted chana or fruit instead.
   source: practice
 
 - id: food_labels

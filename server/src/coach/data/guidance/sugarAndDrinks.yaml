@@ -20,7 +20,7 @@
     - how do I cut down on sugar
     - cheeni chhodne se vajan kam hoga
   answer: >-
-    Cutting it helps, though you need not reach zero. Each teaspoon is {kcal:1 tsp sugar}, so
+    Cutting sugar helps, though you need not reach zero. Each teaspoon is {kcal:1 tsp sugar}, so
     dropping two from each of three daily cups saves {kcal:6 tsp sugar}. WHO advises under 10% of
     calories from added sugar, and ideally 5%, or {sugarLimit} for you. Halve it for two weeks and
     your taste will adjust.
@@ -29,15 +29,16 @@
 - id: jaggery
   keywords:
     - jaggery|honey|brown sugar|coconut sugar|mishri|khand|date syrup
+    - jaggery|honey + sugar
   questions:
     - Is jaggery or honey healthier than sugar?
     - can I replace sugar with gur
     - gud cheeni se behtar hai kya
   answer: >-
-    Barely: your body treats them all as sugar. 10 g of jaggery has {kcal:10 g jaggery}, honey
-    {kcal:10 g honey} and sugar {kcal:10 g sugar}, and the minerals are too few to matter. They
-    raise blood sugar much alike. Use the one you enjoy, and keep them together under {sugarLimit} a
-    day.
+    Jaggery, honey and brown sugar are barely better than white sugar: your body treats them all as
+    sugar. 10 g of jaggery has {kcal:10 g jaggery}, honey {kcal:10 g honey} and sugar {kcal:10 g
+    sugar}, and the minerals are too few to matter. They raise blood sugar much alike. Use the one
+    you enjoy, and keep them together under {sugarLimit} a day.
   source: foodTable
 
 - id: sweeteners
@@ -63,9 +64,10 @@
     - how much fruit should I eat a day
     - roz kitne fal khane chahiye
   answer: >-
-    No. Whole fruit comes with fiber and water, and WHO's sugar limit does not count it. One or two
-    fruits a day suit most people, as part of at least 400 g of fruit and vegetables. Juice does
-    count as sugar, and dried fruit is easy to overeat, so choose fresh and whole.
+    The sugar in whole fruit is not a problem. Fruit comes with fiber and water, and WHO's sugar
+    limit does not count it. One or two fruits a day suit most people, as part of at least 400 g of
+    fruit and vegetables. Juice does count as sugar, and dried fruit is easy to overeat, so choose
+    fresh and whole.
   source: whoDiet
   diaryNutrient: fiberG
 
@@ -77,9 +79,10 @@
     - can I eat mango while losing weight
     - kela khane se vajan badhta hai kya
   answer: >-
-    No, not in normal portions. A banana has {kcal:1 banana} and 150 g of mango {kcal:150 g mango},
-    against {kcal:1 samosa} for a samosa. Have one a day as a snack or in place of dessert, within
-    your {calorieGoal}. Shakes and aamras with sugar are what add up.
+    Bananas, mangoes and other sweet fruit are not fattening in normal portions. A banana has
+    {kcal:1 banana} and 150 g of mango {kcal:150 g mango}, against {kcal:1 samosa} for a samosa.
+    Have one a day as a snack or in place of dessert, within your {calorieGoal}. Shakes and aamras
+    with sugar are what add up.
   source: foodTable
 
 - id: juice
@@ -103,9 +106,9 @@
     - can I have cola sometimes
     - cold drink peene se kya hota hai
   answer: >-
-    Keep them rare. 300 ml of cola has {kcal:300 ml cola} and {sugar:300 ml cola} of sugar, against
-    a daily limit of about {sugarLimit} for you, and it does not fill you. Energy drinks add a lot
-    of caffeine. Try soda with lime, buttermilk or a zero-sugar version.
+    Keep soft drinks rare. 300 ml of cola has {kcal:300 ml cola} and {sugar:300 ml cola} of sugar,
+    against a daily limit of about {sugarLimit} for you, and it does not fill you. Energy drinks add
+    a lot of caffeine. Try soda with lime, buttermilk or a zero-sugar version.
   source: foodTable
 
 - id: chai
@@ -116,9 +119,9 @@
     - do I have to quit tea to lose weight
     - chai peene se vajan badhta hai kya
   answer: >-
-    Two or three small cups a day are fine. The sugar, milk and biscuits are what add up: a cup of
-    chai is about {kcal:1 cup chai}. Tea has 30–65 mg of caffeine a cup, against ICMR-NIN's limit of
-    300 mg a day. Halve the sugar, log each cup and keep it an hour away from meals.
+    Two or three small cups of chai a day are fine. The sugar, milk and biscuits are what add up: a
+    cup of chai is about {kcal:1 cup chai}. Tea has 30–65 mg of caffeine a cup, against ICMR-NIN's
+    limit of 300 mg a day. Halve the sugar, log each cup and keep it an hour away from meals.
   source: icmrGuidelines
 
 - id: caffeine
@@ -130,9 +133,10 @@
     - what is the caffeine limit
     - din me kitni coffee pi sakte hai
   answer: >-
-    About three cups. ICMR-NIN advises at most 300 mg of caffeine a day, and Europe's EFSA 400 mg,
-    or 200 mg in pregnancy. A 150 ml cup has 80–120 mg if brewed, 50–65 mg if instant, and tea 30–65
-    mg. Have the last one at least six hours before bed, and log the milk and sugar.
+    Up to about three cups of coffee a day are fine. ICMR-NIN advises at most 300 mg of caffeine a
+    day, and Europe's EFSA 400 mg, or 200 mg in pregnancy. A 150 ml cup has 80–120 mg if brewed,
+    50–65 mg if instant, and tea 30–65 mg. Have the last one at least six hours before bed, and log
+    the milk and sugar.
   source: icmrGuidelines
 
 - id: black_coffee
@@ -144,8 +148,8 @@
     - coffee before a workout
     - black coffee se fat kam hota hai kya
   answer: >-
-    Only a little. Black coffee has almost no calories and can make a workout feel easier if you
-    have it 30–60 minutes before, but caffeine's effect on weight is small. It helps most by
+    Black coffee helps only a little. It has almost no calories and can make a workout feel easier
+    if you have it 30–60 minutes before, but caffeine's effect on weight is small. It helps most by
     replacing sweet, milky drinks. Adding ghee only adds {kcal:1 tsp ghee} a teaspoon. Keep to about
     three cups a day.
   source: nihSupplements
@@ -158,9 +162,10 @@
     - how many cups of green tea for weight loss
     - green tea se vajan kam hota hai kya
   answer: >-
-    No, not noticeably: a review of trials found a loss too small to matter. It is a good
-    calorie-free drink, and it saves {kcal:1 cup chai} each time it replaces a sweet chai. Two or
-    three cups a day between meals are fine. Avoid "slimming" teas, which often contain laxatives.
+    Green tea does not burn noticeable fat: a review of trials found a loss too small to matter. It
+    is a good calorie-free drink, and it saves {kcal:1 cup chai} each time it replaces a sweet chai.
+    Two or three cups a day between meals are fine. Avoid "slimming" teas, which often contain
+    laxatives.
   source: greenTeaReview
 
 - id: lemon_water
@@ -172,9 +177,9 @@
     - hot water for weight loss
     - garam pani nimbu shahad se pet kam hota hai
   answer: >-
-    No. Neither warm water nor lemon melts fat, and a teaspoon of honey adds {kcal:1 tsp honey}. It
-    is a pleasant way to drink water, and helps only if it replaces something sweeter. Count it
-    towards your {waterGoal}, and rely on your {calorieGoal} goal for weight.
+    Neither warm water nor lemon melts fat, and a teaspoon of honey adds {kcal:1 tsp honey}. It is a
+    pleasant way to drink water, and helps only if it replaces something sweeter. Count it towards
+    your {waterGoal}, and rely on your {calorieGoal} goal for weight.
   source: practice
 
 - id: spice_water
@@ -186,10 +191,10 @@
     - home remedies for weight loss
     - ajwain ka pani peene ke fayde
   answer: >-
-    No. Jeera, methi, ajwain, cinnamon, haldi and similar drinks have no good evidence for fat loss
-    or for curing anything. In kitchen amounts they are harmless and nearly calorie-free, so enjoy
-    them if you like them. Never drink lauki juice that tastes bitter, and tell your doctor if you
-    take them daily with medicines. Your {calorieGoal} goal is what moves weight.
+    Jeera, methi, ajwain, cinnamon, haldi and similar drinks have no good evidence for fat loss or
+    for curing anything. In kitchen amounts they are harmless and nearly calorie-free, so enjoy them
+    if you like them. Never drink lauki juice that tastes bitter, and tell your doctor if you take
+    them daily with medicines. Your {calorieGoal} goal is what moves weight.
   source: practice
 
 - id: vinegar
@@ -200,9 +205,10 @@
     - is ACV safe
     - seb ka sirka peene se vajan kam hoga
   answer: >-
-    Hardly. The studies are small and weak, and any effect is slight. Undiluted vinegar can damage
-    teeth and worsen acidity. If you like it, use a teaspoon or two in water or on salad, and check
-    with your doctor if you take diabetes medicine. Keeping near {calorieGoal} does far more.
+    Apple cider vinegar hardly helps. The studies are small and weak, and any effect is slight.
+    Undiluted vinegar can damage teeth and worsen acidity. If you like it, use a teaspoon or two in
+    water or on salad, and check with your doctor if you take diabetes medicine. Keeping near
+    {calorieGoal} does far more.
   source: practice
 
 - id: cold_water
@@ -213,9 +219,9 @@
     - is alkaline or copper water better
     - thanda pani peene se motapa badhta hai
   answer: >-
-    No. Water has no calories at any temperature and does not solidify fat. Alkaline and
-    copper-vessel water have no proven effect on weight either. Drink clean water however you like
-    it, about {waterGoal} a day for you.
+    Cold water does no harm. Water has no calories at any temperature and does not solidify fat.
+    Alkaline and copper-vessel water have no proven effect on weight either. Drink clean water
+    however you like it, about {waterGoal} a day for you.
   source: practice
 
 - id: drink_more_water
@@ -228,10 +234,10 @@
     - signs of dehydration
     - pani peena bhool jata hu
   answer: >-
-    Tie it to things you already do: a glass on waking, one before each meal, and a bottle on your
-    desk. Water does not burn fat, but it helps when it replaces sweet drinks. Pale yellow urine
-    means you are drinking enough; dark urine and headache suggest not. Your goal is {waterGoal},
-    and you can turn on reminders in Settings.
+    Tie water to things you already do: a glass on waking, one before each meal, and a bottle on
+    your desk. Water does not burn fat, but it helps when it replaces sweet drinks. Pale yellow
+    urine means you are drinking enough; dark urine and headache suggest not. Your goal is
+    {waterGoal}, and you can turn on reminders in Settings.
   source: practice
   diaryNutrient: waterMl
 
@@ -244,9 +250,10 @@
     - does tea count as water
     - zyada pani peene se nuksan hota hai
   answer: >-
-    Yes, though it is rare: several litres within a few hours can dilute your blood's salt. Spread
-    about {waterGoal} over the day, with more in heat or training. Tea, milk and buttermilk count
-    towards fluids too. With kidney or heart disease, follow your doctor's limit instead.
+    Drinking too much water is rare, but possible: several litres within a few hours can dilute your
+    blood's salt. Spread about {waterGoal} over the day, with more in heat or training. Tea, milk
+    and buttermilk count towards fluids too. With kidney or heart disease, follow your doctor's
+    limit instead.
   source: practice
   diaryNutrient: waterMl
 
@@ -258,14 +265,15 @@
     - do I need electrolytes
     - nariyal pani ke fayde
   answer: >-
-    Yes, it is a good light drink: a glass has {kcal:1 glass coconut water} and plenty of potassium.
-    Plain water is enough for workouts under an hour. Electrolyte drinks are for long, sweaty
-    sessions, and ORS for diarrhoea. With kidney disease, ask your doctor before having it daily.
+    Coconut water is a good light drink: a glass has {kcal:1 glass coconut water} and plenty of
+    potassium. Plain water is enough for workouts under an hour. Electrolyte drinks are for long,
+    sweaty sessions, and ORS for diarrhoea. With kidney disease, ask your doctor before having it
+    daily.
   source: foodTable
 
 - id: alcohol
   keywords:
-    - alcohol|beer|whisky|wine|vodka|rum|gin|cocktail
+    - alcohol|peg|beer|whisky|wine|vodka|rum|gin|cocktail
   questions:
     - Can I drink alcohol and still lose weight?
     - which alcohol has the fewest calories
@@ -287,7 +295,7 @@
     - what to eat after drinking too much
     - hangover kaise utare
   answer: >-
-    Only time cures it, but fluids and plain food help. Sip water, nimbu pani with salt or coconut
-    water, and eat something light such as khichdi, toast or a banana. Do not drink more alcohol.
-    Confusion, repeated vomiting or slow breathing needs emergency care on 112.
+    Only time cures a hangover, but fluids and plain food help. Sip water, nimbu pani with salt or
+    coconut water, and eat something light such as khichdi, toast or a banana. Do not drink more
+    alcohol. Confusion, repeated vomiting or slow breathing needs emergency care on 112.
   source: nhs

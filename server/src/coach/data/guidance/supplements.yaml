@@ -7,10 +7,11 @@
     - side effects of whey
     - whey protein lena chahiye kya
   answer: >-
-    It is safe for healthy adults, but optional. Whey is a milk protein, not a steroid, and a scoop
-    gives about {protein:1 scoop whey}. The sports nutrition body ISSN accepts it; ICMR-NIN advises
-    food instead of supplements. Use one scoop only if meals leave you short of {proteinGoal}, gym
-    or no gym. Ask a doctor first if you have kidney or liver disease or are under 18.
+    Protein powder is safe for healthy adults, but optional. Whey is a milk protein, not a steroid,
+    and a scoop gives about {protein:1 scoop whey}. The sports nutrition body ISSN accepts it;
+    ICMR-NIN advises food instead of supplements. Use one scoop only if meals leave you short of
+    {proteinGoal}, gym or no gym. Ask a doctor first if you have kidney or liver disease or are
+    under 18.
   source: issnProtein
   diaryNutrient: proteinG
 
@@ -69,11 +70,11 @@
     - do I need BCAA or a pre-workout
     - gym ke liye kaunsa supplement le
   answer: >-
-    Very few. Creatine and caffeine have good evidence, and protein powder is a convenience. BCAAs
-    and glutamine add little once you eat {proteinGoal} of protein, and carnitine and "boosters" do
-    not live up to their labels. Pre-workouts are mostly caffeine, sometimes too much. Sort out
-    food, training and sleep first.
-  source: issnProtein
+    Very few supplements are worth buying. Creatine and caffeine have good evidence, and protein
+    powder is a convenience. BCAAs and glutamine add little once you eat {proteinGoal} of protein,
+    and carnitine and "boosters" do not live up to their labels. Pre-workouts are mostly caffeine,
+    sometimes too much. Sort out food, training and sleep first.
+  source: nihSupplements
 
 - id: mass_gainer
   keywords:
@@ -83,10 +84,10 @@
     - are weight gainer powders safe
     - mass gainer lena sahi hai
   answer: >-
-    You do not need one. Most are mainly sugar or maltodextrin, and some unlabelled "weight gain"
-    powders contain steroids. A glass of milk, a banana and two tablespoons of peanut butter give
-    {kcal:1 glass milk, 1 banana, 2 tbsp peanut butter} for far less money. Add that daily to reach
-    {calorieGoal}.
+    You do not need a mass gainer. Most are mainly sugar or maltodextrin, and some unlabelled
+    "weight gain" powders contain steroids. A glass of milk, a banana and two tablespoons of peanut
+    butter give {kcal:1 glass milk, 1 banana, 2 tbsp peanut butter} for far less money. Add that
+    daily to reach {calorieGoal}.
   source: practice
   diaryNutrient: kcal
 
@@ -98,10 +99,10 @@
     - does Herbalife work
     - protein bar khana sahi hai
   answer: >-
-    They are a convenience, not a need. Shakes work only by cutting calories, and the weight tends
-    to return with normal meals. Many bars are sweets with added protein, so look for at least 10 g
-    of protein and little sugar. Curd, fruit and roasted chana do the same job for less within your
-    {calorieGoal}.
+    Meal shakes and protein bars are a convenience, not a need. Shakes work only by cutting
+    calories, and the weight tends to return with normal meals. Many bars are sweets with added
+    protein, so look for at least 10 g of protein and little sugar. Curd, fruit and roasted chana do
+    the same job for less within your {calorieGoal}.
   source: practice
 
 - id: multivitamin
@@ -112,9 +113,10 @@
     - should I take vitamin tablets daily
     - multivitamin lena chahiye kya
   answer: >-
-    Probably not, if you eat a varied diet; a tablet cannot replace one. In India the common gaps
-    are vitamin B12, vitamin D and iron, which a blood test can show, and they are best treated one
-    by one. Katori does not track vitamins. Ask a doctor before high doses, since some build up.
+    You probably do not need a multivitamin if you eat a varied diet; a tablet cannot replace one.
+    In India the common gaps are vitamin B12, vitamin D and iron, which a blood test can show, and
+    they are best treated one by one. Katori does not track vitamins. Ask a doctor before high
+    doses, since some build up.
   source: nihSupplements
 
 - id: omega_3
@@ -127,9 +129,10 @@
     - how often should I eat fish
     - omega 3 kisme hota hai
   answer: >-
-    Food is enough for most people. Oily fish such as sardine, mackerel or hilsa twice a week is the
-    best source. Vegetarians can use a daily spoon of ground flax or chia, walnuts and mustard oil.
-    Katori does not track omega-3. Check with a doctor before capsules if you take blood thinners.
+    Food gives enough omega-3 for most people. Oily fish such as sardine, mackerel or hilsa twice a
+    week is the best source. Vegetarians can use a daily spoon of ground flax or chia, walnuts and
+    mustard oil. Katori does not track omega-3. Check with a doctor before capsules if you take
+    blood thinners.
   source: nihSupplements
 
 - id: herbal_supplements
@@ -140,10 +143,10 @@
     - is shilajit safe
     - triphala se vajan kam hota hai
   answer: >-
-    The evidence is thin, and none is proven for weight loss. Ashwagandha may help stress and sleep
-    in the short term, but herbal products vary in quality, can interact with medicines, and some
-    have been linked to liver injury. Ask your doctor first, particularly with thyroid or liver
-    problems or in pregnancy.
+    The evidence for herbal supplements is thin, and none is proven for weight loss. Ashwagandha may
+    help stress and sleep in the short term, but herbal products vary in quality, can interact with
+    medicines, and some have been linked to liver injury. Ask your doctor first, particularly with
+    thyroid or liver problems or in pregnancy.
   source: nccih
 
 - id: collagen
@@ -154,8 +157,37 @@
     - biotin for hair growth
     - collagen lena chahiye kya
   answer: >-
-    For most people, not much. Biotin helps hair only in the rare case of deficiency, and high doses
-    can distort thyroid and other blood tests. The evidence for collagen and glutathione is modest
-    at best. Reach your {proteinGoal} of protein, eat fruit for vitamin C, and see a doctor about
-    lasting hair or skin changes.
+    Beauty supplements do little for most people. Biotin helps hair only in the rare case of
+    deficiency, and high doses can distort thyroid and other blood tests. The evidence for collagen
+    and glutathione is modest at best. Reach your {proteinGoal} of protein, eat fruit for vitamin C,
+    and see a doctor about lasting hair or skin changes.
   source: nihSupplements
+
+- id: protein_weight_gain
+  keywords:
+    - whey|protein + fattening|make me fat|make you fat|cause weightgain|weight increase|weightloss + whey|help|fattening|make|increase
+  questions:
+    - Does protein make you gain or lose weight?
+    - will whey make me fat
+    - protein lene se vajan badhta hai kya
+  answer: >-
+    Protein adds weight only if it takes you over your calories, like any food. Within {calorieGoal}
+    it helps fat loss, because it is filling and protects muscle. A scoop of whey is {kcal:1 scoop
+    whey}, so log it. Your target is {proteinGoal}.
+  source: issnProtein
+  diaryNutrient: proteinG
+
+- id: protein_at_night
+  keywords:
+    - protein|casein + night|before bed|before sleep + okay|can|should|good|bad|take
+    - casein
+  questions:
+    - Is protein at night okay?
+    - should I take casein before bed
+    - raat ko protein le sakte hai
+  answer: >-
+    Protein at night is fine, and 20–40 g before bed may help recovery if you train. Milk, curd and
+    paneer are natural sources of casein, so you need no special powder. Reaching {proteinGoal} over
+    the day matters more than the hour.
+  source: issnProtein
+  diaryNutrient: proteinG

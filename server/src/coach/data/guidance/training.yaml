@@ -16,7 +16,7 @@
 
 - id: gain_weight
   keywords:
-    - weightgain + how|want|tip|help|need|healthy|unable|not|way|try
+    - weightgain + how|want|tip|help|need|healthy|unable|not|way|try|quickly|for
     - underweight|skinny|too thin|very thin|hardgainer
   questions:
     - How do I gain weight in a healthy way?
@@ -57,9 +57,10 @@
     - I am skinny fat
     - fat kam aur muscle gain ek saath
   answer: >-
-    Yes, especially if you are new to lifting. Keep the deficit small, strength train three times a
-    week and eat plenty of protein, {perKg:1.6-2}. Your target now is {proteinGoal}. The scale will
-    move slowly, so track your waist and your lifts too.
+    You can lose fat while keeping or building muscle, especially if you are new to lifting. Keep
+    the deficit small, strength train three times a week and eat plenty of protein, {perKg:1.6-2}.
+    Your target now is {proteinGoal}. The scale will move slowly, so track your waist and your lifts
+    too.
   source: issnDiets
   diaryNutrient: proteinG
 
@@ -94,7 +95,7 @@
 
 - id: exercise_amount
   keywords:
-    - workout + how much|how many|how long|how often|daily|minute|beginner|start|routine|plan|home|schedule
+    - workout|lift + how much|how many|how long|how often|daily|minute|beginner|start|routine|plan|home|schedule|need|necessary|suggest|which
   questions:
     - How much exercise do I need?
     - how should a beginner start working out
@@ -117,10 +118,10 @@
     - best exercise to lose weight
     - vajan kam karne ke liye kaunsi exercise kare
   answer: >-
-    Do both. Cardio such as brisk walking, running or cycling burns more in the session, while
-    weights keep your muscle as you lose fat. WHO advises 150–300 minutes of moderate activity and
-    two strength days a week. Pick what you will keep doing, and let your {calorieGoal} goal create
-    most of the deficit.
+    Do both cardio and strength training. Cardio such as brisk walking, running or cycling burns
+    more in the session, while weights keep your muscle as you lose fat. WHO advises 150–300 minutes
+    of moderate activity and two strength days a week. Pick what you will keep doing, and let your
+    {calorieGoal} goal create most of the deficit.
   source: whoActivity
 
 - id: walking
@@ -144,9 +145,10 @@
     - is surya namaskar enough
     - yoga se vajan kam hota hai kya
   answer: >-
-    It helps a little directly and more through strength, sleep and lower stress. Gentle yoga burns
-    about as much as slow walking, and brisk surya namaskar more. Breathing exercises do not melt
-    belly fat. Count active sessions towards WHO's 150 minutes a week, and keep near {calorieGoal}.
+    Yoga helps weight a little directly and more through strength, sleep and lower stress. Gentle
+    yoga burns about as much as slow walking, and brisk surya namaskar more. Breathing exercises do
+    not melt belly fat. Count active sessions towards WHO's 150 minutes a week, and keep near
+    {calorieGoal}.
   source: whoActivity
 
 - id: fasted_training
@@ -158,10 +160,10 @@
     - is morning or evening exercise better
     - khali pet exercise karna sahi hai
   answer: >-
-    Either is fine. Fasted and fed training give much the same fat loss, and the best time is the
-    one you can keep. For a walk or light session you need nothing first. Before hard training, a
-    banana or toast 30–60 minutes ahead helps. Do not train fasted if you take diabetes medicine or
-    get dizzy.
+    Train whenever suits you. Fasted and fed training give much the same fat loss, and the best time
+    is the one you can keep. For a walk or light session you need nothing first. Before hard
+    training, a banana or toast 30–60 minutes ahead helps. Do not train fasted if you take diabetes
+    medicine or get dizzy.
   source: issnTiming
 
 - id: workout_meal_timing
@@ -187,10 +189,10 @@
     - can I log exercise
     - workout ke baad extra kha sakta hu
   answer: >-
-    Usually not. Your {calorieGoal} goal already includes the activity level you chose, so Katori
-    does not log exercise, and watches tend to overstate the burn. If you now train more than you
-    did, raise your activity level in Settings. After an unusually long session, add a snack of
-    200–300 kcal.
+    There is usually no need to eat back exercise calories. Your {calorieGoal} goal already includes
+    the activity level you chose, so Katori does not log exercise, and watches tend to overstate the
+    burn. If you now train more than you did, raise your activity level in Settings. After an
+    unusually long session, add a snack of 200–300 kcal.
   source: katoriTargets
 
 - id: rest_days
@@ -201,10 +203,10 @@
     - do I need protein on rest days
     - rest day pe kya khana chahiye
   answer: >-
-    Eat about the same. Muscle is repaired on rest days, so you still need {proteinGoal} of protein,
-    and your {calorieGoal} goal is an average over the week. Take one or two rest days a week; a
-    walk on those days is fine.
-  source: issnProtein
+    Eat about the same on rest days. Muscle is repaired on rest days, so you still need
+    {proteinGoal} of protein, and your {calorieGoal} goal is an average over the week. Take one or
+    two rest days a week; a walk on those days is fine.
+  source: practice
   diaryNutrient: proteinG
 
 - id: soreness
@@ -226,7 +228,8 @@
 - id: women_lifting
   keywords:
     - woman|girl|female + bulky|lift|weight training|manly|whey|muscular|weight workout
-    - bulky
+    - bulky|manly
+    - lift|weight training + like a man|masculine
     - muscle + turn|convert + fat
     - stop|quit + workout + weightgain|fat
   questions:
@@ -234,7 +237,7 @@
     - does muscle turn into fat if I stop the gym
     - gym chhodne se mote ho jate hai kya
   answer: >-
-    No. Large muscles take years of deliberate training and eating, and neither lifting nor protein
+    Large muscles take years of deliberate training and eating, and neither lifting nor protein
     makes women bulky by accident. Muscle and fat are different tissues, so one never turns into the
     other; people gain after quitting because they eat as before. WHO advises strength work twice a
     week for all adults.
@@ -248,9 +251,9 @@
     - do sauna and slimming belts work
     - paseena aane se fat kam hota hai
   answer: >-
-    No. Sweat is water, and the weight returns when you drink. Saunas, belts and massage remove no
-    fat. Judge a workout by its effort and length, and drink about half a litre extra for each hour
-    of sweating, on top of your {waterGoal}.
+    Sweating does not burn fat. Sweat is water, and the weight returns when you drink. Saunas, belts
+    and massage remove no fat. Judge a workout by its effort and length, and drink about half a
+    litre extra for each hour of sweating, on top of your {waterGoal}.
   source: practice
 
 - id: endurance
@@ -266,3 +269,16 @@
     fluids and some salt. Afterwards have carbs and 20–40 g of protein. Try it in training first.
   source: issnTiming
   diaryNutrient: carbsG
+
+- id: muscle_pace
+  keywords:
+    - musclegain + how long|how fast|how much time|month|how quickly|realistic
+  questions:
+    - How fast can I build muscle?
+    - how much muscle can I gain in a month
+    - body banane me kitna time lagta hai
+  answer: >-
+    A beginner who trains well can add about 0.5–1 kg of muscle a month, and much less after the
+    first year. Expect visible change in two to three months. Faster gain on the scale is mostly fat
+    and water. Train each muscle twice a week and reach {proteinGoal} of protein daily.
+  source: practice

@@ -1,6 +1,6 @@
 - id: measuring_food
   keywords:
-    - measure|estimate|weigh + food|portion|without|serving|quantity
+    - measure|estimate|weigh|guess + food|portion|without|serving|quantity|oil|curry|dal|rice
     - kitchen scale|food scale
   questions:
     - How do I measure food without a scale?
@@ -34,10 +34,10 @@
     - do calories change after cooking
     - kaccha tole ya paka hua
   answer: >-
-    Either works, as long as you log the same state that you weighed. Cooking changes water, not
-    calories: 100 g of raw rice has {kcal:100 g raw rice}, while 100 g of cooked rice has {kcal:100
-    g cooked rice}. Meat shrinks instead. Say "raw" or "cooked" when you log, and add the oil if you
-    log raw ingredients.
+    Weighing raw or cooked both work, as long as you log the same state that you weighed. Cooking
+    changes water, not calories: 100 g of raw rice has {kcal:100 g raw rice}, while 100 g of cooked
+    rice has {kcal:100 g cooked rice}. Meat shrinks instead. Say "raw" or "cooked" when you log, and
+    add the oil if you log raw ingredients.
   source: foodTable
 
 - id: accuracy
@@ -48,9 +48,10 @@
     - can I trust the photo scan
     - app ki calorie sahi hoti hai kya
   answer: >-
-    They are estimates. Figures come from standard recipes, and your portion and oil can move a dish
-    by a quarter or more. A photo suggests the dishes but cannot see hidden oil, so check each item
-    and amount in Review. Logging the same way every day still shows a reliable trend.
+    Katori's figures are estimates. Figures come from standard recipes, and your portion and oil can
+    move a dish by a quarter or more. A photo suggests the dishes but cannot see hidden oil, so
+    check each item and amount in Review. Logging the same way every day still shows a reliable
+    trend.
   source: katoriApp
 
 - id: how_to_log

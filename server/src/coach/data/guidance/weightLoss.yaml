@@ -19,6 +19,7 @@
   keywords:
     - weightloss + safe|realistic|rate|pace|maximum|expect|possible|normal|healthy + week|month|fast|rate|pace|kg
     - weightloss + how fast|how quickly
+    - lose + realistic|safe|healthy|sensible|normal|expect + week|month
     - weightloss + how much|how many + week|month
     - safe + rate|pace
   questions:
@@ -37,7 +38,9 @@
     - plateau
     - weight|weightloss|scale|kg + stuck|stall|stop|constant|same|not move|not change|not budge|not go|not drop|not come
     - weightloss + not lose|not reduce|not less|less not|reduce not|lose not|unable|not able|not happen|not see
-    - not|no + result|progress
+    - not|no + result|progress|change
+    - nothing + working|work
+    - difference not
   questions:
     - Why has my weight stopped going down?
     - not losing weight even in a calorie deficit
@@ -55,7 +58,7 @@
 - id: belly_fat
   keywords:
     - belly|waist|love handle|visceral
-    - stomach + fat|weightloss|flat|reduce|less|inside|outside
+    - stomach + fat|weightloss|flat|reduce|less|andar|outside|nikal
   questions:
     - How do I lose belly fat?
     - what burns tummy fat
@@ -80,14 +83,15 @@
     - thigh and hip fat loss
     - chehre ki charbi kaise kam kare
   answer: >-
-    No. You cannot choose where fat leaves; genes set the order, and training one area builds its
-    muscle without clearing the fat over it. Face, arms, hips and thighs slim down as overall weight
-    falls. Stay near {calorieGoal}, train the whole body twice a week and compare photos monthly.
+    You cannot choose where fat leaves; genes set the order, and training one area builds its muscle
+    without clearing the fat over it. Face, arms, hips and thighs slim down as overall weight falls.
+    Stay near {calorieGoal}, train the whole body twice a week and compare photos monthly.
   source: spotReduction
 
 - id: scale_swings
   keywords:
-    - weight|scale|kg|weightgain + fluctuate|fluctuation|overnight|jump|vary|different|swing|one day|1 day|2 day|two day|since yesterday|up and down|evening
+    - scale + since|gain|up|show|say
+    - weight|scale|kg|weightgain + fluctuate|fluctuation|overnight|jump|vary|different|swing|one day|1 day|2 day|two day|since yesterday|up and down|evening|monday|weekend|today|this morning|after eat
     - water weight|water retention|retain water
   questions:
     - Why did my weight go up overnight?
@@ -96,9 +100,10 @@
     - what is water weight
     - ek din me vajan badh gaya
   answer: >-
-    That is almost certainly water and food in your gut, not fat. A kilo of fat takes about 7700
-    kcal beyond what you burn. Salt, a carb-heavy or late meal, hard training, constipation and
-    periods can each move the scale by 1–2 kg. Eat as usual and compare weekly averages.
+    A jump over a day or two is almost certainly water and food in your gut, not fat. A kilo of fat
+    takes about 7700 kcal beyond what you burn. Salt, a carb-heavy or late meal, hard training,
+    constipation and periods can each move the scale by 1–2 kg. Eat as usual and compare weekly
+    averages.
   source: practice
 
 - id: when_to_weigh
@@ -188,9 +193,9 @@
     - are there negative calorie foods
     - charbi galane wala drink
   answer: >-
-    None do. Chilli, caffeine and green tea raise energy use by too little to show on the scale.
-    What helps is food that fills you for few calories: vegetables, dal, sprouts, curd, whole fruit
-    and thin buttermilk. Build meals on those and stay near {calorieGoal}.
+    No food or drink burns fat. Chilli, caffeine and green tea raise energy use by too little to
+    show on the scale. What helps is food that fills you for few calories: vegetables, dal, sprouts,
+    curd, whole fruit and thin buttermilk. Build meals on those and stay near {calorieGoal}.
   source: nihSupplements
 
 - id: loss_without_exercise
@@ -202,9 +207,10 @@
     - diet or exercise which matters more
     - bina gym ke vajan kam ho sakta hai
   answer: >-
-    Yes. Food makes most of the difference, since skipping a samosa ({kcal:1 samosa}) is easier than
-    walking it off. Exercise protects muscle and helps the weight stay off, and WHO advises at least
-    150 minutes a week for health. Keep near {calorieGoal} and begin with a daily walk.
+    You can lose weight without exercise. Food makes most of the difference, since skipping a samosa
+    ({kcal:1 samosa}) is easier than walking it off. Exercise protects muscle and helps the weight
+    stay off, and WHO advises at least 150 minutes a week for health. Keep near {calorieGoal} and
+    begin with a daily walk.
   source: whoActivity
 
 - id: loss_without_dieting
@@ -215,140 +221,8 @@
     - lose weight eating normal home food
     - bina dieting ke vajan kaise ghataye
   answer: >-
-    Yes, ordinary home food works if the portions are right. Use less oil, take one roti or half a
-    katori of rice fewer, double the sabzi or salad, and drop sugar from drinks. Exercise alone is
-    slow, as appetite tends to rise with it. Log your usual meals to see how they compare with
-    {calorieGoal}.
-  source: practice
-
-- id: keep_weight_off
-  keywords:
-    - maintain|maintenance|keep + after|off|reach|once
-    - regain|rebound|yo yo|come back|gain back|gain it back|reverse diet
-    - weightgain + again|back
-  questions:
-    - How do I keep the weight off?
-    - how to maintain weight after losing it
-    - will I gain it back when I stop dieting
-    - vajan wapas badh jata hai
-  answer: >-
-    Keep the habits and raise calories slowly. Add 100–200 kcal a day each week until your weight is
-    steady, then set your goal to maintain in Settings. Keep protein up, stay active, and weigh
-    weekly. If you drift 2 kg up, return to careful logging for a fortnight.
-  source: practice
-
-- id: unexplained_gain
-  keywords:
-    - weightgain + why|sudden|suddenly|reason|despite|even|although|still|without eat
-  questions:
-    - Why am I gaining weight?
-    - I eat so little but still gain weight
-    - sudden weight gain reason
-    - kam khane par bhi vajan kyun badh raha hai
-  answer: >-
-    Most often, intake is higher than it looks: oil, chai, tastes and weekend meals are easy to
-    miss. Over a few days, it is usually water. Log everything for two weeks and compare it with
-    {calorieGoal}. See a doctor if the gain is quick or comes with swelling, tiredness, irregular
-    periods or a new medicine.
-  source: practice
-  diaryNutrient: kcal
-
-- id: unexplained_loss
-  keywords:
-    - weightloss + without try|without reason|no reason|unintentional|unexplained|suddenly|sudden|reason without
-  questions:
-    - I am losing weight without trying. Is that a problem?
-    - sudden weight loss for no reason
-    - achanak vajan kam ho raha hai
-  answer: >-
-    Please see a doctor soon. Losing weight without meaning to can come from stress, but also from
-    diabetes, thyroid disease, infection or gut problems, and simple tests can tell. Do not restrict
-    food meanwhile. Take your weight chart and diary with you.
-  source: nhs
-
-- id: loose_skin
-  keywords:
-    - loose skin|saggy|sagging|stretch mark|skin loose|skin tight
-  questions:
-    - Will I get loose skin after losing weight?
-    - how to avoid saggy skin and stretch marks
-    - skin latak jayegi kya
-  answer: >-
-    Usually not with a modest loss. It is likelier after losing a great deal, quickly, or at an
-    older age, and skin keeps tightening for a year or two. Creams do little. Lose about 0.5 kg a
-    week, do strength training and reach your {proteinGoal} of protein.
-  source: practice
-
-- id: inches_not_weight
-  keywords:
-    - inch|clothes|jeans + weight|scale|weightloss
-    - weightgain|weight up + start|join|since|after + workout
-    - fat lose + weight lose
-    - muscle + heavier|weigh more
-  questions:
-    - I am losing inches but not weight. Why?
-    - weight went up after starting gym
-    - fat loss vs weight loss
-    - kapde dheele ho gaye par vajan wahi hai
-  answer: >-
-    That is often progress. The scale counts muscle and water as well as fat, and new training makes
-    muscles hold water for a few weeks. A shrinking waist means fat is going. Keep your routine and
-    your {proteinGoal} of protein, and track your waist monthly beside your weight.
-  source: practice
-
-- id: results_timeline
-  keywords:
-    - result|difference|notice|visible|transformation + when|how long|how many|how soon|time
-  questions:
-    - When will I see results?
-    - how long before I notice a difference
-    - kitne din me fark dikhega
-  answer: >-
-    Expect the scale's trend to move in two to four weeks, clothes to feel different in six to
-    eight, and other people to notice at about three months. Visible muscle takes two to three
-    months of steady training. Keep near {calorieGoal} and take a photo and waist measure today to
-    compare with.
-  source: practice
-
-- id: loss_with_age
-  keywords:
-    - weightloss|weightgain + after 30|after 35|after 40|after 45|after 50|age|older|40s|50s
-  questions:
-    - Is it harder to lose weight after 40?
-    - weight loss at age 50
-    - umar ke saath vajan kyun badhta hai
-  answer: >-
-    A little harder, but the same method works. With age people tend to move less and lose muscle,
-    so they burn less. Strength training on two or more days a week, as WHO advises, and enough
-    protein counter that. Your {calorieGoal} goal already allows for your age.
-  source: whoActivity
-  diaryNutrient: proteinG
-
-- id: desk_job
-  keywords:
-    - desk|sedentary|sitting|sit + job|day|hour|work|lifestyle
-    - no time + workout
-  questions:
-    - How do I stay fit with a desk job?
-    - I sit all day and have no time to exercise
-    - din bhar baithe rehta hu kya karu
-  answer: >-
-    Short bouts add up. Three 10-minute walks after meals on five days reach WHO's 150 minutes a
-    week. Stand up each hour, take calls on your feet and use the stairs. Carry lunch and a planned
-    snack, and count office chai, which is {kcal:1 cup chai} a cup.
-  source: whoActivity
-
-- id: waist_size
-  keywords:
-    - waist + size|ideal|healthy|measure|circumference|ratio|normal
-    - body fat + percent|percentage|measure|ideal|healthy
-  questions:
-    - What is a healthy waist size or body fat level?
-    - how to measure body fat percentage
-    - kamar kitni honi chahiye
-  answer: >-
-    For Indian adults, a waist under 90 cm for men and 80 cm for women is the usual limit, or under
-    half your height. Healthy body fat is roughly 10–20% for men and 20–30% for women, but home
-    scales measure it poorly and Katori does not track it. Measure at the navel after breathing out,
-    monthly.
+    Ordinary home food works for weight loss if the portions are right. Use less oil, take one roti
+    or half a katori of rice fewer, double the sabzi or salad, and drop sugar from drinks. Exercise
+    alone is slow, as appetite tends to rise with it. Log your usual meals to see how they compare
+    with {calorieGoal}.
   source: practice

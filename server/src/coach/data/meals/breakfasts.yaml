@@ -21,7 +21,7 @@ meals:
   poha 1, sprouts 1: west quick cheap tiffin
   poha 1, curd 1: west quick cheap gentle
   poha 1, boiled_egg 2: west quick cheap
-  thepla 2, curd 1: west tiffin
+  thepla 2, curd 1: travel west tiffin
   thalipeeth 2, curd 1: west
   dhokla 4, buttermilk 1: west
   khakhra 3, milk 1, banana 1: west quick noCook
@@ -33,7 +33,7 @@ meals:
   roti 2, paneer_bhurji 1: north quick tiffin
   roti 2, tofu_bhurji 1: quick tiffin
   roti 2, egg_bhurji 1: north quick cheap tiffin
-  sattu_paratha 2, curd 1: east cheap tiffin
+  sattu_paratha 2, curd 1: travel east cheap tiffin
   puffed_rice 1, ghugni 1: east cheap
   dahi_chura 1, banana 1: east northEast quick noCook cheap
   vegetable_dalia 1, curd 1: north gentle cheap
@@ -46,7 +46,7 @@ meals:
   brown_bread 2, boiled_egg 2, banana 1: quick cheap
   peanut_butter_toast 2, milk 1: quick noCook western
   peanut_butter_toast 2, soy_milk 1, banana 1: quick noCook
-  paneer_sandwich 1, apple 1: quick tiffin western
+  paneer_sandwich 1, apple 1: travel quick tiffin western
   chicken_sandwich 1, orange 1: quick tiffin western
   sprouts_salad 1, milk 1, banana 1: noCook quick cheap
   greek_yogurt 1, papaya 1, almonds 10: noCook quick fasting

@@ -87,3 +87,7 @@ meals:
   grilled_fish 2, sauteed_vegetables 1: western quick restaurant
   rice 1, prawn_curry 1, salad 1: south west
   roti 2, mutton_curry 1, salad 1: north
+  thepla 3, roasted_chana 1, cucumber 1: travel west tiffin
+  lemon_rice 1.5, roasted_peanuts 1, banana 1: travel south
+  sattu_paratha 2, apple 1: travel east
+  veg_khichdi 1, gujarati_kadhi 1: west gentle

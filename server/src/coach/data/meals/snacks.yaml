@@ -1,24 +1,24 @@
 mealTypes: [snack]
 meals:
-  roasted_chana 1: savoury cheap noCook quick tiffin
+  roasted_chana 1: travel crunchy savoury cheap noCook quick tiffin
   roasted_chana 1, buttermilk 1: savoury cheap noCook quick north
-  roasted_makhana 1: savoury quick tiffin fasting
-  roasted_peanuts 1: savoury cheap noCook quick tiffin fasting
+  roasted_makhana 1: travel crunchy savoury quick tiffin fasting
+  roasted_peanuts 1: crunchy savoury cheap noCook quick tiffin fasting
   sprouts_salad 1: savoury cheap noCook quick tiffin
   chana_salad 0.5: savoury cheap north
   sundal 1: savoury south cheap tiffin
   masala_corn 1: savoury quick
-  popcorn 1: savoury quick cheap
-  jhal_muri 1: savoury east cheap noCook
+  popcorn 1: crunchy savoury quick cheap
+  jhal_muri 1: crunchy savoury east cheap noCook
   bhel_puri 0.5: savoury west restaurant
   dhokla 3: savoury west restaurant tiffin
-  khakhra 2, curd 0.5: savoury west noCook tiffin
+  khakhra 2, curd 0.5: crunchy savoury west noCook tiffin
   moong_dal_chilla 1, green_chutney 1: savoury north
   paneer_tikka 4: savoury restaurant north
   paneer 50g, cucumber 1: noCook quick fasting
   tofu 100g, cucumber 1: noCook quick
   boiled_soya_chunks 1, kachumber 0.5: cheap quick
-  cucumber 1, carrot 1, hummus 2: savoury noCook western
+  cucumber 1, carrot 1, hummus 2: crunchy savoury noCook western
   cucumber 1: noCook quick cheap fasting
   tomato_soup 1: restaurant
   clear_soup 1: gentle chinese restaurant
@@ -27,7 +27,7 @@ meals:
   boiled_egg 2: cheap quick tiffin
   egg_white 4, banana 1: quick cheap
   chicken_tikka 4: savoury restaurant
-  apple 1, almonds 10: noCook quick tiffin fasting preWorkout
+  apple 1, almonds 10: travel noCook quick tiffin fasting preWorkout
   guava 1: noCook quick cheap tiffin fasting
   orange 1, walnuts 4: noCook quick tiffin fasting
   papaya 1: sweet noCook quick gentle cheap fasting
@@ -39,9 +39,9 @@ meals:
   sweet_potato 1: preWorkout cheap fasting
   dates 2, almonds 6: sweet preWorkout noCook quick tiffin fasting
   curd 1, pomegranate 0.5: sweet noCook quick gentle fasting
-  greek_yogurt 1, strawberry 5: sweet noCook quick
+  greek_yogurt 1, strawberry 75g: sweet noCook quick
   dark_chocolate 20g: sweet noCook
-  chikki 1: sweet cheap tiffin
+  chikki 1: travel sweet cheap tiffin
   dry_fruit_laddu 1: sweet tiffin
   sandesh 1: sweet east
   makhana_kheer 0.5: sweet fasting
