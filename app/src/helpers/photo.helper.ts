@@ -29,5 +29,5 @@ export async function analyseDraftPhoto(
   const photo = await loadMealPhoto(services, draft);
   const request = { mealId: draft.id, mealType: draft.type, note: draft.note, photo };
   const { mealId, ...analysis } = await services.api.analysePhoto(request, signal);
-  return { unmatched: [], ...analysis };
+  return analysis;
 }

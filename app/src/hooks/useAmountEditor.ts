@@ -17,7 +17,8 @@ export interface AmountEditor {
 }
 
 interface TypedEntry {
-  foodId: FoodAmount['foodId'];
+  /** The amount before the first keystroke. */
+  initialAmount: FoodAmount;
   field: AmountField;
   text: string;
   errorMessage?: string;
@@ -39,18 +40,24 @@ function createFieldSchema(amount: FoodAmount, field: AmountField) {
 export function useAmountEditor(
   amount: FoodAmount,
   onChange: (amount: FoodAmount) => void,
-  onInvalid?: () => void,
+  onInvalid: (initialAmount: FoodAmount) => void,
 ): AmountEditor {
   const [lastEntry, setEntry] = useState<TypedEntry>();
-  const { foodId } = amount;
-  const entry = lastEntry?.foodId === foodId ? lastEntry : undefined;
+  const entry = lastEntry?.initialAmount.foodId === amount.foodId ? lastEntry : undefined;
 
   function changeText(field: AmountField, text: string): void {
     const { data: value, error } = createFieldSchema(amount, field).safeParse(text);
     const errorMessage = error?.issues[0]?.message;
-    setEntry({ foodId, field, text, errorMessage, isUnfinished: UNFINISHED_NUMBER.test(text) });
+    const initialAmount = entry?.initialAmount ?? amount;
+    setEntry({
+      initialAmount,
+      field,
+      text,
+      errorMessage,
+      isUnfinished: UNFINISHED_NUMBER.test(text),
+    });
     if (value === undefined) {
-      onInvalid?.();
+      onInvalid(initialAmount);
     } else {
       onChange(field === 'qty' ? changeQuantity(amount, value) : changeGrams(amount, value));
     }

@@ -1,11 +1,12 @@
 import { convertDraftToMeal } from '../helpers/draft.helper';
 import { showUndoToast } from '../helpers/toast.helper';
 import { saveMeals } from '../store/diaryThunks';
-import { deleteMealDraft, saveMealDraft } from '../store/draftThunks';
+import { saveMealDraft } from '../store/draftThunks';
 import type { MealDraft } from '../types/draft.types';
 import { useAppDispatch } from './useAppDispatch';
 import { useMainNavigation } from './useMainNavigation';
 import { useMealActions } from './useMealActions';
+import { usePhotoDrafts } from './usePhotoDrafts';
 import { useServices } from './useServices';
 
 interface DraftSaver {
@@ -19,6 +20,7 @@ export function useSaveDraft(): DraftSaver {
   const dispatch = useAppDispatch();
   const navigation = useMainNavigation();
   const { addMeals } = useMealActions();
+  const { discardDraft } = usePhotoDrafts();
 
   async function saveNewMeal(draft: MealDraft): Promise<void> {
     const meal = convertDraftToMeal(draft);
@@ -26,11 +28,12 @@ export function useSaveDraft(): DraftSaver {
       await addMeals([meal]);
       return;
     }
-    const isSaved = await addMeals([meal], () => dispatch(saveMealDraft(draft)));
-    if (isSaved && (await dispatch(deleteMealDraft(draft.id)))) {
-      await (draft.photoKey === null
-        ? photoFiles.deleteQueuedPhoto(draft.id)
-        : photoFiles.cacheQueuedPhoto(draft.id, draft.photoKey));
+    if (draft.photoKey !== null) {
+      // The file moves before Today reads its URI. After a failure it is downloaded instead.
+      await photoFiles.cacheQueuedPhoto(draft.id, draft.photoKey).catch(() => undefined);
+    }
+    if (await addMeals([meal], () => dispatch(saveMealDraft(draft)))) {
+      await discardDraft(draft.id);
     }
   }
 

@@ -7,7 +7,7 @@ import { useAppDispatch } from './useAppDispatch';
 import { useMainNavigation } from './useMainNavigation';
 import { useUserFoods } from './useUserFoods';
 
-interface UserFoodEditor {
+export interface UserFoodEditor {
   id: string;
   /** Undefined for a new food. */
   savedFood: UserFood | undefined;

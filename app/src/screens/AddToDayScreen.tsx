@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { MyFoodsButton } from '../components/Foods/MyFoodsButton';
 import { InnerHeader } from '../components/InnerHeader';
 import { MealLogger } from '../components/Log/MealLogger';
 import { formatShortDate } from '../helpers/date.helper';
@@ -9,7 +10,12 @@ export function AddToDayScreen({ route }: MainScreenProps<'AddToDay'>): ReactEle
   const [mode, setMode] = useState<LogMode>('type');
   return (
     <MealLogger
-      header={<InnerHeader title={`Add to ${formatShortDate(date)}`} />}
+      header={
+        <InnerHeader
+          title={`Add to ${formatShortDate(date)}`}
+          trailing={<MyFoodsButton date={date} />}
+        />
+      }
       date={date}
       mode={mode}
       onModeChange={setMode}

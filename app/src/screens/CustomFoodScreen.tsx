@@ -5,11 +5,10 @@ import { findLabelError } from '@katori/core/userFoods/validateUserFood';
 import type { ReactElement } from 'react';
 import { FormProvider, useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import { NutrientFields } from '../components/Foods/NutrientFields';
+import { UserFoodForm } from '../components/Foods/UserFoodForm';
 import { FormField } from '../components/FormField';
-import { FormScreen } from '../components/FormScreen';
 import { SegmentedControl } from '../components/SegmentedControl';
 import {
   createFoodNameSchema,
@@ -63,9 +62,10 @@ export function CustomFoodScreen({ route }: MainScreenProps<'CustomFood'>): Reac
   const { field: basisField } = useController({ control, name: 'basis' });
 
   return (
-    <FormScreen
-      title={savedFood ? 'Edit custom food' : 'New custom food'}
-      hasUnsavedChanges={formState.isDirty && !editor.isFinished}
+    <UserFoodForm
+      kindLabel="custom food"
+      editor={editor}
+      isDirty={formState.isDirty}
       onSave={form.handleSubmit(food => editor.saveFood({ ...food, id: editor.id }))}
     >
       <Card>
@@ -89,14 +89,6 @@ export function CustomFoodScreen({ route }: MainScreenProps<'CustomFood'>): Reac
           <NutrientFields hasSugarAndSodium />
         </FormProvider>
       </Card>
-      {savedFood && (
-        <Button
-          label="Delete this food"
-          icon="trash-can-outline"
-          variant="neutral"
-          onPress={() => editor.deleteFood(savedFood)}
-        />
-      )}
-    </FormScreen>
+    </UserFoodForm>
   );
 }

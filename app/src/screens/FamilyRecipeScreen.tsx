@@ -5,11 +5,10 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../components/AppText';
-import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import { IngredientList } from '../components/Foods/IngredientList';
+import { UserFoodForm } from '../components/Foods/UserFoodForm';
 import { FormField } from '../components/FormField';
-import { FormScreen } from '../components/FormScreen';
 import { Row } from '../components/Row';
 import { formatKcal } from '../helpers/number.helper';
 import { useRecipeForm } from '../hooks/useRecipeForm';
@@ -30,9 +29,10 @@ export function FamilyRecipeScreen({ route }: MainScreenProps<'FamilyRecipe'>): 
   const { kcal } = sumNutrients(parsedIngredients.items);
 
   return (
-    <FormScreen
-      title={savedRecipe ? 'Edit family recipe' : 'New family recipe'}
-      hasUnsavedChanges={formState.isDirty && !editor.isFinished}
+    <UserFoodForm
+      kindLabel="family recipe"
+      editor={editor}
+      isDirty={formState.isDirty}
       onSave={form.handleSubmit(recipe => editor.saveFood({ ...recipe, id: editor.id }))}
     >
       <Card>
@@ -41,7 +41,7 @@ export function FamilyRecipeScreen({ route }: MainScreenProps<'FamilyRecipe'>): 
           control={control}
           name="ingredientsText"
           label="Ingredients"
-          hint="For the whole pot, before cooking."
+          hint="For the whole pot, before cooking. Include the water."
           placeholder={'200 g rajma\n2 onions\n3 tomatoes\n2 tbsp oil'}
           multiline
           autoCorrect={false}
@@ -75,15 +75,7 @@ export function FamilyRecipeScreen({ route }: MainScreenProps<'FamilyRecipe'>): 
         </Row>
       </Card>
       <IngredientList {...parsedIngredients} />
-      {savedRecipe && (
-        <Button
-          label="Delete this recipe"
-          icon="trash-can-outline"
-          variant="neutral"
-          onPress={() => editor.deleteFood(savedRecipe)}
-        />
-      )}
-    </FormScreen>
+    </UserFoodForm>
   );
 }
 

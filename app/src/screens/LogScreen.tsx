@@ -1,4 +1,5 @@
 import { type ReactElement, useEffect, useState } from 'react';
+import { MyFoodsButton } from '../components/Foods/MyFoodsButton';
 import { MealLogger } from '../components/Log/MealLogger';
 import { TabHeader } from '../components/TabHeader';
 import { formatLongDate } from '../helpers/date.helper';
@@ -20,7 +21,13 @@ export function LogScreen({ navigation, route }: TabScreenProps<'Log'>): ReactEl
 
   return (
     <MealLogger
-      header={<TabHeader caption={formatLongDate(today)} title="Log a meal" />}
+      header={
+        <TabHeader
+          caption={formatLongDate(today)}
+          title="Log a meal"
+          trailing={<MyFoodsButton />}
+        />
+      }
       mode={requestedMode ?? mode}
       isStartRequested={requestedMode !== undefined}
       onModeChange={setMode}

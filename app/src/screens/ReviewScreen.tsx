@@ -73,7 +73,10 @@ export function ReviewScreen({ route }: MainScreenProps<'Review'>): ReactElement
           </AppText>
         </>
       )}
-      <DiscardGuard hasUnsavedChanges={draft !== initialDraft} />
+      <DiscardGuard
+        hasUnsavedChanges={draft !== initialDraft}
+        message={isNewPhoto ? 'The photo will wait on Today, without your changes.' : undefined}
+      />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { countDaysBetween } from '../days/localDate';
+import { sumMeals } from '../nutrition/totals';
 import type { FoodAmount, Meal } from '../schemas/meal.schemas';
 import type { MealSlot } from './mealTime';
 import { QUICK_ADD_NAME } from './quickAdd';
@@ -11,6 +12,7 @@ const RECENCY_HALF_LIFE_DAYS = 10;
 const SAME_SLOT_WEIGHT = 4;
 const SAME_SLOT_MILLISECONDS = millisecondsInHour;
 const MIN_USUAL_DAY_COUNT = 2;
+const MIN_REPLACING_KCAL_SHARE = 0.5;
 
 interface Occurrence<Value> {
   key: string;
@@ -44,6 +46,14 @@ function isInSlot(meal: Meal, slot: MealSlot): boolean {
   return meal.type === slot.type || clockDistance <= SAME_SLOT_MILLISECONDS;
 }
 
+/** Another lunch replaces the usual one, but an early tea does not replace breakfast. */
+function isReplaced(usualMeal: Meal, loggedMeals: Meal[]): boolean {
+  const loggedKcal = sumMeals(loggedMeals.filter(meal => meal.type === usualMeal.type)).kcal;
+  return (
+    usualMeal.type !== 'snack' && loggedKcal > sumMeals([usualMeal]).kcal * MIN_REPLACING_KCAL_SHARE
+  );
+}
+
 /** Groups `occurrences` by key, and ranks the groups by frequency, recency and time of day. */
 function rankOccurrences<Value>(
   occurrences: Occurrence<Value>[],
@@ -74,15 +84,15 @@ export function getRecentFoods(meals: Meal[], slot: MealSlot): FoodAmount[] {
 
 /**
  * Returns the sets of foods that were eaten at the time of `slot` on two or more days, as their
- * latest meal, the likeliest first. A set that is already logged for `slot` is left out.
+ * latest meal, the likeliest first. A set that is already logged or replaced is left out.
  */
 export function getUsualMeals(meals: Meal[], slot: MealSlot): Meal[] {
   const occurrences = meals
     .filter(meal => isInSlot(meal, slot) && meal.items.every(isNamed))
     .map(meal => ({ key: getMealKey(meal), value: meal, meal }));
-  const loggedTypes = meals.filter(meal => meal.date === slot.date).map(meal => meal.type);
+  const loggedMeals = meals.filter(meal => meal.date === slot.date);
   return rankOccurrences(occurrences, slot)
     .filter(({ dates }) => dates.size >= MIN_USUAL_DAY_COUNT && !dates.has(slot.date))
     .map(group => group.latest.value)
-    .filter(meal => meal.type === 'snack' || !loggedTypes.includes(meal.type));
+    .filter(meal => !isReplaced(meal, loggedMeals));
 }

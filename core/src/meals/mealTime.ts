@@ -1,4 +1,5 @@
-import { lightFormat, min } from 'date-fns';
+import { lightFormat } from 'date-fns/lightFormat';
+import { min } from 'date-fns/min';
 import { getInstantOnDate, getLocalDate } from '../days/localDate';
 import type { LocalDate } from '../schemas/common.schemas';
 import type { MealData } from '../schemas/meal.schemas';

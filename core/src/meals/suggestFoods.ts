@@ -1,9 +1,12 @@
 import type { Food } from '../foods/food.types';
-import { createFoodAmount } from '../foods/foodAmount';
-import { parseMeal } from '../parser/parseMeal';
+import { combineAmounts } from '../parser/combineAmounts';
+import { findAmountProblem } from '../parser/createItem';
+import { measureFood } from '../parser/measureFood';
+import { hasMeasure, mergeAmounts } from '../parser/mergeAmounts';
+import { mergeNumbers } from '../parser/mergeNumbers';
 import type { ParseOptions } from '../parser/parser.types';
 import { readTerms } from '../parser/readTerms';
-import type { FillerRole, Term } from '../parser/term.types';
+import type { FillerRole, Mention, StatedAmount, Term } from '../parser/term.types';
 import { tokenizeText } from '../parser/tokenizeText';
 import type { FoodAmount } from '../schemas/meal.schemas';
 import { getFoodIndex, getNameWords } from '../search/foodIndex';
@@ -14,6 +17,7 @@ import { searchFoods } from '../search/searchFoods';
 export interface FoodSuggestion {
   /** The food in the amount that was typed before it, or else its usual serving. */
   amount: FoodAmount;
+  hasStatedAmount: boolean;
   /** The phrases before the one that is being typed. */
   precedingText: string;
   /** The whole text, with the unfinished words replaced by the food's name. */
@@ -22,6 +26,14 @@ export interface FoodSuggestion {
 
 const MAX_QUERY_TERM_COUNT = 4;
 const COMPARED_PREFIX_LENGTH = 3;
+const EMPTY_MENTION: Omit<Mention, 'amounts' | 'start' | 'end'> = {
+  kind: 'mention',
+  food: undefined,
+  words: [],
+  confidence: 1,
+  unknownSpans: [],
+  styles: [],
+};
 
 function isNameTerm({ kind }: Term): boolean {
   return kind === 'food' || kind === 'word' || kind === 'style';
@@ -53,24 +65,15 @@ function hasEveryWord(food: Food, query: string): boolean {
   });
 }
 
-function createSuggestion(
-  food: Food,
-  precedingText: string,
-  amountText: string,
-  options: ParseOptions,
-): FoodSuggestion {
-  const phrase = amountText + food.name;
-  const parsedItem = parseMeal(phrase, options).items.find(item => item.foodId === food.id);
-  return {
-    amount: parsedItem ?? createFoodAmount(food, undefined, options.portionSizes),
-    precedingText,
-    completedText: precedingText + phrase,
-  };
+/** Reads `terms` as the amount of a food whose name starts at the offset `start` of `text`. */
+function readAmount(terms: Term[], text: string, start: number): StatedAmount {
+  const amounts = mergeAmounts(mergeNumbers(terms, text)).filter(term => term.kind === 'amount');
+  return combineAmounts({ ...EMPTY_MENTION, amounts, start, end: text.length });
 }
 
 /** Suggests foods for the words at the end of `text`, such as "dal ta" in "2 roti and dal ta". */
 export function suggestFoods(text: string, options: ParseOptions, limit: number): FoodSuggestion[] {
-  const { index = getFoodIndex() } = options;
+  const { index = getFoodIndex(), portionSizes } = options;
   const terms = readTerms(tokenizeText(text), index);
   const nameTerms = takeLastWhile(terms, term => isQueryTerm(term, text));
 
@@ -80,13 +83,19 @@ export function suggestFoods(text: string, options: ParseOptions, limit: number)
       food => firstTerm === terms.at(-1) || hasEveryWord(food, query),
     );
     if (foods.length > 0) {
-      const [phraseStart = firstTerm] = takeLastWhile(
+      const amountTerms = takeLastWhile(
         terms.slice(0, terms.indexOf(firstTerm)),
         term => !isNameTerm(term) && term.kind !== 'separator',
       );
-      const precedingText = text.slice(0, phraseStart.start);
-      const amountText = text.slice(phraseStart.start, firstTerm.start);
-      return foods.map(food => createSuggestion(food, precedingText, amountText, options));
+      const amount = readAmount(amountTerms, text, firstTerm.start);
+      return foods
+        .map(food => ({
+          amount: measureFood(food, amount, portionSizes).foodAmount,
+          hasStatedAmount: amount.count !== undefined || hasMeasure(amount),
+          precedingText: text.slice(0, (amountTerms[0] ?? firstTerm).start),
+          completedText: text.slice(0, firstTerm.start) + food.name,
+        }))
+        .filter(suggestion => !findAmountProblem(suggestion.amount));
     }
   }
   return [];

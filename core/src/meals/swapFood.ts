@@ -1,17 +1,23 @@
+import { findFood } from '../foods/foodTable';
 import type { DetectedItem } from '../schemas/analysis.schemas';
 import type { FoodAmount } from '../schemas/meal.schemas';
 import { changeGrams, changeQuantity, getMaxQuantity, isWeighed } from './editAmount';
 
 const MAX_ALTERNATIVE_COUNT = 4;
 
-/** Keeps the weight or the quantity of `previous` where it also makes sense for `replacement`. */
-function keepAmount(previous: FoodAmount, replacement: FoodAmount): FoodAmount {
-  if (isWeighed(previous)) {
+/**
+ * Gives `replacement` the weight or quantity of `previous`, where that makes sense. A usual serving
+ * is specific to its food, so three idlis do not become three dosas.
+ */
+export function keepAmount(previous: FoodAmount, replacement: FoodAmount): FoodAmount {
+  if (isWeighed(previous) && replacement.grams !== null) {
     return changeGrams({ ...replacement, unit: 'portion' }, previous.grams);
   }
-  return previous.unit === replacement.unit && previous.qty <= getMaxQuantity(replacement)
-    ? changeQuantity(replacement, previous.qty)
-    : replacement;
+  const isQuantityKept =
+    previous.unit === replacement.unit &&
+    previous.qty !== findFood(previous.foodId ?? '')?.servingQuantity &&
+    previous.qty <= getMaxQuantity(replacement);
+  return isQuantityKept ? changeQuantity(replacement, previous.qty) : replacement;
 }
 
 /**
@@ -21,7 +27,7 @@ function keepAmount(previous: FoodAmount, replacement: FoodAmount): FoodAmount {
 export function swapFood(item: DetectedItem, replacement: FoodAmount): DetectedItem {
   const { id, region, confidence, edited, alternatives, ...previous } = item;
   return {
-    ...keepAmount(previous, replacement),
+    ...replacement,
     id,
     ...(region && { region }),
     confidence: 1,

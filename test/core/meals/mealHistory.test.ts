@@ -48,8 +48,13 @@ describe('getUsualMeals', () => {
   });
 
   it('stops offering breakfasts once a breakfast is logged', () => {
-    const meals = [...breakfasts, buildMealAt('2027-01-07T08:00', 'breakfast', [dal])];
+    const meals = [...breakfasts, buildMealAt('2027-01-07T08:00', 'breakfast', [dal, dal])];
     expect(getUsualMeals(meals, breakfastSlot)).toEqual([]);
+  });
+
+  it('still offers breakfast after an early tea', () => {
+    const earlyTea = buildMealAt('2027-01-07T06:30', 'breakfast', [{ ...tea, kcal: 60 }]);
+    expect(getUsualMeals([...breakfasts, earlyTea], breakfastSlot)).toEqual([secondBreakfast]);
   });
 
   it('offers a usual snack after a different snack', () => {

@@ -29,7 +29,7 @@ describe('suggestFoods', () => {
     expect(suggestFoods('2 roti 3 idl', {}, 1)[0]!.precedingText.trim()).toBe('2 roti');
   });
 
-  it.each(['', '2', '2 roti, ', '2 roti and ', '200 g ', 'a bowl of '])(
+  it.each(['', '2', '2 roti, ', '2 roti and ', '200 g ', 'a bowl of ', '5 kg rice'])(
     'suggests nothing for %j',
     text => {
       expect(suggestFoods(text, {}, 6)).toEqual([]);

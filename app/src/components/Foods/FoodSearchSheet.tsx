@@ -1,6 +1,7 @@
 import { getFoodKey } from '@katori/core/meals/mealHistory';
 import { parseQuickAdd } from '@katori/core/meals/quickAdd';
 import { suggestFoods } from '@katori/core/meals/suggestFoods';
+import { keepAmount } from '@katori/core/meals/swapFood';
 import { parseMeal } from '@katori/core/parser/parseMeal';
 import type { ParsedItem } from '@katori/core/parser/parser.types';
 import { type DetectedItem, detectedItemSchema } from '@katori/core/schemas/analysis.schemas';
@@ -26,6 +27,8 @@ import { FoodRow } from './FoodRow';
 interface FoodSearchSheetProps {
   title: string;
   initialText?: string;
+  /** Lends its weight or quantity to results for which none was typed. */
+  replacedAmount?: FoodAmount;
   /** `unmatched` holds the typed phrases that match no food. */
   onSelect: (items: DetectedItem[], unmatched: string[]) => void;
   onClose: () => void;
@@ -41,6 +44,7 @@ function convertParsedItem(item: ParsedItem): DetectedItem {
 export function FoodSearchSheet({
   title,
   initialText = '',
+  replacedAmount,
   onSelect,
   onClose,
 }: FoodSearchSheetProps): ReactElement {
@@ -49,7 +53,7 @@ export function FoodSearchSheet({
   const frequentFoods = useFrequentFoods();
   const [text, setText] = useState(initialText);
   const query = useDeferredValue(text.trim());
-  const { items } = useMemo(() => parseMeal(query, options), [query, options]);
+  const { items, unmatched } = useMemo(() => parseMeal(query, options), [query, options]);
   const suggestions = useMemo(
     () => suggestFoods(query, options, MAX_RESULT_COUNT),
     [query, options],
@@ -98,7 +102,7 @@ export function FoodSearchSheet({
       return (
         <EmptyState
           icon="magnify"
-          title={`No food matches “${query}”`}
+          title={`Not recognised: “${unmatched[0] ?? query}”`}
           hint="Try another name, or type its calories, such as 250 kcal."
         >
           <Button
@@ -121,7 +125,12 @@ export function FoodSearchSheet({
             onPress={() => selectFoods(query)}
           />
         )}
-        {suggestions.map(({ amount, precedingText }) => renderFood(amount, precedingText))}
+        {suggestions.map(({ amount, hasStatedAmount, precedingText }) =>
+          renderFood(
+            replacedAmount && !hasStatedAmount ? keepAmount(replacedAmount, amount) : amount,
+            precedingText,
+          ),
+        )}
       </Column>
     );
   }

@@ -21,9 +21,10 @@ function LoggedFoodRow({
   item,
   autoSavedMeal,
 }: FrequentFoodsProps & { item: MealItem }): ReactElement {
-  const editor = useAmountEditor(item, amount =>
-    autoSavedMeal.replaceItem({ ...item, ...amount, edited: true }),
-  );
+  const saveAmount = (amount: FoodAmount) =>
+    autoSavedMeal.replaceItem({ ...item, ...amount, edited: true });
+  // Invalid text restores the earlier amount, or typing 4000 would leave 400 in the diary.
+  const editor = useAmountEditor(item, saveAmount, saveAmount);
   return (
     <Column>
       <Row>

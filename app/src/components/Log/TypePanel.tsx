@@ -4,6 +4,7 @@ import { MAX_MEAL_TEXT_LENGTH } from '@katori/core/schemas/limits';
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback, useRef } from 'react';
 import { Keyboard, StyleSheet, type TextInput } from 'react-native';
+import { spacing } from '../../constants/layout';
 import { findNutrientError } from '../../helpers/foodForm.helper';
 import { formatKcal } from '../../helpers/number.helper';
 import type { AutoSavedMeal } from '../../hooks/useAutoSavedMeal';
@@ -11,6 +12,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useMealActions } from '../../hooks/useMealActions';
 import { type MealText, OFFLINE_MESSAGES } from '../../hooks/useMealText';
+import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { Notice } from '../Notice';
@@ -24,6 +26,8 @@ interface TypePanelProps {
   typedMeal: MealText;
   autoSavedMeal: AutoSavedMeal;
 }
+
+const FIELD_LABEL = 'What did you eat?';
 
 export function TypePanel({ date, typedMeal, autoSavedMeal }: TypePanelProps): ReactElement {
   const navigation = useMainNavigation();
@@ -64,10 +68,23 @@ export function TypePanel({ date, typedMeal, autoSavedMeal }: TypePanelProps): R
           message={`${OFFLINE_MESSAGES.text} You can still add foods one by one.`}
         />
       )}
+      <Row style={styles.labelRow}>
+        <AppText variant="rowTitle" aria-hidden fill>
+          {FIELD_LABEL}
+        </AppText>
+        <Button
+          label="Quick add"
+          icon="lightning-bolt"
+          variant="link"
+          size="small"
+          onPress={() => navigation.navigate('QuickAdd', { date })}
+        />
+      </Row>
       <TextField
         ref={inputRef}
-        label="What did you eat?"
-        placeholder={isOnline ? '“2 roti and a bowl of dal” or “350 kcal”' : 'Search the food list'}
+        label={FIELD_LABEL}
+        isLabelHidden
+        placeholder={isOnline ? '“2 roti and dal” or “350 kcal”' : 'Search the food list'}
         multiline
         autoCorrect={false}
         autoCapitalize="none"
@@ -106,32 +123,13 @@ export function TypePanel({ date, typedMeal, autoSavedMeal }: TypePanelProps): R
           )}
         </>
       ) : (
-        <>
-          <Row align="stretch">
-            <Button
-              label="Quick add"
-              icon="lightning-bolt"
-              variant="outline"
-              size="small"
-              fill
-              onPress={() => navigation.navigate('QuickAdd', { date })}
-            />
-            <Button
-              label="My foods"
-              icon="notebook-outline"
-              variant="outline"
-              size="small"
-              fill
-              onPress={() => navigation.navigate('MyFoods', { date })}
-            />
-          </Row>
-          <FrequentFoods autoSavedMeal={autoSavedMeal} />
-        </>
+        <FrequentFoods autoSavedMeal={autoSavedMeal} />
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  input: { minHeight: 64, maxHeight: 140 },
+  labelRow: { marginTop: -spacing.sm, marginBottom: -spacing.md, marginRight: -spacing.sm },
+  input: { maxHeight: 140 },
 });

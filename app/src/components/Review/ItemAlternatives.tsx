@@ -1,6 +1,6 @@
 import { createFoodAmount } from '@katori/core/foods/foodAmount';
 import { findFood, getFood } from '@katori/core/foods/foodTable';
-import { swapFood } from '@katori/core/meals/swapFood';
+import { keepAmount, swapFood } from '@katori/core/meals/swapFood';
 import type { DetectedItem } from '@katori/core/schemas/analysis.schemas';
 import type { ReactElement } from 'react';
 import { spacing } from '../../constants/layout';
@@ -30,7 +30,7 @@ export function ItemAlternatives({
       amounts={[...item.alternatives, ...variants]}
       actionLabel="Change to"
       inset={spacing.md}
-      onSelect={alternative => onChange(swapFood(item, alternative))}
+      onSelect={alternative => onChange(swapFood(item, keepAmount(item, alternative)))}
     >
       <Chip label="Something else" icon="magnify" onPress={onSearch} />
     </FoodChips>

@@ -88,6 +88,7 @@ export function ReviewItems({ review, markedItems }: ReviewItemsProps): ReactEle
         <FoodSearchSheet
           title={searchTarget.item ? `Instead of ${searchTarget.item.name}` : 'Add an item'}
           initialText={searchTarget.phrase}
+          replacedAmount={searchTarget.item}
           onSelect={applySearchResult}
           onClose={() => setSearchTarget(undefined)}
         />
