@@ -1,12 +1,12 @@
 import type { Food } from '../foods/food.types';
-import { combineAmounts } from '../parser/combineAmounts';
+import { getFoodUnits } from '../foods/portions';
 import { findAmountProblem } from '../parser/createItem';
 import { measureFood } from '../parser/measureFood';
 import { hasMeasure, mergeAmounts } from '../parser/mergeAmounts';
 import { mergeNumbers } from '../parser/mergeNumbers';
 import type { ParseOptions } from '../parser/parser.types';
 import { readTerms } from '../parser/readTerms';
-import type { FillerRole, Mention, StatedAmount, Term } from '../parser/term.types';
+import type { FillerRole, StatedAmount, Term } from '../parser/term.types';
 import { tokenizeText } from '../parser/tokenizeText';
 import type { FoodAmount } from '../schemas/meal.schemas';
 import { getFoodIndex, getNameWords } from '../search/foodIndex';
@@ -26,14 +26,6 @@ export interface FoodSuggestion {
 
 const MAX_QUERY_TERM_COUNT = 4;
 const COMPARED_PREFIX_LENGTH = 3;
-const EMPTY_MENTION: Omit<Mention, 'amounts' | 'start' | 'end'> = {
-  kind: 'mention',
-  food: undefined,
-  words: [],
-  confidence: 1,
-  unknownSpans: [],
-  styles: [],
-};
 
 function isNameTerm({ kind }: Term): boolean {
   return kind === 'food' || kind === 'word' || kind === 'style';
@@ -65,10 +57,16 @@ function hasEveryWord(food: Food, query: string): boolean {
   });
 }
 
-/** Reads `terms` as the amount of a food whose name starts at the offset `start` of `text`. */
-function readAmount(terms: Term[], text: string, start: number): StatedAmount {
-  const amounts = mergeAmounts(mergeNumbers(terms, text)).filter(term => term.kind === 'amount');
-  return combineAmounts({ ...EMPTY_MENTION, amounts, start, end: text.length });
+function readAmount(terms: Term[], text: string): StatedAmount {
+  return mergeAmounts(mergeNumbers(terms, text))
+    .filter(term => term.kind === 'amount')
+    .reduce((amount, term) => ({ ...amount, ...term.amount }), {});
+}
+
+/** After "a glass of", drinks rank above dishes. */
+function sortByUnit(foods: Food[], { unit }: StatedAmount): Food[] {
+  const lacksUnit = (food: Food) => !getFoodUnits(food).some(foodUnit => foodUnit === unit);
+  return [...foods.filter(food => !lacksUnit(food)), ...foods.filter(lacksUnit)];
 }
 
 /** Suggests foods for the words at the end of `text`, such as "dal ta" in "2 roti and dal ta". */
@@ -87,8 +85,8 @@ export function suggestFoods(text: string, options: ParseOptions, limit: number)
         terms.slice(0, terms.indexOf(firstTerm)),
         term => !isNameTerm(term) && term.kind !== 'separator',
       );
-      const amount = readAmount(amountTerms, text, firstTerm.start);
-      return foods
+      const amount = readAmount(amountTerms, text);
+      return sortByUnit(foods, amount)
         .map(food => ({
           amount: measureFood(food, amount, portionSizes).foodAmount,
           hasStatedAmount: amount.count !== undefined || hasMeasure(amount),

@@ -119,7 +119,7 @@ describe('without a result', () => {
     const { phone } = await openSignedIn({ deniedPermissions: ['camera'] });
     await phone.getButton('Scan').click();
     await phone.getButton('Take a photo').click();
-    await phone.getButton('Open Settings').click();
+    await phone.getButton('Open settings').click();
     expect(await phone.getOpenedSettingsCount()).toBe(1);
     await expect(phone.getButton('Choose from gallery')).toBeVisible();
   });

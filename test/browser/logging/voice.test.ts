@@ -1,25 +1,13 @@
-import { execFileSync } from 'node:child_process';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { afterAll, test } from 'vitest';
+import { test } from 'vitest';
 import { expect } from '../support/expect';
 import { setUpBrowserTests } from '../support/setUpBrowserTests';
 import type { TestPhone } from '../support/TestPhone';
 import { getField, getItemCards, getMealField } from './loggingSupport';
 
 const PARSE_VOICE_URL = '**/meals/parse-voice';
-const audioDirectory = mkdtempSync(path.join(tmpdir(), 'katori-voice-'));
-const microphonePath = path.join(audioDirectory, 'meal.wav');
-execFileSync('flite', [
-  '-voice',
-  'slt',
-  '-t',
-  'I had two bananas and a glass of milk.',
-  '-o',
-  microphonePath,
-]);
-afterAll(() => rmSync(audioDirectory, { recursive: true }));
+// Made by: flite -voice slt -t 'I had two bananas and a glass of milk.' -o spokenMeal.wav
+const microphonePath = path.join(import.meta.dirname, 'spokenMeal.wav');
 
 const { openSignedIn } = setUpBrowserTests({ server: { models: ['speech'] }, microphonePath });
 

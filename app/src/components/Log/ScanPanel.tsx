@@ -81,6 +81,15 @@ export function ScanPanel({
   if (activeDraft) {
     return <AnalysisCard draft={activeDraft} onType={onType} onPostpone={resetScan} />;
   }
+  const galleryButton = (
+    <Button
+      label="Choose from gallery"
+      icon="image-outline"
+      variant={isCameraDenied ? 'primary' : 'soft'}
+      isBusy={isQueueing}
+      onPress={() => queuePhoto(gallery.pickPhoto, createPhotoRequest())}
+    />
+  );
   return (
     <>
       {!isOnline && (
@@ -96,10 +105,11 @@ export function ScanPanel({
           tone="warning"
           icon="camera-off-outline"
           title="Camera access is off"
-          message="Allow it in Settings, or choose a photo from your gallery."
-          action={{ label: 'Open Settings', onPress: openSettings }}
+          message="Allow it in your phone’s settings, or use your gallery."
+          action={{ label: 'Open settings', onPress: openSettings }}
         />
       )}
+      {isCameraDenied && galleryButton}
       <CaptureCard
         title="Scan your plate"
         hint="Take it from above, with every dish in the frame."
@@ -107,13 +117,7 @@ export function ScanPanel({
         buttonLabel={isOnline ? 'Take a photo' : 'Take it now, analyse later'}
         onPress={openCamera}
       >
-        <Button
-          label="Choose from gallery"
-          icon="image-outline"
-          variant="soft"
-          isBusy={isQueueing}
-          onPress={() => queuePhoto(gallery.pickPhoto, createPhotoRequest())}
-        />
+        {!isCameraDenied && galleryButton}
         <TextField
           label="Note (optional)"
           placeholder="3 roti, no ghee"

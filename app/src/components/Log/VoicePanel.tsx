@@ -49,7 +49,11 @@ export function VoicePanel({
     return recorder.startRecording();
   }
 
-  useAutoStart(isStartRequested && !hasTranscript, device.recorder, startRecording);
+  useAutoStart(
+    isStartRequested && !hasTranscript && !unsentRecording,
+    device.recorder,
+    startRecording,
+  );
 
   return (
     <>
@@ -59,8 +63,8 @@ export function VoicePanel({
           tone="warning"
           icon="microphone-off"
           title="Microphone access is off"
-          message="Allow it in Settings, or type your meal."
-          action={{ label: 'Open Settings', onPress: device.openSettings }}
+          message="Allow it in your phone’s settings, or type your meal."
+          action={{ label: 'Open settings', onPress: device.openSettings }}
         />
       )}
       {recorder.status === 'failed' && (
@@ -68,6 +72,17 @@ export function VoicePanel({
       )}
       {isOnline && !hasTranscript && errorMessage !== undefined && (
         <Notice tone="error" message={errorMessage} />
+      )}
+      {unsentRecording && !isRecording && !isBusy && (
+        <Button
+          label="Send the recording again"
+          icon="refresh"
+
+          onPress={() => sendRecording(unsentRecording)}
+        />
+      )}
+      {(isDenied || !isOnline) && (
+        <Button label="Type it instead" icon="keyboard-outline" onPress={onType} />
       )}
       {hasTranscript && (
         <Card>
@@ -104,17 +119,6 @@ export function VoicePanel({
           <AppText color="textMuted"> / {formatSeconds(MAX_RECORDING_SECONDS)}</AppText>
         </AppText>
         {isRecording && <Button label="Cancel" variant="link" onPress={recorder.cancelRecording} />}
-        {unsentRecording && !isRecording && !isBusy && (
-          <Button
-            label="Send the recording again"
-            icon="refresh"
-            variant="soft"
-            onPress={() => sendRecording(unsentRecording)}
-          />
-        )}
-        {(isDenied || !isOnline) && (
-          <Button label="Type it instead" icon="keyboard-outline" variant="soft" onPress={onType} />
-        )}
       </CaptureCard>
       <AppText variant="caption" color="textMuted" align="center">
         You can correct what we heard. Recordings are not kept.
