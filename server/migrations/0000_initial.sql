@@ -59,11 +59,25 @@ CREATE TABLE "rate_limit_counters" (
 	"resets_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "photo_examples" (
+	"account_id" uuid NOT NULL,
+	"photo_key" uuid NOT NULL,
+	"region_key" text NOT NULL,
+	"model_version" text NOT NULL,
+	"embedding" "bytea" NOT NULL,
+	"class_name" text NOT NULL,
+	"meal_id" uuid,
+	"food_id" text,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "photo_examples_account_id_photo_key_region_key_pk" PRIMARY KEY("account_id","photo_key","region_key")
+);
+--> statement-breakpoint
 ALTER TABLE "one_time_codes" ADD CONSTRAINT "one_time_codes_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coach_quotas" ADD CONSTRAINT "coach_quotas_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "diary_rows" ADD CONSTRAINT "diary_rows_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photo_examples" ADD CONSTRAINT "photo_examples_photo_fk" FOREIGN KEY ("account_id","photo_key") REFERENCES "public"."photos"("account_id","photo_key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "accounts_released_email_index" ON "accounts" USING btree ("released_email");--> statement-breakpoint
 CREATE INDEX "one_time_codes_address_index" ON "one_time_codes" USING btree ("address");--> statement-breakpoint
 CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint

@@ -8,6 +8,7 @@ import { registerAuthRoutes } from './accounts/auth.routes';
 import { registerAuthentication } from './accounts/authentication';
 import { OneTimeCodeService } from './accounts/OneTimeCodeService';
 import { SessionRepository } from './accounts/SessionRepository';
+import { registerCoachRoutes } from './coach/coach.routes';
 import type { Config } from './config';
 import type { Database } from './database/database';
 import { registerDayRoutes } from './diary/days.routes';
@@ -33,6 +34,8 @@ import { PhotoService } from './photos/PhotoService';
 import type { PhotoStore } from './photos/photoStore.types';
 import { RateLimitCounters } from './rateLimits/RateLimitCounters';
 import { registerRateLimits } from './rateLimits/rateLimits';
+import { ExampleRepository } from './recognition/ExampleRepository';
+import { registerRecognitionRoutes } from './recognition/recognition.routes';
 import { registerSpeechRoutes } from './speech/speech.routes';
 import type { Models } from './startModels';
 
@@ -83,6 +86,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ap
     codes: new OneTimeCodeService({ ...dependencies, jobQueue }),
     diary: new DiaryRepository(database),
     photos: new PhotoService(database, photoStore),
+    photoExamples: new ExampleRepository(database),
     rateLimitCounters: new RateLimitCounters(database),
   };
 
@@ -105,12 +109,17 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ap
   registerHealthRoutes(app, services);
   registerAuthRoutes(app, services);
   registerAccountRoutes(app, services);
-  registerSyncRoutes(app, services);
+  registerSyncRoutes(app, {
+    ...services,
+    onMealsChanged: (accountId, meals) => services.photoExamples.applyMealChanges(accountId, meals),
+  });
   registerDayRoutes(app, services);
   registerExportRoutes(app, services);
   registerPhotoRoutes(app, services);
   registerParsingRoutes(app, services);
+  registerRecognitionRoutes(app, services);
   registerSpeechRoutes(app, services);
+  registerCoachRoutes(app, services);
 
   await jobQueue.startQueue();
   app.addHook('onClose', () => jobQueue.stopQueue());

@@ -1,5 +1,7 @@
 import type { Logger } from 'pino';
 import type { Config } from './config';
+import { startPhotoRecognizer } from './recognition/photoRecognizer';
+import type { PhotoRecognizer } from './recognition/recognition.types';
 import type { SpeechRecognizer } from './speech/speech.types';
 import { startSpeechRecognizer } from './speech/speechRecognizer';
 
@@ -13,7 +15,7 @@ export interface ModelSources {
 
 /** A model is `undefined` when it could not be loaded; its routes then answer 503. */
 export type Models = {
-  photo: undefined;
+  photo: PhotoRecognizer | undefined;
   speech: SpeechRecognizer | undefined;
 };
 
@@ -36,7 +38,9 @@ export async function startModels(
   }
 
   const [photo, speech] = await Promise.all([
-    undefined,
+    startModel('photo', sources.resolvePhotoModel, encoderPath =>
+      startPhotoRecognizer(encoderPath, config.PHOTO_WORKER_COUNT),
+    ),
     startModel('speech', sources.resolveSpeechModel, modelDirectory =>
       startSpeechRecognizer({ modelDirectory, workerCount: config.SPEECH_WORKER_COUNT }),
     ),

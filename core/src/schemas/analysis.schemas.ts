@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { mealTypeSchema } from './common.schemas';
 import { MAX_MEAL_TEXT_LENGTH } from './limits';
 import { foodAmountSchema, mealItemSchema } from './meal.schemas';
 
@@ -8,6 +9,14 @@ export const detectedItemSchema = mealItemSchema.extend({
 });
 export type DetectedItem = z.infer<typeof detectedItemSchema>;
 
+/** The text fields of the `/meals/analyse` form, beside the `photo` file. */
+export const analyseFieldsSchema = z.object({
+  mealId: z.uuid().toLowerCase().optional(),
+  mealType: mealTypeSchema.optional(),
+  /** Overrides what was recognised, as in "3 roti, no ghee". */
+  note: z.string().max(MAX_MEAL_TEXT_LENGTH).optional(),
+});
+
 export const analyseResponseSchema = z.object({
   mealId: z.uuid(),
   /** `null` when no food was found, because the photo is then not stored. */
@@ -15,6 +24,8 @@ export const analyseResponseSchema = z.object({
   items: z.array(detectedItemSchema),
   /** Foods that are usually served with `items` but were not detected. */
   sides: z.array(foodAmountSchema),
+  /** The phrases of the note that matched no food. */
+  unmatched: z.array(z.string()),
 });
 export type AnalyseResponse = z.infer<typeof analyseResponseSchema>;
 

@@ -28,7 +28,7 @@ const BLOCKS = STAGES.flatMap(({ blockCount, stride }) =>
  * Blocks whose depthwise activations are output beside the last layer. They keep colour and
  * texture that the last layer, which was trained to separate ImageNet's classes, has discarded.
  */
-const OUTPUT_BLOCK_INDEXES = [7, 11, 15, 18, 20];
+const OUTPUT_BLOCK_INDEXES = [11, 15];
 
 /** The name under which the encoder built from the weights file with `sourceSha256` is cached. */
 export function getEncoderFileName(sourceSha256: string): string {
