@@ -1,6 +1,6 @@
 import type { Mention, Term } from './term.types';
 import { findNeighbour, hasRole, isMention, isSeparator } from './termQueries';
-import { findAdditive } from './vocabulary/dishWords';
+import { findAdditive } from './vocabulary/additives';
 
 /** A negated food, with the dishes that it may have been left out of, most likely first. */
 export interface Exclusion {

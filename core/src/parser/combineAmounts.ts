@@ -59,7 +59,7 @@ function findImpliedUnit({ food, words }: Mention): Unit | undefined {
 /** Merges everything that the text says about the amount of `mention`. */
 export function combineAmounts(mention: Mention): StatedAmount {
   const amount = mention.amounts.reduce<StatedAmount>(
-    (combined, term) => combinePair(combined, term.amount, term.start < mention.start),
+    (combined, term) => combinePair(combined, term.amount, term.start < mention.end),
     {},
   );
   return hasExplicitCount(amount)

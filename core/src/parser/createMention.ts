@@ -1,18 +1,24 @@
+import type { Food } from '../foods/food.types';
 import type { FoodIndex } from '../search/foodIndex';
+import { getSynonyms } from '../search/synonyms';
 import { getSingular } from '../search/wordForms';
 import { CONFIDENCE, getMatchConfidence, MAX_VARIANT_COST } from './confidence';
 import { findSimilarFoods } from './findSimilarFoods';
+import { isUncooked } from './foodTraits';
 import type { FoodTerm, Mention, WordTerm } from './term.types';
+import { isClassWord } from './vocabulary/classWords';
 import {
   DISH_TYPE_WORDS,
-  isClassWord,
+  MEAT_WORDS,
   PREPARATION_WORDS,
   PROTEIN_WORDS,
 } from './vocabulary/dishWords';
 
 export type NamePart = FoodTerm | WordTerm;
 
-function getWords(part: NamePart): string[] {
+const MAX_COMPARED_WORD_COUNT = 8;
+
+export function getWords(part: NamePart): string[] {
   return part.kind === 'food' ? part.words : [getSingular(part.word)];
 }
 
@@ -20,7 +26,7 @@ function getWords(part: NamePart): string[] {
 function isRedundant(part: NamePart, first: FoodTerm): boolean {
   return (
     (part.kind === 'food' && part.food === first.food) ||
-    getWords(part).every(word => isClassWord(word, first.food.category))
+    getWords(part).every(word => isClassWord(word, first.food))
   );
 }
 
@@ -31,6 +37,35 @@ function isEvidenceOfDish(part: NamePart): boolean {
   }
   const word = getSingular(part.word);
   return [DISH_TYPE_WORDS, PREPARATION_WORDS, PROTEIN_WORDS].some(words => words.has(word));
+}
+
+/** True for "aloo tikka", which must not become the chicken tikka that a bare "tikka" means. */
+function isVegetarianName(parts: NamePart[]): boolean {
+  const hasMeatWord = parts
+    .flatMap(getWords)
+    .flatMap(getSynonyms)
+    .some(word => MEAT_WORDS.has(word));
+  return !hasMeatWord && parts.find(part => part.kind === 'food')?.food.diet === 'veg';
+}
+
+function findClosestFood(
+  parts: NamePart[],
+  unknownParts: NamePart[],
+  index: FoodIndex,
+): Food | undefined {
+  const last = parts.at(-1);
+  // A word before a plain food is its variety, as in "Shimla apple"; it does not make it a dish.
+  if (last?.kind === 'food' && unknownParts.length === parts.length - 1) {
+    const mayNameOtherDish = unknownParts
+      .flatMap(getWords)
+      .some(word => index.namesByWord.has(word));
+    if (isUncooked(last.food) || !mayNameOtherDish) {
+      return last.food;
+    }
+  }
+  const isVegetarian = isVegetarianName(parts);
+  const words = parts.flatMap(getWords).slice(-MAX_COMPARED_WORD_COUNT);
+  return findSimilarFoods(words, index).find(({ diet }) => !isVegetarian || diet !== 'nonveg');
 }
 
 /** Resolves the adjacent `parts` of one dish name to its food, or to the most similar one. */
@@ -60,18 +95,6 @@ export function createMention(parts: NamePart[], index: FoodIndex): Mention {
     return mention;
   }
 
-  const last = parts.at(-1);
   const unknownSpans = parts.filter(part => part.kind === 'word' && !isEvidenceOfDish(part));
-  const isQualifiedFood = last?.kind === 'food' && unknownSpans.length === parts.length - 1;
-  const hasIndexedQualifier = unknownSpans
-    .flatMap(getWords)
-    .some(word => index.namesByWord.has(word));
-  const food =
-    isQualifiedFood &&
-    (!hasIndexedQualifier ||
-      last.food.mealTypes.length === 0 ||
-      ['fruit', 'nut', 'dairy', 'vegetable'].includes(last.food.category))
-      ? last.food
-      : findSimilarFoods(mention.words.slice(-8), index)[0];
-  return { ...mention, food, unknownSpans };
+  return { ...mention, food: findClosestFood(parts, unknownSpans, index), unknownSpans };
 }

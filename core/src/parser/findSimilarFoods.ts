@@ -1,7 +1,7 @@
 import type { Food } from '../foods/food.types';
 import type { FoodIndex, FoodName } from '../search/foodIndex';
 import { matchWord } from '../search/matchWord';
-import { isBasicIngredient } from './foodTraits';
+import { isUncooked } from './foodTraits';
 import {
   DISH_TYPE_WORDS,
   INGREDIENT_WORDS,
@@ -10,10 +10,18 @@ import {
   SIDE_DISH_WORDS,
 } from './vocabulary/dishWords';
 
-const MAX_WORD_COST = 0.17;
+const MAX_WORD_COST = 0.15;
+const MAX_DISTINCTIVE_NAME_COUNT = 4;
 
 /** How much a word says about a dish's nutrients. */
-const WEIGHTS = { dishType: 4, protein: 2.5, ingredient: 1.5, other: 1.2, preparation: 1 };
+const WEIGHTS = {
+  dishType: 4,
+  distinctive: 2.8,
+  protein: 2.5,
+  ingredient: 1.5,
+  other: 1.2,
+  preparation: 1,
+};
 /** The share of its weight that a name loses for a word that the text lacks. */
 const UNMATCHED_WORD_SHARE = 0.8;
 const UNMATCHED_PREPARATION_PENALTY = 0.2;
@@ -41,17 +49,17 @@ function getWordWeight(word: string): number {
 function createQueryWord(index: FoodIndex, word: string, position: number): QueryWord {
   const matches = [...matchWord(index, word)].filter(([, cost]) => cost <= MAX_WORD_COST);
   const forms = matches.map(([form]) => form);
+  const nameCount = index.namesByWord.get(word)?.length ?? Infinity;
+  const minWeight = nameCount <= MAX_DISTINCTIVE_NAME_COUNT ? WEIGHTS.distinctive : 0;
   // Later words weigh slightly more: a "pizza dosa" is a dosa.
   return {
     forms: new Set(forms),
-    weight: Math.max(...forms.map(getWordWeight)) * (1 + position / 20),
+    weight: Math.max(minWeight, ...forms.map(getWordWeight)) * (1 + position / 20),
   };
 }
 
 function scoreName({ food, words }: FoodName, query: QueryWord[]): number {
-  const isUncooked =
-    isBasicIngredient(food) || food.category === 'dairy' || food.mealTypes.length === 0;
-  let score = food.popularity * POPULARITY_WEIGHT - (isUncooked ? UNCOOKED_PENALTY : 0);
+  let score = food.popularity * POPULARITY_WEIGHT - (isUncooked(food) ? UNCOOKED_PENALTY : 0);
   const unusedWords = new Set(query);
   for (const word of words) {
     const queryWord = query.find(

@@ -20,3 +20,7 @@ export function isCountable(food: Food): boolean {
 export function isBasicIngredient(food: Food): boolean {
   return INGREDIENT_CATEGORIES.includes(food.category);
 }
+
+export function isUncooked(food: Food): boolean {
+  return isBasicIngredient(food) || food.category === 'dairy' || food.mealTypes.length === 0;
+}

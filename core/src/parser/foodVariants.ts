@@ -8,7 +8,7 @@ import { CONFIDENCE } from './confidence';
 import { findKeyword } from './keywords';
 import type { ParseOptions } from './parser.types';
 import type { Mention } from './term.types';
-import type { Additive } from './vocabulary/dishWords';
+import type { Additive } from './vocabulary/additives';
 
 const COOKED_CATEGORIES: FoodCategory[] = [
   'rice',
@@ -34,8 +34,8 @@ export function containsAdditive(food: Food, additive: Additive): boolean {
 }
 
 /** Finds the table's entry for a name of `food` followed by "without sugar" or the like. */
-function findFoodWithout(food: Food, additive: Additive, index: FoodIndex): Food | undefined {
-  const suffixes = additive === 'fat' ? ['oil', 'ghee', 'butter'] : [additive];
+export function findFoodWithout(food: Food, part: string, index: FoodIndex): Food | undefined {
+  const suffixes = part === 'fat' ? ['oil', 'ghee', 'butter'] : [part];
   return [food.name, ...food.aliases]
     .flatMap(name => suffixes.map(suffix => getNameWords(splitWords(`${name} without ${suffix}`))))
     .flatMap(words => index.namesByKey.get(getNameKey(words)) ?? [])[0]?.food;

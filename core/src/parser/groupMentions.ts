@@ -1,16 +1,17 @@
+import type { FoodCategory } from '../foods/food.types';
 import type { FoodIndex } from '../search/foodIndex';
-import { getSingular } from '../search/wordForms';
-import { createMention, type NamePart } from './createMention';
+import { createMention, getWords, type NamePart } from './createMention';
 import { isBasicIngredient } from './foodTraits';
 import { hasExplicitCount } from './mergeAmounts';
 import type { FoodTerm, Term } from './term.types';
-import { findNeighbour, hasRole, splitClauses } from './termQueries';
+import { findNeighbour, hasRole, isMention, splitClauses } from './termQueries';
+import { isClassWord } from './vocabulary/classWords';
 import {
+  DERIVED_DISH_WORDS,
   DISH_TYPE_WORDS,
   FILLED_DISH_WORDS,
   FLAVOUR_WORDS,
   INGREDIENT_WORDS,
-  isClassWord,
   MENU_CATEGORIES,
   PREPARATION_WORDS,
   PROTEIN_WORDS,
@@ -19,6 +20,7 @@ import {
 } from './vocabulary/dishWords';
 
 const MAX_NAME_PART_COUNT = 6;
+const MAIN_DISH_CATEGORIES: FoodCategory[] = ['sabzi', 'paneer', 'chicken', 'meat', 'seafood'];
 
 function isIngredient({ food, words }: FoodTerm): boolean {
   const isNamedDal =
@@ -30,57 +32,71 @@ function isIngredient({ food, words }: FoodTerm): boolean {
   );
 }
 
-/** Decides whether the food `right` ends the dish name that `parts` begin, or is the next food of a list. */
+function endsWithDishType(term: Term | undefined): boolean {
+  const words = term?.kind === 'food' || term?.kind === 'word' ? getWords(term) : [];
+  const lastWord = words.at(-1) ?? '';
+  return DISH_TYPE_WORDS.has(lastWord) || PREPARATION_WORDS.has(lastWord);
+}
+
+/** True when `dish` after `ingredient` is made from it, as in "beetroot halwa" but not "paneer roti". */
+function isMadeFrom(dish: FoodTerm, ingredient: FoodTerm): boolean {
+  if (FLAVOUR_WORDS.has(ingredient.words.join(' '))) {
+    return !isBasicIngredient(dish.food);
+  }
+  if (!isIngredient(ingredient)) {
+    const isMainDish = MAIN_DISH_CATEGORIES.includes(ingredient.food.category);
+    const name = dish.words.join(' ');
+    return FILLED_DISH_WORDS.has(name) || (isMainDish && DERIVED_DISH_WORDS.has(name));
+  }
+  if (SIDE_DISH_WORDS.has(dish.words.join(' '))) {
+    return ingredient.food.category === 'vegetable' || ingredient.food.mealTypes.length === 0;
+  }
+  const isFlavouredSweet =
+    dish.food.category === 'sweet' && !PROTEIN_WORDS.has(ingredient.words.join(' '));
+  return isFlavouredSweet || MENU_CATEGORIES.includes(dish.food.category) || endsWithDishType(dish);
+}
+
+interface Surroundings {
+  /** True when a word like "ki" stands before the food. */
+  isLinked: boolean;
+  /** True when the name so far directly follows another dish, as in "roti bhindi salad". */
+  isInList: boolean;
+  next: Term | undefined;
+}
+
+/** Decides whether the food `right` continues the dish name that `parts` begin, or is the next of a list. */
 function continuesName(
   parts: NamePart[],
   right: FoodTerm,
-  isLinked: boolean,
-  isInList: boolean,
+  { isLinked, isInList, next }: Surroundings,
 ): boolean {
-  if (right.isEmoji) {
-    return false;
-  }
-  const lastWord = right.words.at(-1) ?? '';
   const left = parts.at(-1);
   if (left?.kind !== 'food') {
-    const isDishType = DISH_TYPE_WORDS.has(lastWord) || PREPARATION_WORDS.has(lastWord);
-    return isDishType || parts.every(part => part.kind === 'word');
+    return endsWithDishType(right) || parts.every(part => part.kind === 'word');
   }
-  if (
-    left.food === right.food ||
-    (right.words.length === 1 && isClassWord(lastWord, left.food.category))
-  ) {
-    return true;
-  }
-  if (left.food.category === 'user' || right.food.category === 'user') {
+  if (right.isEmoji || left.food.category === 'user' || right.food.category === 'user') {
     return false;
   }
-  if (FLAVOUR_WORDS.has(left.words.join(' ')) && !isInList && !isBasicIngredient(right.food)) {
+  const name = right.words.join(' ');
+  if (isLinked || left.food === right.food || isClassWord(name, left.food)) {
     return true;
   }
-  if (!isIngredient(left)) {
-    return isLinked || (!isInList && right.words.length === 1 && FILLED_DISH_WORDS.has(lastWord));
-  }
-  if (isLinked || (right.words.length === 1 && PREPARATION_WORDS.has(lastWord))) {
+  if (isIngredient(left) && PREPARATION_WORDS.has(name)) {
     return true;
   }
-  if (isInList) {
-    return false;
-  }
-  const isPlainSideDish = right.words.length === 1 && SIDE_DISH_WORDS.has(lastWord);
-  return isPlainSideDish
-    ? left.food.category === 'vegetable' || left.food.mealTypes.length === 0
-    : MENU_CATEGORIES.includes(right.food.category) ||
-        [DISH_TYPE_WORDS, PREPARATION_WORDS].some(words => words.has(lastWord));
+  const isSecondIngredient =
+    isIngredient(left) &&
+    isIngredient(right) &&
+    (next?.kind === 'food' ? isMadeFrom(next, right) : endsWithDishType(next));
+  return !isInList && (isSecondIngredient || isMadeFrom(right, left));
 }
 
-/** An everyday word counts only if it has an amount, or qualifies a food as it does in other names. */
-function isNamePart(clause: Term[], position: number, index: FoodIndex): boolean {
-  const term = clause[position];
+/** Beside a food, an everyday word counts only if it has an amount or qualifies the food like a noun. */
+function isNamePart(clause: Term[], position: number): boolean {
+  const [previous, term, next] = [clause[position - 1], clause[position], clause[position + 1]];
   if (term?.kind !== 'word' || !term.isFamiliar) {
     return term?.kind === 'food' || term?.kind === 'word';
   }
-  const [previous, next] = [clause[position - 1], clause[position + 1]];
   if (
     previous?.kind === 'amount' &&
     hasExplicitCount(previous.amount) &&
@@ -88,7 +104,11 @@ function isNamePart(clause: Term[], position: number, index: FoodIndex): boolean
   ) {
     return clause[position - 2]?.kind !== 'food';
   }
-  return next?.kind === 'food' && index.namesByWord.has(getSingular(term.word));
+  return (
+    next?.kind === 'food' &&
+    !hasRole(previous, 'grammar', 'context') &&
+    !/(ed|ing|ly|ful)$/.test(term.word)
+  );
 }
 
 function groupClause(clause: Term[], index: FoodIndex): Term[] {
@@ -112,7 +132,7 @@ function groupClause(clause: Term[], index: FoodIndex): Term[] {
     }
     if (
       (term.kind !== 'food' && term.kind !== 'word') ||
-      (hasFood && !isNamePart(clause, position, index))
+      (hasFood && !isNamePart(clause, position))
     ) {
       closeName();
       isInList = false;
@@ -122,7 +142,11 @@ function groupClause(clause: Term[], index: FoodIndex): Term[] {
     const left = parts.at(-1);
     const continues =
       term.kind === 'food'
-        ? continuesName(parts, term, hasRole(clause[position - 1], 'link'), isInList)
+        ? continuesName(parts, term, {
+            isLinked: hasRole(clause[position - 1], 'link'),
+            isInList,
+            next: findNeighbour(clause, position, 'next', other => hasRole(other, 'link')),
+          })
         : left?.kind !== 'food' || !STAPLE_WORDS.has(left.words.join(' '));
     if (left && (!continues || isNegated || (hasFood && parts.length >= MAX_NAME_PART_COUNT))) {
       closeName();
@@ -134,15 +158,14 @@ function groupClause(clause: Term[], index: FoodIndex): Term[] {
   return grouped;
 }
 
-/** True for the second name of "curd (dahi)". */
+/** True for the second name of "curd (dahi)" or "boiled egg (2 eggs)". */
 function isRestatement(terms: Term[], position: number): boolean {
-  const term = terms[position];
-  const previous = findNeighbour(terms, position, 'previous', other =>
-    hasRole(other, 'apposition'),
-  );
+  const bracketPosition = position - (terms[position - 1]?.kind === 'amount' ? 2 : 1);
+  const [previous, term] = [terms[bracketPosition - 1], terms[position]];
   return (
-    term?.kind === 'mention' &&
-    previous?.kind === 'mention' &&
+    hasRole(terms[bracketPosition], 'apposition') &&
+    isMention(term) &&
+    isMention(previous) &&
     term.food !== undefined &&
     term.food === previous.food
   );

@@ -12,10 +12,13 @@ import { MAX_VARIANT_COST } from './confidence';
 import { findKeyword, isFamiliarWord, matchKeyword } from './keywords';
 import type { FoodMatch, Keyword, Token } from './term.types';
 import { hasRole } from './termQueries';
-import { findAdditive, PREPARATION_WORDS } from './vocabulary/dishWords';
+import { findAdditive } from './vocabulary/additives';
+import { PREPARATION_WORDS } from './vocabulary/dishWords';
 
 /** A word that is a whole name has no neighbour to confirm it, so it must be a closer match. */
 const MAX_SINGLE_WORD_COST = 0.24;
+/** Among thousands of short names, some rare one is a letter away from almost any short word. */
+const MAX_RARE_FOOD_COST = 0.16;
 const MAX_NAME_COST = 0.55;
 const REORDERED_COST = 0.06;
 const OMITTED_CONJUNCTION_COST = 0.02;
@@ -62,7 +65,7 @@ function getMaxSingleWordCost(tokens: Token[], position: number, index: FoodInde
   const word = tokens[position]?.word ?? '';
   const keyword = findKeyword(word);
   if (keyword) {
-    return (keyword.kind === 'unit' || hasRole(keyword, 'descriptor')) &&
+    return (keyword.kind === 'unit' || hasRole(keyword, 'descriptor', 'eating')) &&
       standsAlone(tokens, position)
       ? 0
       : -1;
@@ -122,6 +125,14 @@ function matchName(name: FoodName, tokens: NameToken[], start: number): NameMatc
       remainingWords.splice(remainingWords.indexOf(word), 1);
       match.words.push(word);
       match.cost += token.matches.get(word) ?? 0;
+    } else if (
+      remainingWords.length > 1 &&
+      token.matches.has(`${remainingWords[0]}${remainingWords[1]}`)
+    ) {
+      match.words.push(...remainingWords.splice(0, 2));
+    } else if (remainingWords[0] === `${token.word}${tokens[start + match.tokenCount]?.word}`) {
+      match.words.push(...remainingWords.splice(0, 1));
+      match.tokenCount++;
     } else if (name.conjunction && CONJUNCTIONS.get(token.word) === name.conjunction) {
       match.conjunction = name.conjunction;
     } else if (!isSkippable(token.word)) {
@@ -169,7 +180,10 @@ function isAcceptable(match: NameMatch, span: NameToken[]): boolean {
     return span.some(({ keyword, word }) => keyword?.kind !== 'number' && !/^\d/.test(word));
   }
   if (first && span.length === 1) {
-    return match.cost <= first.maxSingleWordCost;
+    const isEverydayFood = match.food.popularity === 3;
+    const isCloseEnough =
+      match.cost <= MAX_RARE_FOOD_COST || isEverydayFood || first.word.length > 5;
+    return isCloseEnough && match.cost <= first.maxSingleWordCost;
   }
   return match.cost <= MAX_NAME_COST && !span.some(token => token.isNegatedAdditive);
 }

@@ -62,9 +62,10 @@ function extendAmount(amount: StatedAmount, term: Term): StatedAmount | undefine
     case 'andAHalf':
       return {
         ...amount,
-        count: (amount.count ?? 1) + 0.5,
+        count: (amount.count ?? Number(isMetric(amount))) + 0.5,
         isCountImplicit: false,
         isPerUnit: isMetric(amount),
+        isAdditional: true,
       };
     case 'each':
       return { ...amount, isEach: true };
@@ -87,6 +88,10 @@ function joinAmountTerms(terms: Term[]): Term[] {
     }
     const amount = extendAmount({}, term);
     if (amount) {
+      // After a food, as in "2 roti and a half bowl of dal", the "and" separates.
+      if (term.kind === 'andAHalf') {
+        joined.push({ ...term, kind: 'separator', separator: 'and' });
+      }
       openTerm = { kind: 'amount', amount, start: term.start, end: term.end };
       joined.push(openTerm);
     } else {
@@ -107,7 +112,8 @@ function resolveTarget(terms: Term[], position: number, term: AmountTerm): Amoun
   const previous = findNeighbour(terms, position, 'previous', isAdjective);
   const next = findNeighbour(terms, position, 'next', isAdjective);
   const isTimeOrPrice =
-    isBareCount(amount) && (hasRole(terms[position + 1], 'counted') || hasRole(previous, 'label'));
+    isBareCount(amount) &&
+    (hasRole(terms[position + 1], 'counted', 'link') || hasRole(previous, 'label'));
   // The 2 of "Meal 2: oats".
   const isHeading =
     isBareCount(amount) &&

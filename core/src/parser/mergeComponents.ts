@@ -1,11 +1,14 @@
 import { findRecipe } from '../foods/recipes';
-import type { FoodIndex } from '../search/foodIndex';
+import { type FoodIndex, getNameKey } from '../search/foodIndex';
 import { getSynonyms } from '../search/synonyms';
 import { hasStatedUnit } from './foodTraits';
-import { containsAdditive, removeAdditive } from './foodVariants';
+import { containsAdditive, findFoodWithout, removeAdditive } from './foodVariants';
+import { hasExplicitCount } from './mergeAmounts';
 import type { Mention, Term } from './term.types';
-import { hasRole, isMention, isSeparator } from './termQueries';
-import { findAdditive, PIECE_NAMES, SET_MEAL_WORDS } from './vocabulary/dishWords';
+import { findNeighbour, hasRole, isMention, isSeparator } from './termQueries';
+import { findAdditive } from './vocabulary/additives';
+import { isClassWord } from './vocabulary/classWords';
+import { HEADING_WORDS, PIECE_NAMES, SET_MEAL_WORDS } from './vocabulary/dishWords';
 
 const MAX_SET_MEAL_TERM_COUNT = 30;
 const MIN_SET_MEAL_COMPONENT_COUNT = 3;
@@ -40,6 +43,23 @@ function isIngredientOf({ food: dish }: Mention, { food: component }: Mention): 
   );
 }
 
+function isCountedPart({ amounts }: Mention): boolean {
+  return amounts.some(({ amount }) => hasExplicitCount(amount) && !amount.isAdditional);
+}
+
+/** The pav of "pav bhaji with 4 pav" replace the dish's own; a biryani's chicken pieces are part of it. */
+function mergeCountedPart(dish: Mention, part: Mention, index: FoodIndex): boolean {
+  const name = part.words.join(' ');
+  if (dish.food?.category === 'combination') {
+    const otherWords = dish.words.filter(word => !part.words.includes(word));
+    dish.food = index.namesByKey.get(getNameKey(otherWords))?.[0]?.food ?? dish.food;
+    dish.amounts = [];
+    return false;
+  }
+  dish.food = (dish.food && findFoodWithout(dish.food, name, index)) ?? dish.food;
+  return PIECE_NAMES.has(name) && part.food?.category !== 'egg';
+}
+
 /** Returns true when `dish` accounts for `component`, which then needs no item of its own. */
 function mergeComponent(dish: Mention, component: Mention, index: FoodIndex): boolean {
   if (countsPiecesOf(dish, component)) {
@@ -50,6 +70,13 @@ function mergeComponent(dish: Mention, component: Mention, index: FoodIndex): bo
     return true;
   }
   const name = component.words.join(' ');
+  if (
+    dish.words.length > 1 &&
+    dish.words.includes(component.words[0] ?? '') &&
+    isCountedPart(component)
+  ) {
+    return mergeCountedPart(dish, component, index);
+  }
   const additive = findAdditive(name);
   if (dish.food?.category !== 'drink' || !additive || !containsAdditive(dish.food, additive)) {
     return (
@@ -86,6 +113,25 @@ function isItemisedSetMeal(sentence: Term[], position: number, { words }: Mentio
   return hasStaple && components.length >= MIN_SET_MEAL_COMPONENT_COUNT;
 }
 
+/** True for the heading of "sabzi (bhindi)", "fruits: apple" or "mithai me jalebi". */
+function isHeadingOf(heading: Mention, dish: Mention, sentence: Term[], position: number): boolean {
+  const previous = findNeighbour(
+    sentence,
+    position,
+    'previous',
+    term => term.kind === 'filler' || term.kind === 'amount',
+  );
+  const link = findNeighbour(sentence, position, 'previous', term => term.kind === 'amount');
+  return (
+    previous === heading &&
+    hasRole(link, 'apposition', 'punctuation', 'grammar') &&
+    HEADING_WORDS.has(heading.words.join(' ')) &&
+    dish.food !== undefined &&
+    isClassWord(heading.words.join(' '), dish.food) &&
+    !(hasAmount(heading) && hasAmount(dish))
+  );
+}
+
 /**
  * Returns the mentions of `sentence` without those that would count a food twice, such as the milk
  * and sugar of "tea with milk and sugar".
@@ -102,6 +148,11 @@ export function mergeComponents(sentence: Term[], index: FoodIndex): Mention[] {
     }
     if (!isMention(term) || isItemisedSetMeal(sentence, position, term)) {
       return;
+    }
+    const previous = mentions.at(-1);
+    if (previous && isHeadingOf(previous, term, sentence, position)) {
+      term.amounts.push(...previous.amounts);
+      mentions.pop();
     }
     if (!dish || !mergeComponent(dish, term, index)) {
       mentions.push(term);

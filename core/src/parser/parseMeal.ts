@@ -17,7 +17,7 @@ import { shareDishTypes } from './shareDishTypes';
 import type { Mention, Term } from './term.types';
 import { isSeparator, splitTerms } from './termQueries';
 import { tokenizeText } from './tokenizeText';
-import { findAdditive } from './vocabulary/dishWords';
+import { findAdditive } from './vocabulary/additives';
 
 function readSentences(text: string, index: FoodIndex): Term[][] {
   const terms = readTerms(tokenizeText(text), index);

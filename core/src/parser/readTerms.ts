@@ -1,6 +1,12 @@
-import { type FoodIndex, getNameKey, getNameWords } from '../search/foodIndex';
+import { type FoodIndex, getNameKey, getNameWords, LINKING_WORDS } from '../search/foodIndex';
 import { getSingular } from '../search/wordForms';
-import { findMisspeltKeyword, findMisspeltUnit, isFamiliarWord, matchKeyword } from './keywords';
+import {
+  findKeyword,
+  findMisspeltKeyword,
+  findMisspeltUnit,
+  isFamiliarWord,
+  matchKeyword,
+} from './keywords';
 import { createNameTokens, matchFoodNames, type NameMatch, type NameToken } from './matchFoodNames';
 import { shouldSplitName } from './shouldSplitName';
 import type { Term, Token } from './term.types';
@@ -8,6 +14,8 @@ import { WORDS_BY_EMOJI } from './vocabulary/emoji';
 
 /** The cheapest reading of the whole text wins, so fewer and longer terms are preferred. */
 const TERM_COST = 1;
+/** Prefers "steamed | chicken momos" to the two foods of "steamed chicken | momos". */
+const FOOD_COST = 0.01;
 const UNKNOWN_WORD_COST = 1.6;
 const MISSPELT_UNIT_COST = 1.1;
 const MISSPELT_KEYWORD_COST = 1.2;
@@ -21,7 +29,7 @@ interface Reading {
 }
 
 function readFood({ tokenCount, ...match }: NameMatch): Reading {
-  return { term: { kind: 'food', ...match }, tokenCount, cost: TERM_COST + match.cost };
+  return { term: { kind: 'food', ...match }, tokenCount, cost: TERM_COST + match.cost + FOOD_COST };
 }
 
 function readEmoji(words: string[], index: FoodIndex): Reading[] {
@@ -62,14 +70,46 @@ function listReadings(
     : matchFoodNames(nameTokens, position, index)
         .filter(match => !shouldSplitName(match, { tokens, nameTokens, position, index }))
         .map(readFood);
+  if (
+    keywordMatch &&
+    foodReadings.some(
+      ({ tokenCount, cost }) =>
+        tokenCount === keywordMatch.tokenCount && cost <= TERM_COST + FOOD_COST,
+    )
+  ) {
+    return foodReadings;
+  }
   const wordReading: Reading = keywordMatch
     ? { term: keywordMatch.keyword, tokenCount: keywordMatch.tokenCount, cost: TERM_COST }
     : readUnknownWord(tokens, position, index);
   return [...foodReadings, wordReading];
 }
 
-/** Divides `tokens` into food names, keywords and unknown words, by dynamic programming. */
-export function readTerms(tokens: Token[], index: FoodIndex): Term[] {
+function isNameWord(token: Token | undefined): boolean {
+  return token?.kind === 'word' && !findKeyword(token.word);
+}
+
+/** Hindi counts inside a name: "gobhi ke do parathe" is read as "do gobhi ke parathe". */
+function moveInnerCounts(textTokens: Token[]): Token[] {
+  const tokens = [...textTokens];
+  tokens.forEach((token, position) => {
+    const isInsideName =
+      LINKING_WORDS.has(tokens[position - 1]?.word ?? '') &&
+      isNameWord(tokens[position - 2]) &&
+      isNameWord(tokens[position + 1]);
+    const isNegated = findKeyword(tokens[position - 3]?.word ?? '')?.kind === 'negation';
+    if (isInsideName && !isNegated && matchKeyword([token], 0)?.keyword.kind === 'number') {
+      const nameStart = position - (isNameWord(tokens[position - 3]) ? 3 : 2);
+      tokens.copyWithin(nameStart + 1, nameStart, position);
+      tokens[nameStart] = token;
+    }
+  });
+  return tokens;
+}
+
+/** Divides `textTokens` into food names, keywords and unknown words, by dynamic programming. */
+export function readTerms(textTokens: Token[], index: FoodIndex): Term[] {
+  const tokens = moveInnerCounts(textTokens);
   const nameTokens = createNameTokens(tokens, index);
   const bestReadings = new Map<number, Reading>();
   for (let position = tokens.length - 1; position >= 0; position--) {

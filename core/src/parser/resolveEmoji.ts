@@ -9,9 +9,7 @@ function resolveClause(clause: Term[]): Term[] {
   if (clause.some(term => term.kind === 'food' && !term.isEmoji)) {
     return clause.filter(term => !isEmoji(term));
   }
-  if (clause.some(term => term.kind === 'amount')) {
-    return clause;
-  }
+  const hasAmount = clause.some(term => term.kind === 'amount');
   let count = 0;
   return clause.flatMap((term, position): Term[] => {
     const [previous, next] = [clause[position - 1], clause[position + 1]];
@@ -23,7 +21,7 @@ function resolveClause(clause: Term[]): Term[] {
       return [];
     }
     const { start } = term;
-    return count > 1
+    return count > 1 && !hasAmount
       ? [{ kind: 'amount', amount: { count }, target: 'next', start, end: start }, term]
       : [term];
   });

@@ -10,6 +10,7 @@ const VULGAR_FRACTION = '[¼-¾⅐-⅞]';
 /** Clock times, dates, ordinals, prices, percentages and inches. */
 const FIGURE = [
   String.raw`\d{1,2}:\d\d`,
+  String.raw`\d{1,2}\.(?:[0134]5|[1-4]0|55)(?! ?(?:\d|k?g|kilo|l\b|lt|lit|oz|lb))`,
   String.raw`\d{1,4}[/-]\d{1,2}[/-]\d{2,4}`,
   String.raw`\d{1,2}(?:st|nd|rd|th)\b`,
   String.raw`[₹$@#] ?\d{1,6}(?:[.:]\d\d)?`,

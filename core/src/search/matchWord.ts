@@ -10,8 +10,9 @@ const SYNONYM_COST = 0.03;
 const MAX_EDIT_COUNT = 2;
 const TRANSPOSITION_EDIT_COUNT = 0.6;
 const MAX_EDITS_PER_LETTER = 0.3;
-/** A word of one name may still be another name's word with a different vowel: kabab and kebab. */
-const MAX_EDITS_PER_LETTER_OF_INDEXED_WORD = 0.1;
+/** A word of this many names is no misspelling, but may differ from another by a vowel: kabab, kebab. */
+const MIN_ESTABLISHED_NAME_COUNT = 3;
+const MAX_EDITS_PER_LETTER_WHEN_ESTABLISHED = 0.1;
 
 /** First sounds that misspellings and regional spellings exchange. */
 const SIMILAR_INITIALS = ['aeiou', 'kgC', 'sCj', 'td', 'pbvf', 'gj'];
@@ -66,11 +67,13 @@ function addSpellingVariants(index: FoodIndex, word: string, matches: WordMatche
 
 function addMisspellings(index: FoodIndex, word: string, matches: WordMatches): void {
   const typed = createIndexedWord(word);
-  const isIndexed = index.namesByWord.has(word);
-  const maxEditsPerLetter = isIndexed ? MAX_EDITS_PER_LETTER_OF_INDEXED_WORD : MAX_EDITS_PER_LETTER;
+  const isEstablished = (index.namesByWord.get(word)?.length ?? 0) >= MIN_ESTABLISHED_NAME_COUNT;
+  const maxEditsPerLetter = isEstablished
+    ? MAX_EDITS_PER_LETTER_WHEN_ESTABLISHED
+    : MAX_EDITS_PER_LETTER;
   for (const initial of getSimilarInitials(typed.key.charAt(0))) {
     for (const indexed of index.wordsByInitial.get(initial) ?? []) {
-      const isCandidate = isIndexed
+      const isCandidate = isEstablished
         ? indexed.consonantKey === typed.consonantKey
         : Math.abs(indexed.consonantKey.length - typed.consonantKey.length) <= 1 &&
           Math.abs(indexed.key.length - typed.key.length) <= 2;
@@ -85,11 +88,15 @@ function addMisspellings(index: FoodIndex, word: string, matches: WordMatches): 
 /** Finds the spelling variants, inflections, corrections and synonyms of the singular `word`. */
 export function matchWord(index: FoodIndex, word: string): WordMatches {
   const matches: WordMatches = new Map([[word, 0]]);
-  if (!/^[a-z]{3,24}$/.test(word)) {
+  if (!/^[a-z]{2,24}$/.test(word)) {
     return matches;
   }
-  [word, ...getIndicStems(word)].forEach(form => addSpellingVariants(index, form, matches));
-  addMisspellings(index, word, matches);
+  [word, word.replace(/^(..)s$/, '$1'), ...getIndicStems(word)].forEach(form =>
+    addSpellingVariants(index, form, matches),
+  );
+  if (word.length > 2) {
+    addMisspellings(index, word, matches);
+  }
   for (const [matchedWord, cost] of [...matches]) {
     getSynonyms(matchedWord).forEach(synonym => addMatch(matches, synonym, cost + SYNONYM_COST));
   }

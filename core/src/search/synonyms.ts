@@ -22,12 +22,12 @@ const SYNONYM_GROUPS = splitList(`
   roti chapati phulka, dal lentil pappu paruppu, toor arhar tur tuvar, moong mung,
   chickpea chana chole, semolina sooji suji rava, wheat atta, ragi nachni, sago sabudana,
   vermicelli semiya seviyan, soy soya, veg vegetable veggie vegetarian, mix mixed,
-  sabzi bhaji shaak tarkari palya poriyal, curry gravy masala jhol salan kura, fry fried,
+  sabzi sabji subzi bhaji shaak tarkari palya poriyal, curry gravy masala jhol salan kura, fry fried,
   roast roasted, steam steamed, boil boiled ubla uble, grill grilled, pickle achar,
   shake milkshake, biscuit cookie, roll wrap frankie, pakora pakoda bhajiya bajji fritter,
   kheer payasam payesh, chilla cheela, omelette omelet, chocolate choco, ice iced,
   paratha parantha, khichdi khichri, biryani briyani, pulao pulav pilaf, laddu ladoo, kadai karahi, pav pao,
-  sukka chukka, vada vadai wada vade, dosa dosai dose
+  kebab kabab, sukka chukka, vada vadai wada vade, dosa dosai dose
 `).map(group => group.split(' '));
 
 const SYNONYMS = new Map(SYNONYM_GROUPS.flatMap(group => group.map(word => [word, group])));

@@ -1,7 +1,7 @@
 import { createWordSet } from './wordList';
 
 /** Words whose singular names something else: "fries" are not a "fry". */
-const INVARIANT_WORDS = createWordSet('fries, greens, lays, sweets, meals, rawas');
+const INVARIANT_WORDS = createWordSet('fries, greens, lays, sweets, meals, rawas, chaas, chhaas');
 
 const ENGLISH_PLURALS: [RegExp, string][] = [
   [/(lea|loa|hal)ves$/, '$1f'],

@@ -1,5 +1,5 @@
 import type { FoodCategory } from '../../foods/food.types';
-import { createWordSet, splitList } from '../../search/wordList';
+import { createWordSet } from '../../search/wordList';
 
 /** Kinds of main dish that are named after their main ingredient, as in "tinda sabzi". */
 export const PREPARATION_WORDS = createWordSet(`
@@ -27,6 +27,11 @@ export const FILLED_DISH_WORDS = createWordSet(
   'roll, wrap, frankie, sandwich, sub, burger, pizza, shake, smoothie',
 );
 
+/** After a vegetable or a meat, these name one dish even though the table reads that word as a curry. */
+export const DERIVED_DISH_WORDS = createWordSet(
+  'biryani, pulao, kofta, cutlet, pakora, soup, halwa, juice, chip',
+);
+
 /** Dish types that are named after two ingredients at once, as in "potato and peas curry". */
 export const MIXED_DISH_WORDS = createWordSet(`
   sandwich, curry, sabzi, sabji, poriyal, soup, salad, pizza, pasta, omelette, juice, uttapam, raita, pulao
@@ -37,10 +42,19 @@ export const STAPLE_WORDS = createWordSet(
   'roti, chapati, phulka, rice, chawal, bhat, bhaat, idli, dosa, puri, paratha, naan',
 );
 
-export const PROTEIN_WORDS = createWordSet(`
-  chicken, murgh, mutton, gosht, lamb, keema, beef, pork, fish, prawn, crab, egg, anda, paneer, tofu,
-  soya, mushroom
-`);
+export const MEAT_WORDS = createWordSet(
+  'chicken, murgh, mutton, gosht, lamb, keema, meat, beef, pork, fish, prawn, crab',
+);
+
+export const PROTEIN_WORDS = new Set([
+  ...MEAT_WORDS,
+  'egg',
+  'anda',
+  'paneer',
+  'tofu',
+  'soya',
+  'mushroom',
+]);
 
 /** Foods that also begin dish names, although the table reads the bare word as a finished dish. */
 export const INGREDIENT_WORDS = createWordSet(`
@@ -60,6 +74,11 @@ export const PIECE_NAMES = createWordSet(`
   egg, anda, ande, whole egg, chicken, chicken piece, leg piece, chicken leg, mutton, mutton piece, fish, fish piece
 `);
 
+/** Names of a whole category, which often introduce the actual food. */
+export const HEADING_WORDS = createWordSet(
+  'sabzi, sabji, curry, fruit, dry fruit, nut, mithai, sweet, sweets',
+);
+
 export const SET_MEAL_WORDS = createWordSet('thali, meals, sadya');
 
 /** Dishes that menus offer with a choice of main ingredient. */
@@ -71,12 +90,16 @@ export const MENU_CATEGORIES: FoodCategory[] = [
   'alcohol',
 ];
 
-/** Foods whose names are also ordinary words, as in "what is the date". */
+/** Foods whose names are more often ordinary words, as in "what is the date". */
 export const AMBIGUOUS_WORDS = createWordSet(`
-  date, roll, wrap, toast, chip, jam, mint, nut, orange, apple, water, oil, salt, cream, ham, chat, pan,
-  dim, dose, sweet, mixture, puff, shake, boost, sprite, slice, perk, gem, soda, bun, lime, pulse, sub,
-  fish, ice, tea, more, pal, bar, goat, rum, gin, port, cone, chop, stew, kiwi, turkey, duck
+  date, roll, wrap, chip, jam, mint, ham, chat, pan, dim, dose, sweet, mixture, puff, shake, boost,
+  slice, perk, gem, pulse, sub, pal, bar, goat, port, cone, chop, duck, batata
 `);
+
+/** Foods whose names also turn up in other talk, as in "water the plants in the garden". */
+export const OCCASIONALLY_AMBIGUOUS_WORDS = createWordSet(
+  'apple, orange, water, oil, salt, cream, fish, nut, toast, lime, kiwi',
+);
 
 /** Everyday English words that name something edible, so they are reported when the table lacks them. */
 export const EDIBLE_WORDS = createWordSet(`
@@ -86,49 +109,3 @@ export const EDIBLE_WORDS = createWordSet(`
   pepper, peppermint, pie, pigeon, powder, prune, rabbit, rib, roast, rye, sausage, seed, snail, squash,
   steak, turkey, fry, chop, dip, spread, paste, shake, roll, puff, chip, sweet, leaf
 `);
-
-const MAIN_DISHES: FoodCategory[] = ['dal', 'sabzi', 'curry', 'paneer', 'meat', 'seafood'];
-
-const CATEGORIES_BY_CLASS_WORDS: [string, FoodCategory[]][] = [
-  ['curry, gravy, masala, sabzi, sabji, subzi, bhaji, vegetable, shaak', MAIN_DISHES],
-  ['bread, flatbread, roti, chapati', ['bread']],
-  ['biscuit, cookie, chip, noodle, chocolate, namkeen, cereal', ['packaged']],
-  ['noodle, pasta', ['indoChinese', 'western']],
-  ['gravy', ['indoChinese', 'chicken', ...MAIN_DISHES]],
-  ['rice', ['rice']],
-  ['dal, lentil, bean', ['dal']],
-  ['fruit', ['fruit']],
-  ['nut, seed', ['nut']],
-  ['fish', ['seafood']],
-  ['meat', ['meat', 'chicken']],
-  ['sweet, sweets, mithai', ['sweet']],
-  ['chaat', ['streetFood']],
-  ['juice, soda, sharbat', ['drink']],
-  ['powder, shake, protein', ['supplement']],
-];
-
-/** Words that only restate the category of the food before them, as in "naan bread". */
-export function isClassWord(word: string, category: FoodCategory): boolean {
-  return CATEGORIES_BY_CLASS_WORDS.some(
-    ([words, categories]) => categories.includes(category) && splitList(words).includes(word),
-  );
-}
-
-const WORDS_BY_ADDITIVE = {
-  sugar: createWordSet(
-    'sugar, suger, chini, cheeni, shakkar, shakar, sakkarai, sakkare, sakhar, panchasara, chakkera, khand',
-  ),
-  milk: createWordSet('milk, doodh, dudh, paal'),
-  fat: createWordSet('oil, tel, ghee, ghi, butter, makhan, makkhan'),
-  other: createWordSet(
-    'salt, namak, cheese, cream, malai, mayo, onion, pyaz, garlic, ice, egg, yolk, masala, aloo, potato',
-  ),
-};
-
-/** Something that a dish can be made with or without. */
-export type Additive = keyof typeof WORDS_BY_ADDITIVE;
-
-export function findAdditive(word: string): Additive | undefined {
-  const additives = Object.keys(WORDS_BY_ADDITIVE) as Additive[];
-  return additives.find(additive => WORDS_BY_ADDITIVE[additive].has(word));
-}

@@ -16,14 +16,14 @@ const DESCRIPTORS = `
   optional, garnish, garnishing, tempering, for tadka, for frying, for cooking, marination, swadanusar, swad anusar, as per taste, to taste, in water, as needed, as required,
   less sugar, low sugar, less sweet, less salt, low salt, less spicy, kam chini, kam cheeni, chini kam,
   cheeni kam, kam namak, kam meetha, kam meethi, garam, garma, garmagaram, thanda, thandi, taza, taaza,
-  sada, sadi, saada, saadi, teekha, teekhi, bheege, bhige, bhigoye, patli, patla, hua, hui, hue, huye,
-  sirf, bas, bus, hi, bhi, sa, si, se, kuch, kuchh, lagbhag, kareeb, karib, bhar, bharke, bahut, bohot,
+  sada, sadi, saada, saadi, teekha, teekhi, bheege, bhige, bhigoye, patli, patla, lagi, laga, lage, lagake, dalke, daalke, hua, hui, hue, huye,
+  sirf, bas, bus, hi, bhi, sa, si, se, ta, kuch, kuchh, lagbhag, kareeb, karib, bhar, bharke, bahut, bohot,
   mast, punjabi, gujarati, bengali, kerala, andhra, goan, maharashtrian, rajasthani, hyderabadi, mumbai,
   delhi, kolkata, lucknowi, indori, udupi, south, north, indian, chinese, italian, street, roadside,
   amul, nandini, mother dairy, aavin, britannia, nestle, haldiram, haldirams, bikaji, mtr, kelloggs,
   saffola, quaker, patanjali, aashirvaad, sunfeast, parle, cadbury, tropicana, epigamia, muscleblaze,
   pintola, kissan, dabur, tata, lipton, dominos, mcdonalds, mcd, kfc, subway, starbucks, ccd,
-  pizza hut, burger king, हुआ, हुई, हुए`;
+  pizza hut, taco bell, burger king, हुआ, हुई, हुए`;
 
 const EATING_WORDS = `
   had, hv, hd, have, has, having, ate, eat, eats, eaten, eating, drank, drink, drunk, drinking, took, take,
@@ -36,17 +36,17 @@ const EATING_WORDS = `
   piya, pi, pee, piyi, piye, peeya, liya, li, liye, lia, banaya, banayi, banai, bana, bani, mangaya,
   khalla, khalli, khalle, ghetla, ghetli, pyaylo, khadhu, khadhi, khadha, khadhe, pidhu, pidhi, peeti,
   khelam, kheyechi, kheyechhi, saapten, sapten, saptten, saapitten, sappitten, kudichen, tinnanu, thinnanu,
-  tinna, thinna, tagenu, taganu, thaaganu, thinde, kudide, kazhichu, kudichu,
+  tinna, thinna, tagenu, taganu, thaaganu, thinde, tinde, kudide, kazhichu, kudichu,
   खाई, खाए, खाईं, खायीं, लिए, बनाई, খেয়েছি, சாப்பிட்டேன், குடித்தேன், తాగాను, കഴിച്ചു, കുടിച്ചു, ತಿಂದೆ`;
 
 const GRAMMAR_WORDS = `
   i, im, ive, id, ill, we, weve, me, myself, us, he, she, they, you, it, its, them, there, theres, here, is,
   was, were, are, been, being, did, does, will, would, could, should, will be, would be, should be, to be,
-  must be, might be, ill be, can i, can you, can we, i can, i do, do i, do you, to do, i sat, for, in, on, to,
+  must be, might be, ill be, can i, can you, can we, i can, i do, do i, do you, i sat, for, in, on, to,
   from, by, as, into, onto, off, up, out, till, until, since, while, when, which, what, whats, how, if,
   after, before, during, between, per, please, pls, plz, thanks, thank, ok, okay, yes, yeah, hey, hello,
   um, umm, uh, hmm, oh, well, actually, basically, honestly, sorry, lol, haha, oops, bro, yaar, bhai, ji,
-  think, guess, mean, again, still, already, finally, all, nothing, nothing but, nothing except, else,
+  usually, normally, generally, mostly, always, think, guess, mean, again, still, already, finally, all, nothing, nothing but, nothing except, else,
   thats, etc, along, together, instead, not sure, no idea, dont know, not only, not much, once,
   maine, mene, mai, main, hum, humne, hamne, mujhe, mera, meri, mere, apna, ne, ko, mein, pe, par, tha, thi,
   hai, hain, hu, hoon, toh, ho, gaya, gayi, kiya, kar, karo, raha, rahi, ke liye, ke baad, baad, pehle, abhi,
@@ -61,7 +61,7 @@ const CONTEXT_WORDS = `
   second, morning, mrng, noon, afternoon, evening, eve, evng, night, nite, midnight, mid, midday, bedtime, bed,
   daily, weekend, monday, tuesday, wednesday, thursday, friday, saturday, sunday, pre, post, workout,
   preworkout, postworkout, gym, yoga, walk, run, office, work, desk, meeting, canteen, cafeteria, mess, hostel,
-  pg, college, school, cafe, stall, shop, tapri, thela, mall, movie, train, flight, temple, party, wedding,
+  pg, college, school, cafe, stall, shop, tapri, thela, thele, dukaan, pub, mall, movie, train, flight, temple, party, wedding,
   birthday, bday, diwali, holi, eid, navratri, iftar, sehri, vrat, upvas, fast, fasting, prasad, puja, pooja, cheat,
   diet, hungry, empty stomach, mom, moms, mum, mums, mummy, mummys, maa, amma, ammas, aai, mother, mothers,
   dad, papa, wife, wifes, husband, sister, brother, dadi, nani, grandma, aunty, friend, colleague, family, team,
@@ -81,7 +81,7 @@ const COUNTED_WORDS = `
 
 export const FILLER_WORDS: KeywordEntries = [
   [{ kind: 'filler', role: 'descriptor' }, DESCRIPTORS],
-  [{ kind: 'filler', role: 'of' }, 'of, out of'],
+  [{ kind: 'filler', role: 'of' }, 'of, out of, types of, kinds of'],
   [{ kind: 'filler', role: 'eating' }, EATING_WORDS],
   [{ kind: 'filler', role: 'grammar' }, GRAMMAR_WORDS],
   [{ kind: 'filler', role: 'context' }, CONTEXT_WORDS],

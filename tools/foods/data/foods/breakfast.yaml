@@ -369,7 +369,7 @@
       recipe: rolled_oats 36, milk 190
       raw: rolled_oats
     oats_with_water:
-      aliases: plain oats, oats without milk, oats in water
+      aliases: plain oats, oats without milk, oats in water, oats made with water, oats cooked in water
       cuisine: foreign
       recipe: rolled_oats 40
       raw: rolled_oats

@@ -154,7 +154,7 @@
       cuisine: east
       recipe: dried_peas 36, potato 12, masala 25, mustard_oil 4
     usal:
-      aliases: matki usal, sprouts curry, moong usal, उसळ, usli, husali
+      aliases: matki usal, sprouts curry, moong usal, उसळ, usli, husali, misal pav without pav
       cuisine: west
       recipe: moth_beans 33, coconut_masala 25, oil 5
     ragda:

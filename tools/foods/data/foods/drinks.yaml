@@ -23,7 +23,7 @@
       portions: cup 80, glass 100
       recipe: milk 40, sugar 6, black_tea 35
     jaggery_tea:
-      aliases: gur ki chai, gud wali chai
+      aliases: gur ki chai, gud wali chai, tea with jaggery
       recipe: milk 75, jaggery 9, black_tea 68
     irani_chai:
       aliases: doodh patti, kulhad chai, tandoori chai
@@ -352,7 +352,7 @@
       recipe: lemon_juice 15
       density: 1
     honey_lemon_water:
-      aliases: honey water, water with honey, water with lemon and honey
+      aliases: honey water, water with honey, water with lemon and honey, water with lemon honey
       portions: glass 250
       recipe: lemon_juice 12, honey 10
       density: 1

@@ -11,7 +11,7 @@
   portions: piece 50
   foods:
     boiled_egg:
-      aliases: egg, anda, ande, whole egg, hard boiled egg, ubla anda, muttai, mutta, dim, guddu, अंडा, अंडे, उबला अंडा
+      aliases: egg, anda, ande, whole egg, hard boiled egg, ubla anda, muttai, mutta, dim, guddu, अंडा, अंडे, उबला अंडा, half boiled egg, soft boiled egg
       popularity: 3
       usda: 01129
       contains: egg
@@ -32,7 +32,7 @@
   portions: piece 33
   foods:
     egg_white:
-      aliases: egg whites, boiled egg white, boiled egg whites, ande ki safedi, whites
+      aliases: egg whites, boiled egg white, boiled egg whites, ande ki safedi, whites, egg without yolk
       popularity: 3
       serving: 2
       usda: 01124
@@ -72,6 +72,7 @@
       portions: serving 130, piece 65
       recipe: raw_egg 100, cheese 20, onion 12, butter 6
     egg_white_omelette:
+      aliases: omelette without yolk
       popularity: 2
       portions: serving 115, piece 38
       recipe: egg_white 100, onion 15, tomato 10, oil 3

@@ -62,7 +62,7 @@
       recipe: raw_prawns 78, coconut_masala 45, oil 6
       raw: raw_prawns
     chingri_malai_curry:
-      aliases: prawn malai curry
+      aliases: prawn malai curry, chingri malaikari
       cuisine: east
       portions: katori 150, piece 50
       recipe: raw_prawns 72, coconut_milk 48, onion 15, mustard_oil 7, sugar 1

@@ -132,7 +132,7 @@
       recipe: pav 80, butter 10, bhaji_for_pav 220, onion 10
     bhaji_for_pav:
       name: Pav bhaji without pav
-      aliases: bhaji
+      aliases: bhaji, pav bhaji without pav
       cuisine: west
       portions: katori 150
       recipe: potato 55, vegetables 30, capsicum 10, masala 45, butter 8
@@ -279,7 +279,7 @@
       serving: 4
       recipe: hung_curd 20, paneer 7, breadcrumbs 5, frying_oil 3
     tandoori_soya_chaap:
-      aliases: malai chaap, malai soya chaap
+      aliases: malai chaap, malai soya chaap, tandoori chaap
       cuisine: north
       portions: plate 200, piece 35
       recipe: soya_chunks 32, maida 26, marinade 35, cream 15, oil 10

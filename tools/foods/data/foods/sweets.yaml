@@ -460,7 +460,7 @@
       recipe: full_cream_milk 110, jaggery 15
       density: 1.05
     aamras:
-      aliases: aam ras, mango pulp, आमरस
+      aliases: aam ras, mango pulp, आमरस, keri no ras
       popularity: 2
       cuisine: west
       portions: katori 155
