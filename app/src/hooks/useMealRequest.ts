@@ -6,7 +6,7 @@ import { useRequest } from './useRequest';
 /** Resolves to a message for users when the response holds no food. */
 type FindFoods = (signal: AbortSignal) => Promise<string | undefined>;
 
-export interface MealRequest {
+interface MealRequest {
   isBusy: boolean;
   errorMessage: string | undefined;
   sendRequest: (findFoods: FindFoods) => Promise<void>;

@@ -1,6 +1,6 @@
 import type { Nutrients } from '../schemas/meal.schemas';
 
-export interface NutrientSum {
+interface NutrientSum {
   /** `null` when every part's value is unknown. */
   value: number | null;
   /** False when some part's value is unknown, which makes `value` a lower bound. */

@@ -5,7 +5,7 @@ import type { LocalDate } from '../schemas/common.schemas';
 import type { MealData } from '../schemas/meal.schemas';
 import { getMealType } from './mealType';
 
-export type MealTime = Pick<MealData, 'date' | 'eatenAt'>;
+type MealTime = Pick<MealData, 'date' | 'eatenAt'>;
 export type MealSlot = MealTime & Pick<MealData, 'type'>;
 
 export interface DiaryClock {

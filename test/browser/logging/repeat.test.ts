@@ -94,6 +94,16 @@ describe('repeating', () => {
     await expect(phone.getText('No meals yet today')).toBeVisible();
   });
 
+  test('an invalid quantity leaves a recent food at its last portion', async () => {
+    const { phone } = await openWithHistory();
+    await phone.getButton('Type').click();
+    await phone.getButton(/^Add Idli/).click();
+    await getField(phone, 'Quantity of Idli').fill('4');
+    await getField(phone, 'Quantity of Idli').fill('40');
+    await expect(phone.getText('Quantity must be between')).toBeVisible();
+    await expect(phone.getText('5 pieces')).toBeVisible();
+  });
+
   test("a past day's meals are copied to today", async () => {
     const { phone, user } = await openWithHistory();
     await openYesterday(phone);

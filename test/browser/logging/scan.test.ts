@@ -95,6 +95,18 @@ describe('without a result', () => {
     await expect(phone.getButton('Review')).toBeVisible();
   });
 
+  test('a failed photo is analysed again after a reconnection', async () => {
+    const { phone, page } = await openSignedIn();
+    await page.route(ANALYSE_URL, route => route.abort());
+    await scanPhoto(phone);
+    await phone.getButton('Keep for later').click();
+    await phone.setOffline(true);
+    await phone.getText('Waiting for a connection').waitFor();
+    await stubAnalysis(page);
+    await phone.setOffline(false);
+    await expect(phone.getButton('Review')).toBeVisible();
+  });
+
   test('30 seconds without an answer fail the scan, and a retry opens Review', async () => {
     const { phone, page } = await openSignedIn();
     await page.route(ANALYSE_URL, () => {});

@@ -61,8 +61,9 @@ describe('typing a meal', () => {
   test('offline, free text is refused and the food list still logs', async () => {
     const { phone, user } = await openSignedIn();
     await phone.setOffline(true);
-    await typeMeal(phone, '4 idli');
-    await expect(phone.page.getByRole('alert')).toContainText('needs a connection');
+    await phone.getButton('Type').click();
+    await getMealField(phone).fill('4 idli');
+    await expect(phone.getText('Reading a typed meal needs a connection')).toBeVisible();
     await phone.getButton(/^Add Idli, 4 pieces/).click();
     await phone.setOffline(false);
     await expectServerMeals(user).toMatchObject([{ items: [{ foodId: 'idli', qty: 4 }] }]);

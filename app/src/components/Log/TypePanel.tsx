@@ -109,11 +109,13 @@ export function TypePanel({ date, typedMeal, autoSavedMeal }: TypePanelProps): R
       />
       {hasText ? (
         <>
-          <Button
-            label={quickAdd ? `Quick add ${formatKcal(quickAdd.kcal)}` : 'Review meal'}
-            isBusy={typedMeal.isBusy}
-            onPress={submitText}
-          />
+          {(isOnline || quickAdd) && (
+            <Button
+              label={quickAdd ? `Quick add ${formatKcal(quickAdd.kcal)}` : 'Review meal'}
+              isBusy={typedMeal.isBusy}
+              onPress={submitText}
+            />
+          )}
           {!quickAdd && (
             <FoodSuggestions
               text={text}

@@ -1,32 +1,17 @@
 import { type MealType, mealTypeSchema } from '@katori/core/schemas/common.schemas';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { spacing } from '../../constants/layout';
 import { MEAL_TYPES } from '../../constants/mealTypes';
-import { Chip } from '../Chip';
-import { Row } from '../Row';
+import { ChipGroup } from './ChipGroup';
 
 interface MealTypeChipsProps {
   value: MealType;
   onChange: (type: MealType) => void;
 }
 
+const OPTIONS = mealTypeSchema.options.map(value => ({ value, label: MEAL_TYPES[value].label }));
+
 export function MealTypeChips({ value, onChange }: MealTypeChipsProps): ReactElement {
   return (
-    <Row role="radiogroup" aria-label="Meal type" gap="xs" wrap>
-      {mealTypeSchema.options.map(type => (
-        <Chip
-          key={type}
-          label={MEAL_TYPES[type].label}
-          isSelected={type === value}
-          onPress={() => onChange(type)}
-          style={styles.chip}
-        />
-      ))}
-    </Row>
+    <ChipGroup label="Meal type" options={OPTIONS} selectedValue={value} onChange={onChange} />
   );
 }
-
-const styles = StyleSheet.create({
-  chip: { flexGrow: 1, paddingHorizontal: spacing.sm },
-});

@@ -13,20 +13,29 @@ interface PhotoFrameProps {
   meal: PhotoOwner;
   /** Width divided by height. The photo is cropped about its centre; omit this to show all of it. */
   aspectRatio?: number;
+  /** The frame grows, up to a limit, to show this fraction of the photo's height. */
+  visibleHeightFraction?: number;
   kcalLabel?: string;
   /** Laid over the whole photo, including any part that is cropped. */
   children?: ReactNode;
 }
 
+const MIN_GROWN_ASPECT_RATIO = 1.25;
+
 export function PhotoFrame({
   meal,
-  aspectRatio,
+  aspectRatio = 0,
+  visibleHeightFraction = 0,
   kcalLabel,
   children,
 }: PhotoFrameProps): ReactElement {
   const { uri, hasError } = useMealPhoto(meal);
   const [photoAspectRatio, setPhotoAspectRatio] = useState(1);
-  const frameAspectRatio = Math.max(aspectRatio ?? 0, photoAspectRatio);
+  const grownAspectRatio = Math.max(
+    photoAspectRatio / visibleHeightFraction,
+    MIN_GROWN_ASPECT_RATIO,
+  );
+  const frameAspectRatio = Math.max(Math.min(aspectRatio, grownAspectRatio), photoAspectRatio);
 
   useEffect(() => {
     if (uri !== undefined) {

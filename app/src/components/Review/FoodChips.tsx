@@ -1,6 +1,6 @@
 import { getFoodKey } from '@katori/core/meals/mealHistory';
 import type { FoodAmount } from '@katori/core/schemas/meal.schemas';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../constants/layout';
 import { AppText } from '../AppText';
@@ -14,9 +14,8 @@ interface FoodChipsProps {
   actionLabel: string;
   icon?: IconName;
   /** The parent's horizontal padding, through which the chips scroll. */
-  inset: number;
+  inset?: number;
   onSelect: (amount: FoodAmount) => void;
-  children?: ReactNode;
 }
 
 export function FoodChips({
@@ -24,9 +23,8 @@ export function FoodChips({
   amounts,
   actionLabel,
   icon,
-  inset,
+  inset = 0,
   onSelect,
-  children,
 }: FoodChipsProps): ReactElement {
   return (
     <ScrollView
@@ -48,7 +46,6 @@ export function FoodChips({
           onPress={() => onSelect(amount)}
         />
       ))}
-      {children}
     </ScrollView>
   );
 }

@@ -3,9 +3,12 @@ import { findFood, getFood } from '@katori/core/foods/foodTable';
 import { keepAmount, swapFood } from '@katori/core/meals/swapFood';
 import type { DetectedItem } from '@katori/core/schemas/analysis.schemas';
 import type { ReactElement } from 'react';
-import { spacing } from '../../constants/layout';
+import { StyleSheet } from 'react-native';
+import { colors } from '../../constants/colors';
+import { radii, spacing } from '../../constants/layout';
 import { useProfile } from '../../hooks/useProfile';
-import { Chip } from '../Chip';
+import { IconButton } from '../IconButton';
+import { Row } from '../Row';
 import { FoodChips } from './FoodChips';
 
 interface ItemAlternativesProps {
@@ -24,15 +27,26 @@ export function ItemAlternatives({
   const variants = Object.values(findFood(item.foodId ?? '')?.variantIds ?? {})
     .filter(id => ![item, ...item.alternatives].some(({ foodId }) => foodId === id))
     .map(id => createFoodAmount(getFood(id), undefined, portionSizes));
+  const amounts = [...item.alternatives, ...variants];
   return (
-    <FoodChips
-      caption="Or is it"
-      amounts={[...item.alternatives, ...variants]}
-      actionLabel="Change to"
-      inset={spacing.md}
-      onSelect={alternative => onChange(swapFood(item, keepAmount(item, alternative)))}
-    >
-      <Chip label="Something else" icon="magnify" onPress={onSearch} />
-    </FoodChips>
+    <Row gap="xs" style={styles.row}>
+      <FoodChips
+        caption={amounts.length > 0 ? 'Or is it' : 'Something else?'}
+        amounts={amounts}
+        actionLabel="Change to"
+        onSelect={alternative => onChange(swapFood(item, keepAmount(item, alternative)))}
+      />
+      <IconButton
+        icon="magnify"
+        label="Search for another food"
+        onPress={onSearch}
+        style={styles.search}
+      />
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { marginVertical: spacing.xxs },
+  search: { borderRadius: radii.pill, backgroundColor: colors.primarySurface },
+});

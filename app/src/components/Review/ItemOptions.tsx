@@ -1,4 +1,4 @@
-import type { Unit } from '@katori/core/foods/food.types';
+import type { Food, Unit } from '@katori/core/foods/food.types';
 import { getFoodUnits } from '@katori/core/foods/portions';
 import { hasOilLevels } from '@katori/core/foods/recipes';
 import {
@@ -16,10 +16,9 @@ import { useFindFood } from '../../hooks/useFindFood';
 import { useProfile } from '../../hooks/useProfile';
 import type { Option } from '../../types/option.types';
 import { AppText } from '../AppText';
-import { Chip } from '../Chip';
 import { Column } from '../Column';
+import { ChipGroup } from '../Meal/ChipGroup';
 import { Row } from '../Row';
-import { SegmentedControl } from '../SegmentedControl';
 import { TextField } from '../TextField';
 import { FoodFacts } from './FoodFacts';
 
@@ -35,11 +34,15 @@ const OIL_OPTIONS: Option<OilLevel>[] = [
   { value: 'restaurant', label: 'Restaurant' },
 ];
 
+function getUnitOptions(food: Food): Option<Unit>[] {
+  const units = new Set<Unit>([...getFoodUnits(food), 'portion']);
+  return [...units].map(value => ({ value, label: value === 'portion' ? 'grams' : value }));
+}
+
 export function ItemOptions({ editor }: { editor: AmountEditor }): ReactElement {
   const { amount, changeAmount } = editor;
   const { portionSizes } = useProfile();
   const food = useFindFood()(amount.foodId);
-  const units = new Set<Unit>(food ? [...getFoodUnits(food), 'portion'] : []);
 
   return (
     <Column gap="xs">
@@ -47,17 +50,12 @@ export function ItemOptions({ editor }: { editor: AmountEditor }): ReactElement 
         Amount
       </AppText>
       <Row gap="xs">
-        <Row role="radiogroup" aria-label="Amount" gap="xs">
-          {QUANTITY_OPTIONS.map(({ value, label }) => (
-            <Chip
-              key={label}
-              label={label}
-              isSelected={value === amount.qty}
-              disabled={value > getMaxQuantity(amount)}
-              onPress={() => changeAmount(changeQuantity(amount, value))}
-            />
-          ))}
-        </Row>
+        <ChipGroup
+          label="Amount"
+          options={QUANTITY_OPTIONS.filter(({ value }) => value <= getMaxQuantity(amount))}
+          selectedValue={amount.qty}
+          onChange={qty => changeAmount(changeQuantity(amount, qty))}
+        />
         {amount.grams !== null && (
           <TextField
             label={`Weight of ${amount.name}`}
@@ -69,27 +67,22 @@ export function ItemOptions({ editor }: { editor: AmountEditor }): ReactElement 
         )}
       </Row>
       {food && (
-        <Row role="radiogroup" aria-label="Unit" gap="xxs" wrap>
-          {[...units].map(unit => (
-            <Chip
-              key={unit}
-              label={unit === 'portion' ? 'grams' : unit}
-              style={styles.unit}
-              isSelected={unit === amount.unit}
-              onPress={() => changeAmount(changeUnit(amount, food, unit, portionSizes))}
-            />
-          ))}
-        </Row>
+        <ChipGroup
+          label="Unit"
+          options={getUnitOptions(food)}
+          selectedValue={amount.unit}
+          onChange={unit => changeAmount(changeUnit(amount, food, unit, portionSizes))}
+        />
       )}
       {food && hasOilLevels(food) && (
         <>
           <AppText variant="label" style={styles.label}>
             Oil and ghee
           </AppText>
-          <SegmentedControl
+          <ChipGroup
             label="Oil and ghee"
             options={OIL_OPTIONS}
-            value={amount.oilLevel ?? 'usual'}
+            selectedValue={amount.oilLevel ?? 'usual'}
             onChange={oilLevel => changeAmount(changeOilLevel(amount, food, oilLevel))}
           />
         </>
@@ -100,6 +93,5 @@ export function ItemOptions({ editor }: { editor: AmountEditor }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  unit: { flexGrow: 1, paddingHorizontal: spacing.xs },
   label: { marginTop: spacing.xs },
 });

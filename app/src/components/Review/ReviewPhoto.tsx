@@ -27,9 +27,18 @@ interface ReviewPhotoProps {
 }
 
 const COLLAPSED_ASPECT_RATIO = 2.1;
+const MARKER_MARGIN_FRACTION = 0.12;
 
 function getMarkerPosition({ x, y, width, height }: Region): ViewStyle {
   return { left: `${(x + width / 2) * 100}%`, top: `${(y + height / 2) * 100}%` };
+}
+
+/** Returns the fraction of the photo's height, about its centre, that contains every marker. */
+function getMarkedHeightFraction(items: DetectedItem[]): number {
+  const offsets = items
+    .flatMap(item => item.region ?? [])
+    .map(({ y, height }) => Math.abs(y + height / 2 - 0.5));
+  return 2 * (Math.max(0, ...offsets) + MARKER_MARGIN_FRACTION);
 }
 
 /** The photo with numbered markers. It unfolds to its full height for tapping a missed food. */
@@ -80,6 +89,7 @@ export function ReviewPhoto({ review, markedItems }: ReviewPhotoProps): ReactEle
         <PhotoFrame
           meal={review.draft}
           aspectRatio={isExpanded ? undefined : COLLAPSED_ASPECT_RATIO}
+          visibleHeightFraction={getMarkedHeightFraction(markedItems)}
           kcalLabel={formatTotalKcal(items)}
         >
           {/* Pointing needs sight; screen reader users add a food by name. */}
