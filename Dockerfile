@@ -21,4 +21,4 @@ USER node
 EXPOSE 3000
 HEALTHCHECK --start-period=5m \
     CMD ["node", "-e", "fetch('http://127.0.0.1:3000/health').then(response => process.exit(response.ok ? 0 : 1))"]
-CMD ["node", "--import", "tsx", "server/src/main.ts"]
+CMD ["sh", "server/run-node.sh", "server/src/main.ts"]

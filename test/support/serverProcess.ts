@@ -1,17 +1,24 @@
-import { fork } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
 import type { ModelName } from './testServer';
+
+const PROJECT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 
 /** Starts the server in a child process, for tests that kill it and benchmarks that measure it. */
 export async function startServerProcess(
   variables: Record<string, string>,
   models: ModelName[] = [],
 ) {
-  const child = fork(new URL('./serverProcessMain.ts', import.meta.url), models, {
-    execArgv: ['--import', 'tsx'],
-    env: { ...process.env, ...variables },
-    stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
-  });
+  const child = spawn(
+    'sh',
+    ['server/run-node.sh', 'test/support/serverProcessMain.ts', ...models],
+    {
+      cwd: PROJECT_DIRECTORY,
+      env: { ...process.env, ...variables },
+      stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+    },
+  );
   const exited = once(child, 'exit');
 
   async function receiveMessage() {

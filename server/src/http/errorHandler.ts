@@ -18,7 +18,7 @@ function convertToHttpError(error: FastifyError): HttpError {
       DATABASE_RETRY_SECONDS,
     );
   }
-  // Every foreign key references accounts, so the account was deleted during the request.
+  // Every foreign key leads to accounts, so the account was deleted during the request.
   if (isForeignKeyViolation(error)) {
     return createInvalidSessionError();
   }

@@ -1,12 +1,14 @@
 import { setTimeout } from 'node:timers/promises';
-import { beforeEach, expect, onTestFinished, test } from 'vitest';
+import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { startMailSink } from '../../../dev/mailSink';
 import { loadConfig } from '../../../server/src/config';
+import { FilePhotoStore } from '../../../server/src/photos/FilePhotoStore';
 import { runServer, type ServerParts } from '../../../server/src/runServer';
 import { createApiClient, signUpAccount } from '../../support/apiClient';
 import { startServerProcess } from '../../support/serverProcess';
-import { createTestEnvironment } from '../../support/testServer';
+import { createTestEnvironment, getModelSources } from '../../support/testServer';
 import { startDatabaseProxy } from '../support/databaseProxy';
+import { createScanForm } from '../support/populatedAccount';
 import { buildMealRow, pullAllRows, syncRows } from '../support/rows';
 
 const POLL_OPTIONS = { timeout: 60_000 };
@@ -85,6 +87,22 @@ test('a code requested while SMTP is down is reported as delayed and sent once S
   await expect.poll(() => mailSink.messages, POLL_OPTIONS).toHaveLength(1);
   const code = mailSink.messages[0]!.subject.slice(0, 6);
   expect((await client.post('/auth/code/sign-in', { email, code })).status).toBe(200);
+});
+
+test('a scan gets 507 while the photo disk is full, and the same scan succeeds afterwards', async () => {
+  const photoStore = new FilePhotoStore(variables.PHOTO_DIRECTORY!);
+  vi.spyOn(photoStore, 'writePhoto').mockRejectedValueOnce(
+    new Error('ENOSPC: no space left on device'),
+  );
+  const replica = await startReplica({}, { photoStore, ...getModelSources(['photo']) });
+  onTestFinished(replica.close);
+  const user = await signUpAccount(replica.url);
+  const form = await createScanForm();
+
+  const response = await user.post('/meals/analyse', form);
+  expect(response).toMatchObject({ status: 507, body: { code: 'photo_storage_unavailable' } });
+  const { photoKey } = (await user.post('/meals/analyse', form)).body;
+  expect((await user.get(`/photos/${photoKey}`)).status).toBe(200);
 });
 
 test('shutdown waits for a request in progress, and not for its idle connection', async () => {
