@@ -1,6 +1,7 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { countDaysBetween } from '../days/localDate';
 import { sumMeals } from '../nutrition/totals';
+import type { LocalDate } from '../schemas/common.schemas';
 import type { FoodAmount, Meal } from '../schemas/meal.schemas';
 import type { MealSlot } from './mealTime';
 import { QUICK_ADD_NAME } from './quickAdd';
@@ -12,7 +13,6 @@ const RECENCY_HALF_LIFE_DAYS = 10;
 const SAME_SLOT_WEIGHT = 4;
 const SAME_SLOT_MILLISECONDS = millisecondsInHour;
 const MIN_USUAL_DAY_COUNT = 2;
-const MIN_REPLACING_KCAL_SHARE = 0.5;
 
 interface Occurrence<Value> {
   key: string;
@@ -46,12 +46,20 @@ function isInSlot(meal: Meal, slot: MealSlot): boolean {
   return meal.type === slot.type || clockDistance <= SAME_SLOT_MILLISECONDS;
 }
 
-/** Another lunch replaces the usual one, but an early tea does not replace breakfast. */
-function isReplaced(usualMeal: Meal, loggedMeals: Meal[]): boolean {
-  const loggedKcal = sumMeals(loggedMeals.filter(meal => meal.type === usualMeal.type)).kcal;
-  return (
-    usualMeal.type !== 'snack' && loggedKcal > sumMeals([usualMeal]).kcal * MIN_REPLACING_KCAL_SHARE
-  );
+/**
+ * Compares `date` with the day on which `usualMeal` was last eaten. Another lunch replaces the usual
+ * one, while an early tea does not replace breakfast, nor a first coffee the second.
+ */
+function isStillExpected(usualMeal: Meal, meals: Meal[], date: LocalDate): boolean {
+  const getDayMeals = (day: LocalDate) => meals.filter(meal => meal.date === day);
+  const countRepeats = (day: LocalDate) =>
+    getDayMeals(day).filter(meal => getMealKey(meal) === getMealKey(usualMeal)).length;
+  const sumTypeKcal = (day: LocalDate) =>
+    sumMeals(getDayMeals(day).filter(meal => meal.type === usualMeal.type)).kcal;
+
+  const remainingKcal = sumTypeKcal(usualMeal.date) - sumTypeKcal(date);
+  const isReplaced = usualMeal.type !== 'snack' && remainingKcal < sumMeals([usualMeal]).kcal / 2;
+  return !isReplaced && countRepeats(date) < countRepeats(usualMeal.date);
 }
 
 /** Groups `occurrences` by key, and ranks the groups by frequency, recency and time of day. */
@@ -88,11 +96,15 @@ export function getRecentFoods(meals: Meal[], slot: MealSlot): FoodAmount[] {
  */
 export function getUsualMeals(meals: Meal[], slot: MealSlot): Meal[] {
   const occurrences = meals
-    .filter(meal => isInSlot(meal, slot) && meal.items.every(isNamed))
+    .filter(meal => isInSlot(meal, slot) && meal.date !== slot.date && meal.items.every(isNamed))
     .map(meal => ({ key: getMealKey(meal), value: meal, meal }));
-  const loggedMeals = meals.filter(meal => meal.date === slot.date);
   return rankOccurrences(occurrences, slot)
-    .filter(({ dates }) => dates.size >= MIN_USUAL_DAY_COUNT && !dates.has(slot.date))
+    .filter(({ dates }) => dates.size >= MIN_USUAL_DAY_COUNT)
     .map(group => group.latest.value)
-    .filter(meal => !isReplaced(meal, loggedMeals));
+    .filter(usualMeal => {
+      const comparableMeals = meals.filter(
+        meal => meal.type === usualMeal.type || isInSlot(meal, slot),
+      );
+      return isStillExpected(usualMeal, comparableMeals, slot.date);
+    });
 }

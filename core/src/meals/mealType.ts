@@ -1,7 +1,7 @@
 import type { MealType } from '../schemas/common.schemas';
 
 /** A later day start means shift work. An earlier one only keeps late dinners on the same day. */
-const LATEST_DAYTIME_START_HOUR = 5;
+const LATEST_DAYTIME_START_HOUR = 7;
 
 const MEAL_END_HOURS: [MealType, number][] = [
   ['snack', 4],

@@ -57,6 +57,24 @@ describe('getUsualMeals', () => {
     expect(getUsualMeals([...breakfasts, earlyTea], breakfastSlot)).toEqual([secondBreakfast]);
   });
 
+  it('offers a mid-morning habit after the usual breakfast', () => {
+    const meals = [
+      ...['05', '06', '07'].map(day =>
+        buildMealAt(`2027-01-${day}T07:00`, 'breakfast', [poha, dal]),
+      ),
+      ...['05', '06'].map(day => buildMealAt(`2027-01-${day}T10:30`, 'breakfast', [tea])),
+    ];
+    expect(getUsualMeals(meals, buildSlot('2027-01-07T10:30', 'breakfast'))).toEqual([meals[4]]);
+  });
+
+  it('offers the second of two daily teas, and no third', () => {
+    const times = ['05T16:00', '05T18:00', '06T16:00', '06T18:00', '07T16:00', '07T18:00'];
+    const teas = times.map(time => buildMealAt(`2027-01-${time}`, 'snack', [tea]));
+    const slot = buildSlot('2027-01-07T18:00', 'snack');
+    expect(getUsualMeals(teas.slice(0, 5), slot)).toEqual([teas[3]]);
+    expect(getUsualMeals(teas, slot)).toEqual([]);
+  });
+
   it('offers a usual snack after a different snack', () => {
     const meals = [
       buildMealAt('2027-01-05T17:00', 'snack', [tea]),
