@@ -56,6 +56,8 @@ export default defineConfig(
     rules: {
       ...accessibility.configs.basic.rules,
       'react-native-a11y/has-accessibility-hint': 'off',
+      // It does not recognise `role` and `aria-label`, or the default role of our Touchable.
+      'react-native-a11y/has-valid-accessibility-descriptors': 'off',
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
       'no-console': 'error',
