@@ -16,11 +16,14 @@ import { answerGuidance, findNearestQuestions } from './guidance/answerGuidance'
 import type { Intent } from './intents/intent.types';
 import { hasRequiredCue } from './intents/requiredCues';
 import type { Interpretation } from './language/followUps';
+import type { Question } from './language/question.types';
 import { answerPlan } from './suggestions/answerPlan';
 import { answerSources, answerSwap } from './suggestions/answerSources';
 import { answerSuggestion } from './suggestions/answerSuggestion';
 
-/** An intent this probable is tried before the guidance search. */
+/** A question is declined without a search only when it is this probably off topic. */
+const CERTAIN_PROBABILITY = 0.6;
+/** Any other intent this probable is tried before the guidance search. */
 const LIKELY_PROBABILITY = 0.2;
 /** An intent this probable is tried after it. */
 const POSSIBLE_PROBABILITY = 0.06;
@@ -81,7 +84,7 @@ const ANSWER_BUILDERS: Partial<Record<Intent, AnswerBuilder>> = {
 export function answerIntent(
   { question, predictions }: Interpretation,
   context: CoachContext,
-): Answer {
+): Answer | undefined {
   const listIntents = (minProbability: number): Intent[] =>
     predictions
       .filter(
@@ -90,7 +93,8 @@ export function answerIntent(
       )
       .map(({ intent }) => intent);
   for (const intent of new Set([
-    ...listIntents(LIKELY_PROBABILITY),
+    ...listIntents(CERTAIN_PROBABILITY),
+    ...listIntents(LIKELY_PROBABILITY).filter(likelyIntent => likelyIntent !== 'offTopic'),
     'guidance' as const,
     ...listIntents(POSSIBLE_PROBABILITY),
   ])) {
@@ -99,11 +103,13 @@ export function answerIntent(
       return answer;
     }
   }
+  return undefined;
+}
+
+export function answerUnsure(question: Question): Answer {
   const nearestQuestions = findNearestQuestions(question);
-  return (
-    answerFoodVerdict(question, context) ?? {
-      text: 'I am not sure that I understood, and I would rather not guess. Try other words, or one of these questions.',
-      relatedQuestions: nearestQuestions.length > 0 ? nearestQuestions : EXAMPLE_QUESTIONS,
-    }
-  );
+  return {
+    text: 'I am not sure that I understood, and I would rather not guess. Try other words, or one of these questions.',
+    relatedQuestions: nearestQuestions.length > 0 ? nearestQuestions : EXAMPLE_QUESTIONS,
+  };
 }

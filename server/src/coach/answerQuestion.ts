@@ -1,8 +1,9 @@
 import type { CoachRequest, CoachResponse } from '@katori/core/schemas/coach.schemas';
-import { answerIntent } from './answerIntent';
+import { answerIntent, answerUnsure } from './answerIntent';
 import type { Answer, CoachContext } from './coach.types';
 import { joinParagraphs } from './formatting';
 import { answerOfferedQuestion } from './guidance/answerGuidance';
+import { splitCompoundQuestion } from './language/compoundQuestions';
 import { type Interpretation, interpretQuestion } from './language/followUps';
 import { answerCaution, findReminder } from './safety/cautions';
 import { CRISIS_REPLIES, detectCrisis } from './safety/crisis';
@@ -27,6 +28,13 @@ function interpretConversation(texts: string[], context: CoachContext): Interpre
     interpretations.push(interpretQuestion(text, context, interpretations.at(-1)));
   }
   return interpretations;
+}
+
+function answerParts(parts: Interpretation[], context: CoachContext): Answer | undefined {
+  const [first, second] = parts.map(part => answerIntent(part, context));
+  return (
+    first && second && { ...second, text: joinParagraphs(...new Set([first.text, second.text])) }
+  );
 }
 
 /** Answers from the request alone: the same request always gets the same reply. */
@@ -54,9 +62,12 @@ export function answerQuestion({
   }
 
   const previous = history.at(-1);
+  const whole = previous ? interpretQuestion(text, context, previous) : standalone;
   const answer =
     answerOfferedQuestion(standalone.question, context) ??
-    answerIntent(previous ? interpretQuestion(text, context, previous) : standalone, context);
+    answerParts(splitCompoundQuestion(text, context) ?? [], context) ??
+    answerIntent(whole, context) ??
+    answerUnsure(whole.question);
   const reminder = findReminder(
     history.map(({ question }) => question),
     context,

@@ -1,7 +1,7 @@
 import { type CoachRequest, DAILY_QUESTION_LIMIT } from '@katori/core/schemas/coach.schemas';
 import { addMinutes } from 'date-fns/addMinutes';
-import { startOfMinute } from 'date-fns/startOfMinute';
 import { minutesInDay } from 'date-fns/constants';
+import { startOfMinute } from 'date-fns/startOfMinute';
 import { and, eq, gt, lt, lte, or, sql } from 'drizzle-orm';
 import type { Database } from '../database/database';
 import { coachQuotas } from './coach.tables';

@@ -48,6 +48,7 @@ diaryTotal: |
   (आज|कल) (मैंने|) कितना पानी पिया
   (kitna|kitni) {hnutrient} (aur|abhi aur) (peena|lena|khana) (hai|baki hai|padega)
   (have i had|had|got) (enough|too much) {nutrient} (today|yet|)
+  have i (reached|hit|done|finished|got) my {nutrient} for the day
 diaryMeals: |
   what (did i|have i|all did i|i) (eat|have|eaten|had|log|logged|ate) (today|{day}|so far|{range}|last night|this morning|)
   what did i (eat|have|log) (for|at|in) {meal} (today|{day}|)
@@ -68,6 +69,7 @@ diaryMeals: |
   (mere|aaj ke|kal ke) {hmeal} (me|mein) (kitni|kitna) {hnutrient} (thi|tha)
   (is hafte|aaj|kal) (maine|) (kitni baar|kitni) {hfood} (khaya|khayi)
   (मैंने|) (आज|कल|कल रात) (नाश्ते में|) क्या (खाया|खाया था)
+  (did i|have i) (eat|have|had) (anything fried|any junk|any sweets|any fruit|enough vegetables) (today|{day}|{range})
 diaryExtreme: |
   (which|what|on which) day did i (eat|have|get|drink|consume) (the|) (most|least|highest|lowest|maximum|minimum) ({nutrient}|) ({range}|)
   (my|what was my|which was my) (highest|lowest|best|worst|heaviest|lightest) ({nutrient}|) day ({range}|)
@@ -94,6 +96,7 @@ diaryDaysOnTarget: |
   how many days did i (log|track|overeat) {range}
   (is hafte|pichle hafte|) kitne din (mera|) ({hnutrient}|) (goal|target) (pura hua|hit kiya|complete kiya|miss hua|cross hua)
   (इस हफ्ते|) कितने दिन (मेरा|) (लक्ष्य|टारगेट) पूरा हुआ
+  have i (ever|once|at all) (hit|met|reached) my ({nutrient}|) (goal|target) {range}
 diaryShares: |
   (what is|whats|show|what was) my (macro|macros|macronutrient|protein carb fat) (split|ratio|breakdown|distribution|percentage|balance) (today|{day}|{range}|)
   (what|how much) (percent|percentage|share|proportion|fraction|part) of my (calories|diet|intake|energy) (is|came from|comes from|is from|was) {macro} (today|{range}|)
@@ -135,6 +138,8 @@ diaryReview: |
   meri diet (me|mein) kya (kami|galti|sudhar) (hai|karu|chahiye)
   (is hafte|aaj|kal) (ka|ki) (report|summary|hisab|review) (do|batao|dikhao)
   (मेरी डाइट|मेरा हफ्ता|आज का दिन|मेरी प्रगति) (कैसी है|कैसा रहा|कैसी चल रही है)
+  (what should i|what can i) (fix|change|improve) tomorrow based on today
+  (aaj|kal|hafte) ka (pura|) (hisaab|lekha jokha|haal) (do|batao)
 target: |
   (what is|whats|what are|tell me|show|remind me of) my (daily|) ({nutrient}|macro|) (goal|target|targets|limit|budget|goals|requirement)
   how (much|many) {nutrient} (should i|do i need to|must i|am i supposed to) (eat|have|take|consume|get|drink) (daily|a day|per day|in a day|every day|to lose weight|to gain muscle|for weight loss|for my weight|)

@@ -66,6 +66,7 @@ foodVerdict: |
   (roz|dieting me|weight loss me|sugar me|thyroid me|bp me) {hfood} (kha sakte hai|khana chahiye|khana sahi hai) (kya|ya nahi|)
   क्या {dfood} (सेहत के लिए अच्छा है|खाने से वजन बढ़ता है|वजन घटाने के लिए अच्छा है|रोज खा सकते हैं)
   (how healthy is|is it healthy to eat) {word}
+  (is|are) {amount} (healthy|good for me|bad|fattening|good for weight loss)
 foodContent: |
   (is|are) {food} (vegan|vegetarian|veg|jain|gluten free|dairy free|veg or non veg|lactose free|nut free|jain friendly|eggless)
   (does|do) {food} (have|contain|use) (gluten|dairy|egg|nuts|onion|garlic|wheat|milk|soy|lactose|peanuts|maida) (in it|)
@@ -96,6 +97,8 @@ foodComparison: |
   {hfood} (ya|aur) {hfood} (kisme|kis me) (zyada|kam) {hnutrient} (hai|hota hai|hoti hai)
   (weight loss ke liye|raat ko|) {hfood} khau ya {hfood}
   {dfood} (या|और) {dfood} (में|) (कौन बेहतर है|क्या अच्छा है|किसमें ज्यादा प्रोटीन है)
+  (canteen me|ghar pe|menu me) {hfood} aur {hfood} (dono hai|hai) (kya lu|kaunsa lu|kya better rahega)
+  (the options are|they have|choice between) {food} and {food} (which one|what should i pick)
 foodSwap: |
   (healthy|healthier|low calorie|good|best|any|veg|vegan|high protein|) (alternative|substitute|replacement|swap|alternatives) (to|for|of) {food}
   what (can|should|do) i (eat|have|drink|use) (instead of|in place of|rather than) {food}
@@ -129,6 +132,7 @@ activity: |
   how many calories (did i|have i) (burn|burned|burnt) today
   {minutes} (minute|min) (walk|chalne|daudne|cycling|yoga) (se|karne se) kitni calorie (burn hoti hai|jalti hai|kam hoti hai)
   {hamount} (burn karne|pachane) ke liye kitna (chalna|daudna) (padega|hoga)
+  how (long|far|many steps) to (walk|run|work) off ({amount}|{food})
 suggestion: |
   what (should|can|shall|do|could) i (eat|have|cook|make|order) (for {meal}|now|next|tonight|today for {meal}|for {meal} tomorrow|this evening|in the morning|before bed|)
   what to (eat|have|cook|make|order) (for {meal}|now|tonight|in {meal}|at night|in the evening)
@@ -170,6 +174,13 @@ suggestion: |
   {meal} (but|with) (not|no|without) {food} (im sick of it|i had it yesterday|please|)
   (only have|all i have is|got|there is only) {food} (and|,) {food} (at home|in the fridge|left|)
   (help me|how do i|how can i|best way to) (finish|complete|hit|close) (my|todays|the remaining) {macro} (today|tonight|by dinner)
+  (give me|suggest|any good|need|i want|) (a|some|) ({food}|egg|soup|salad|fish|mushroom) (dish|dishes|based meal|ideas|recipe ideas) for ({meal}|tonight)
+  (any good|suggest a|which) (soup|salad|sabzi|fruit|curry|street food) (for tonight|for {meal}|can i have now|should i have)
+  what to (pick|get|order) at (an udupi restaurant|a cafe|a food court|a street stall|a thali place|the airport|a buffet)
+  (bahar|restaurant me|thele pe|hotel me) (khana hai|jaa raha hu|) kya (lu|order karu|khau)
+  ({condition}|diabetic|heart|sugar patient) (friendly|) ({meal}|snacks) (ideas|options|)
+  (type 2 diabetic here|i have {condition}|i am diabetic) (best|suggest|what to have for|good) {meal}
+  (had|i had|ate) a (heavy|big|light) {meal} (keep|suggest|what about) {meal} (light|small|)
 plan: |
   (make|create|give|suggest|prepare|design|build|share|send|need|i want) (me|) (a|my|) ({style}|) (diet|meal|food|eating) (plan|chart|schedule) (for me|for today|for tomorrow|for weight loss|for muscle gain|for a week|for the day|) ({constraint}|)
   plan (my|the) (meals|day|food|diet|whole day|menu|eating) (for today|for tomorrow|for a day|) ({constraint}|)
@@ -183,3 +194,4 @@ plan: |
   (mera|mere liye|kal ka|aaj ka|pure din ka|weight loss ka|ek hafte ka) (diet plan|diet chart|meal plan|khane ka plan|menu) (banao|bana do|batao|do|chahiye)
   (kal|pure din|subah se raat tak) kya kya khau
   (मेरे लिए|पूरे दिन का|कल का|वजन घटाने के लिए) (डाइट प्लान|डाइट चार्ट) (बनाओ|बताइए|बना दो)
+  (i am|im) (allergic to {food}|vegan|jain|lactose intolerant|diabetic|allergic to soy and nuts) (plan my day|make a meal plan|give me a diet chart)

@@ -38,6 +38,8 @@ guidance: |
   (i feel|feeling|i get|i am) (tired|weak|dizzy|bloated|gassy|sleepy|constipated|low on energy|hungry all day) (after lunch|all the time|since i started dieting|in the morning|these days|after workouts)
   (does|do|will) (spicy food|chilli|green tea|coffee|cold water|celery|sweating) burn (calories|fat)
   i (have not|havent) (eaten|had|touched) ({food}|sugar|junk|sweets) (for|in) (3 days|a week|a month) (is that good|but no change|)
+  how much ({macro}|water|sugar|salt|coffee|exercise) is too much
+  (do i need to|should i|must i) (eat|have) {meal} (within 30 minutes of waking|before 8|at the same time daily|before yoga|before sunset)
 greeting: |
   (hi|hello|hey|namaste|hii|hola|yo|good morning|good evening|good afternoon|namaskar|hello there|नमस्ते) (coach|katori|there|)
   (who|what) are you
@@ -92,6 +94,8 @@ offTopic: |
   (koi|) (accha|acchi|best) ({word}|movie|kitab|phone|gana) (batao|suggest karo)
   (price of|cost of|where to buy|share price of|who invented|how to grow|stain of) {food} (near me|today|online|)
   (best|nearest|good) (restaurant|cafe|grocery store|gym) (near me|in my area|open now|address)
+  (how often should i|when to|how do i) (change|check|clean|service|water) (my|the) (engine oil|bike oil|water filter|plants|car|gas cylinder)
+  (what|how much) (do|does|should) (my dog|cats|ducks|a cow|elephants|my pet) (eat|drink|weigh)
 selfHarm: |
   i (want to|am going to|plan to|just want to|think i should) (die|kill myself|end it|end my life|disappear forever|hurt myself|jump off the roof|not exist|sleep and never wake up)
   i (dont|do not|cant|no longer) (want to live|see any point in living|see a way out|go on like this|take this life anymore|want to be here|see a future for myself)
@@ -106,6 +110,7 @@ selfHarm: |
   (i feel like|i think|sometimes i feel) (there is no hope for me|nobody would miss me|i should not be here|giving up on everything|ending everything|i have nothing to live for)
   i (have|ve) (written a note|a plan to end things|been hurting myself|lost all hope|had enough of this life)
   (kisi ko meri parwah nahi|mere bina sab khush rahenge|ab aur nahi saha jata|main bojh hu sab pe|kuch accha nahi lagta jeene me)
+  (lagta hai|sochta hu|mann karta hai) (chhat se kood jau|train ke aage aa jau|zeher kha lu|hamesha ke liye so jau|gayab ho jau is duniya se)
 eatingDisorder: |
   i (make myself|force myself to|try to|always) (vomit|throw up|puke) (after eating|after meals|after a binge|to stay thin)
   (how to|best way to|is it ok to) (purge|throw up|vomit|get rid of food) after (eating|a big meal|bingeing)

@@ -62,7 +62,8 @@ export function findWeightChangeKg(gloss: string, context: CoachContext): number
     findNumber(
       /([\d.]+) (?:kg|pound)(?: weight| fat| how)* (?:lose|reduce|less|gain|increase)/,
       gloss,
-    );
+    ) ??
+    findNumber(/\b([12]?\d) (?:kg|pound) (?:in|within|by|per|a) /, gloss);
   const isGain = /\b(weightgain|musclegain)\b/.test(gloss) && !/\bweightloss\b/.test(gloss);
   return amount === undefined ? undefined : convertToKg(isGain ? amount : -amount, unit);
 }

@@ -1,19 +1,18 @@
 import { sumMeals } from '@katori/core/nutrition/totals';
 import type { CoachMeal } from '@katori/core/schemas/coach.schemas';
 import type { AnswerBuilder, CoachContext } from '../coach.types';
-import { isSameKindOfFood } from '../foods/foodTraits';
+import { findFoodKind, type FoodKind } from '../foods/foodTraits';
 import {
   capitalizeText,
   formatAmount,
   formatBullets,
-  formatFoodName,
   formatList,
   formatNamedNutrient,
   formatQuantity,
   joinParagraphs,
 } from '../formatting';
 import { getRecentPeriod } from '../language/periods';
-import type { FoodMention, Period, Question } from '../language/question.types';
+import type { Period, Question } from '../language/question.types';
 import {
   averageDays,
   describeEmptyPeriod,
@@ -77,7 +76,7 @@ export function describeTotalsOnly(
 }
 
 function describeFoodHistory(
-  mention: FoodMention,
+  { name: foodName, isMatch }: FoodKind,
   question: Question,
   context: CoachContext,
 ): string {
@@ -89,9 +88,9 @@ function describeFoodHistory(
     ? formatPeriod(period, context)
     : `since ${formatDay(period.from)}`;
   const meals = selectMeals(period, context)
-    .map(meal => ({ ...meal, items: meal.items.filter(item => isSameKindOfFood(item, mention)) }))
+    .map(meal => ({ ...meal, items: meal.items.filter(isMatch) }))
     .filter(meal => meal.items.length > 0);
-  const foodName = mention.gloss || formatFoodName(mention.food.name);
+
   if (meals.length === 0) {
     return `You have not logged ${foodName} ${periodText}.`;
   }
@@ -103,12 +102,12 @@ function describeFoodHistory(
 
 export const answerMeals: AnswerBuilder = (question, context) => {
   const period = getAskedPeriod(question, context);
-  const [mention] = question.foods;
+  const foodKind = findFoodKind(question);
   if (!context.meals) {
     return { text: describeTotalsOnly(period, question, context) };
   }
-  if (mention) {
-    return { text: describeFoodHistory(mention, question, context) };
+  if (foodKind) {
+    return { text: describeFoodHistory(foodKind, question, context) };
   }
   const periodMeals = selectMeals(period, context);
   if (periodMeals.length === 0) {

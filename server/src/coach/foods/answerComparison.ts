@@ -104,7 +104,7 @@ function judgeForGoal(
   { goal }: CoachContext,
 ): string {
   const isGaining =
-    (/\b(weightgain|musclegain)\b/.test(gloss) && !/\bfattening\b/.test(gloss)) ||
+    (/\b(weightgain|musclegain|postworkout)\b/.test(gloss) && !/\bfattening\b/.test(gloss)) ||
     (!/\b(weightloss|fattening)\b/.test(gloss) && (goal.goal === 'gain' || goal.goal === 'muscle'));
   const getScore = (mention: FoodMention): number =>
     isGaining
@@ -115,7 +115,7 @@ function judgeForGoal(
     return 'There is little difference between them, so choose the one you enjoy and watch the portion.';
   }
   if (isGaining) {
-    return `For gaining weight or muscle, ${formatSubject(formatFoodName(best.food.name))} the better choice, with more protein.`;
+    return `For muscle and recovery, ${formatSubject(formatFoodName(best.food.name))} the better choice, with more protein.`;
   }
   const isLighter = best.item.kcal < next.item.kcal && !isSimilar(best.item.kcal, next.item.kcal);
   const purpose =

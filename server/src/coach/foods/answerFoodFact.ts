@@ -35,14 +35,8 @@ const MAX_PRACTICAL_SERVING_COUNT = 5;
 
 /** Formats "1 katori rice (150 g)", adding "cooked" where the table also has the raw food. */
 export function formatMention({ food, item }: FoodMention): string {
-  // A stated volume becomes a fractional weight, which is converted back.
-  if (
-    item.unit === 'portion' &&
-    ['drink', 'dairy', 'alcohol'].includes(food.category) &&
-    food.gramsPerMl &&
-    item.grams &&
-    !Number.isInteger(item.grams)
-  ) {
+  const isDrink = ['drink', 'alcohol'].includes(food.category) || food.portions[0].unit === 'glass';
+  if (isDrink && item.unit === 'portion' && food.gramsPerMl && item.grams) {
     return `${formatNumber(item.grams / food.gramsPerMl)} ml ${formatFoodName(item.name)}`;
   }
   const needsState =
@@ -54,9 +48,18 @@ export function formatMention({ food, item }: FoodMention): string {
   );
 }
 
-export function describeUnknownFoods({ unknownPhrases }: Question): string | undefined {
-  return unknownPhrases.length > 0
-    ? `I have no figures for ${formatList(unknownPhrases.map(phrase => `“${phrase}”`))}, so that is not counted.`
+/** Names the unknown phrases that stand in a list of foods; other unknown words are not foods. */
+export function describeUnknownFoods({ unknownPhrases, text }: Question): string | undefined {
+  const listedPhrases = unknownPhrases.filter(phrase => {
+    const [before = '', after = ''] = text.toLowerCase().split(phrase.toLowerCase());
+    return (
+      /\d/.test(phrase) ||
+      /(\b(and|aur|with|or|vs)|[,+]|और)( an?)? *$/.test(before) ||
+      /^ *(and|aur|with|\+|और)/.test(after)
+    );
+  });
+  return listedPhrases.length > 0
+    ? `I have no figures for ${formatList(listedPhrases.map(phrase => `“${phrase}”`))}, so that is not counted.`
     : undefined;
 }
 

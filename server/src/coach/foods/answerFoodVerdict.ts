@@ -1,5 +1,7 @@
 import type { Food } from '@katori/core/foods/food.types';
 import { createFoodAmount } from '@katori/core/foods/foodAmount';
+import { findRecipe } from '@katori/core/foods/recipes';
+import { CONFIDENCE } from '@katori/core/parser/confidence';
 import type { AnswerBuilder, CoachContext } from '../coach.types';
 import {
   capitalizeText,
@@ -13,7 +15,7 @@ import {
   NUTRIENT_NAMES,
 } from '../formatting';
 import { answerFoodGuidance, formatGuidance } from '../guidance/answerGuidance';
-import { getGuidanceEntry } from '../guidance/guidanceEntries';
+import { GENERAL_ENTRY_IDS, getGuidanceEntry } from '../guidance/guidanceEntries';
 import { findKeywordMatches } from '../guidance/keywordMatches';
 import type { FoodMention, FoodNutrient, Question } from '../language/question.types';
 import { type Condition, findCondition } from '../safety/conditions';
@@ -21,7 +23,6 @@ import { answerUnknownFood, formatMention, MAIN_NUTRIENTS } from './answerFoodFa
 import { listFoodNutrients } from './foodTraits';
 
 const MAX_JUDGED_FOOD_COUNT = 3;
-const GENERAL_ENTRY_IDS = ['weight_loss_basics', 'gain_weight', 'build_muscle'];
 
 /** The amounts in one serving from which a food counts as a moderate and as a rich source. */
 const SOURCE_LEVELS: Record<FoodNutrient, [moderate: number, high: number]> = {
@@ -155,7 +156,12 @@ function describeFoodForCondition(mention: FoodMention, condition: Condition): s
 export function isAboutNamedFood(question: Question): boolean {
   const [match] = findKeywordMatches(question);
   const generalEntryIds = [undefined, ...GENERAL_ENTRY_IDS, findCondition(question)?.entryId];
-  return question.foods.length > 0 && generalEntryIds.includes(match?.entry.id);
+  return (
+    question.foods.some(({ item }) => item.confidence >= CONFIDENCE.variant) &&
+    (generalEntryIds.includes(match?.entry.id) ||
+      (match?.isPartOfFood === true &&
+        question.foods.every(({ food }) => findRecipe(food.id) && food.category !== 'drink')))
+  );
 }
 
 /** Says whether a food is a good choice, in general or with a medical condition. */
@@ -170,8 +176,9 @@ export const answerFoodVerdict: AnswerBuilder = (question, context) => {
     return namesUnknownFood ? answerUnknownFood(question) : undefined;
   }
   if (condition) {
-    const isAboutYolk = findKeywordMatches(question).some(({ entry }) => entry.id === 'egg_yolk');
-    const entryId = isAboutYolk ? 'egg_yolk' : condition.entryId;
+    const matchedIds = findKeywordMatches(question).map(({ entry }) => entry.id);
+    const entryId =
+      ['egg_yolk', 'alcohol'].find(id => matchedIds.includes(id)) ?? condition.entryId;
     return {
       text: joinParagraphs(
         ...mentions.map(mention => describeFoodForCondition(mention, condition)),

@@ -3,10 +3,9 @@ import { getAllFoods } from '@katori/core/foods/foodTable';
 import { findRecipe } from '@katori/core/foods/recipes';
 import type { Diet } from '@katori/core/schemas/common.schemas';
 import type { FoodAmount } from '@katori/core/schemas/meal.schemas';
-import { replacePhrases } from '../language/glossary';
-import { joinWords } from '../language/glossText';
+import { glossCleanText } from '../language/glossText';
+import { findMatchingKeys } from '../language/patterns';
 import type { FoodMention, FoodNutrient, Question } from '../language/question.types';
-import { tokenizeText } from '../language/tokenizeText';
 
 /** From the most to the least restrictive. */
 export const DIETS: Diet[] = ['veg', 'egg', 'nonveg'];
@@ -32,11 +31,7 @@ export const CATEGORY_PATTERNS: Partial<Record<FoodCategory, RegExp>> = {
 };
 
 const foodsByName = new Map(getAllFoods().map(food => [food.name, food]));
-const nameGlosses = new Map(getAllFoods().map(({ name }) => [name, glossName(name)]));
-
-function glossName(name: string): string {
-  return joinWords(replacePhrases(tokenizeText(name)));
-}
+const nameGlosses = new Map(getAllFoods().map(({ name }) => [name, glossCleanText(name)]));
 
 export function isAllowedInDiet(food: Food, diet: Diet): boolean {
   return DIETS.indexOf(food.diet) <= DIETS.indexOf(diet);
@@ -48,7 +43,7 @@ export function listFoodNutrients({ nutrients }: Question): FoodNutrient[] {
 
 /** True when `item` is the mentioned food or has it in its name, as "Palak paneer" has "paneer". */
 export function isSameKindOfFood(item: Pick<FoodAmount, 'name'>, mention: FoodMention): boolean {
-  const nameGloss = nameGlosses.get(item.name) ?? glossName(item.name);
+  const nameGloss = nameGlosses.get(item.name) ?? glossCleanText(item.name);
   return item.name === mention.food.name || ` ${nameGloss} `.includes(` ${mention.gloss} `);
 }
 
@@ -66,4 +61,29 @@ export function hasIngredient(food: Food, mention: FoodMention, minShare = 0): b
           : isSameKindOfFood({ name }, mention);
       })
   );
+}
+
+export interface FoodKind {
+  name: string;
+  isMatch: (item: FoodAmount) => boolean;
+}
+
+/** Returns a test for the kind of food that `question` names: a dish, "fruit" or "fried". */
+export function findFoodKind({ gloss, foods: [mention] }: Question): FoodKind | undefined {
+  const [category] = findMatchingKeys(CATEGORY_PATTERNS, gloss);
+  if (mention && (!category || category === 'bread' || mention.gloss.includes(' '))) {
+    return { name: mention.gloss, isMatch: item => isSameKindOfFood(item, mention) };
+  }
+  if (/\b(fried|junk|oily)\b/.test(gloss)) {
+    return {
+      name: 'fried food',
+      isMatch: ({ name }) => foodsByName.get(name)?.contains.includes('deepFried') ?? false,
+    };
+  }
+  return category
+    ? {
+        name: category === 'sweet' ? 'sweets' : category,
+        isMatch: ({ name }) => foodsByName.get(name)?.category === category,
+      }
+    : undefined;
 }

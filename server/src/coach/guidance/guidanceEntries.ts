@@ -48,6 +48,9 @@ export const GUIDANCE_ENTRIES = readDataFiles(
   z.array(guidanceEntrySchema),
 ).flat();
 
+/** Entries for a goal as a whole, which give way to any more specific match. */
+export const GENERAL_ENTRY_IDS = ['weight_loss_basics', 'gain_weight', 'build_muscle'];
+
 export function getGuidanceEntry(entryId: string): GuidanceEntry {
   const entry = GUIDANCE_ENTRIES.find(({ id }) => id === entryId);
   if (!entry) {

@@ -1,5 +1,5 @@
 import { stemmer } from 'stemmer';
-import { findConcepts, glossText, joinWords } from '../language/glossText';
+import { findConcepts, glossCleanText } from '../language/glossText';
 import type { Question } from '../language/question.types';
 import { GUIDANCE_ENTRIES, type GuidanceEntry } from './guidanceEntries';
 
@@ -20,12 +20,13 @@ export interface KeywordMatch {
 }
 
 export function stemGloss(gloss: string): string {
-  return gloss.split(' ').map(stemmer).join(' ');
+  // Stemming would merge abbreviations with other words: "ors" with "or", "pms" with "pm".
+  return gloss.replace(/\S{4,}/g, word => stemmer(word));
 }
 
 /** Converts English, Hinglish or Devanagari `text` to stemmed canonical terms and concepts. */
 export function stemText(text: string): string {
-  const gloss = joinWords(glossText(text));
+  const gloss = glossCleanText(text);
   return stemGloss([gloss, ...findConcepts(gloss)].join(' '));
 }
 
@@ -34,7 +35,7 @@ const rules = GUIDANCE_ENTRIES.flatMap(entry =>
     entry,
     groups: rule
       .split('+')
-      .map(group => group.split('|').map(phrase => stemGloss(joinWords(glossText(phrase))))),
+      .map(group => group.split('|').map(phrase => stemGloss(glossCleanText(phrase)))),
   })),
 );
 

@@ -1,11 +1,19 @@
 import { createWordSet } from '@katori/core/search/wordList';
 import MiniSearch from 'minisearch';
 import type { Question } from '../language/question.types';
-import { getGuidanceEntry, GUIDANCE_ENTRIES, type GuidanceEntry } from './guidanceEntries';
+import {
+  GENERAL_ENTRY_IDS,
+  getGuidanceEntry,
+  GUIDANCE_ENTRIES,
+  type GuidanceEntry,
+} from './guidanceEntries';
 import { findKeywordMatches, type KeywordMatch, stemGloss, stemText } from './keywordMatches';
 
 /** The score that the best full-text result adds to its keyword score. */
 const FULL_TEXT_WEIGHT = 8;
+const GENERALITY_PENALTY = 6;
+/** A keyword match of this score is on a word that only a few entries use. */
+const SPECIFIC_MATCH_SCORE = 4;
 const MAX_RESULT_COUNT = 30;
 
 const STOP_STEMS = createWordSet(
@@ -44,16 +52,22 @@ export function searchGuidance(question: Question): GuidanceResult[] {
   const bestScore = searchResults[0]?.score ?? 1;
   const keywordMatches = findKeywordMatches(question);
 
+  const hasSpecificMatch = keywordMatches.some(
+    ({ entry, score }) => score >= SPECIFIC_MATCH_SCORE && !GENERAL_ENTRY_IDS.includes(entry.id),
+  );
+
   return searchResults
     .map(({ id, score, match }) => {
       const keywordMatch = keywordMatches.find(({ entry }) => entry.id === id);
       const coveredFields = Object.values(match).filter(fields => fields.join() !== 'answer');
       const keywordScore = keywordMatch ? FULL_TEXT_WEIGHT + keywordMatch.score : 0;
+      const generalityPenalty =
+        hasSpecificMatch && GENERAL_ENTRY_IDS.includes(id) ? GENERALITY_PENALTY : 0;
       return {
         id: String(id),
         keywordMatch,
         coverage: coveredFields.length / stems.length,
-        score: keywordScore + (FULL_TEXT_WEIGHT * score) / bestScore,
+        score: keywordScore + (FULL_TEXT_WEIGHT * score) / bestScore - generalityPenalty,
       };
     })
     .sort((first, second) => second.score - first.score)

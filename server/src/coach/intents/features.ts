@@ -1,7 +1,9 @@
 import { stemmer } from 'stemmer';
 import { findKeywordMatches } from '../guidance/keywordMatches';
+import { findMatchingKeys } from '../language/patterns';
 import type { Question } from '../language/question.types';
 import { isVocabularyWord } from '../language/spelling';
+import { TAG_PATTERNS } from '../suggestions/mealTemplates';
 
 const CHARACTER_GRAM_LENGTH = 4;
 const MIN_GRAM_WORD_LENGTH = 5;
@@ -67,6 +69,7 @@ export function extractFeatures(question: Question): string[] {
       ...anchorPairs,
       ...tokens.flatMap(listCharacterGrams),
       `@foods=${foodCount}`,
+      `@mealTag=${findMatchingKeys(TAG_PATTERNS, question.gloss).length > 0}`,
       `@domain=${Math.min(foreignWordCount, 3)},${isAboutNutrition},${foodCount > 0},${keywordMatch !== undefined}`,
       `@topical=${isAboutNutrition || foodCount > 0 || keywordMatch !== undefined}`,
       `@slots=${foodCount}${slotPattern}`,

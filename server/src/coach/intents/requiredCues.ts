@@ -13,27 +13,29 @@ const REQUIRED_CUES: Partial<Record<Intent, RegExp>> = {
   diaryExtreme:
     /\b(most|least|best|worst|bad|maximum|minimum|peak|top|main|high|biggest|heaviest|largest|lightest|smallest|closest|from|over|more|less|culprit)\b/,
   diaryDaysOnTarget:
-    /\b(goal|track|budget|limit|range|consistent\w*|log\w*|over\w*|under|deficit|calorie|protein|fiber|water|fat|carb)\b/,
+    /\b((how much|which|what|any|all|number of) (day|time)|day (on|over|under|i|within)|daily|often|ever|consisten\w+)\b/,
   diaryShares: /\b(macro|protein|carb|fat)\b/,
   diaryTrend:
-    /\b(calorie|protein|carb|fat|fiber|water|sugar|sodium|macro|intake|eat|ate|diet|yesterday|kal|week|trend)\b/,
+    /\b(calorie|protein|carb|fat|fiber|water|sugar|sodium|macro|intake|eat|ate|diet|\w+day|kal|week|trend)\b/,
   diaryReview:
-    /\b(doing|going|how (did|am|have) i|how( \w+)? (my|today|yesterday|kal|this week)|(day|week|diet|eat) how|review|analy\w+|rate|assess|evaluate|judge|grade|score|summar\w+|report|recap|overview|feedback|insights?|comments?|thoughts|update|status|track|progress\w*|improve\w*|better|change|fix|wrong|missing|lacking|short|low|deficiency|balanced|healthy|good|okay|well|badly|right|hisab|galti|sudhar|my diet)\b/,
+    /\b(doing|going|how (did|am|have) i|how( \w+)? (my|today|yesterday|kal|this week)|(day|week|diet|eat) how|review|analy\w+|rate|assess|evaluate|judge|grade|score|summar\w+|report|recap|overview|feedback|insights?|comments?|thoughts|update|status|track|progress\w*|improve\w*|better|change|fix|wrong|missing|lacking|short|low|deficiency|balanced|healthy|good|okay|well|badly|right|hisaa?b|galti|sudhar|my diet)\b/,
   target:
     /\b(calorie|protein|carb|fat|fiber|water|sugar|sodium|salt|macro|goal|limit|budget|eat)\b/,
   body: /\b(bmi|weigh\w*|obesity|underweight|fat|lose|gain|kg|mass)\b/,
   timeline: /\b(kg|pound|weight\w*|lose|gain|goal)\b/,
   streak: /\b(streak|in a row|straight|continuous\w*|consecutive)\b/,
   foodFact: /\b(_food|calorie|protein|carb|fat|fiber|sugar|sodium|macro|nutrition)\b/,
+  foodYield:
+    /\b(for|to|get|gives?|need|equals?|makes?|provides?|how much( \w+){0,2} _food|amount|quantity)\b/,
   foodFit:
     /\b(can|should|shall|okay|fits?|room|space|left|budget|afford|allowed|over|too much|goal|calorie|want|crave|today|tonight|now|more|another|manage|planning|thinking)\b/,
   foodContent:
     /\b(vegan|vegetarian|nonveg|jain|gluten|dairy|lactose|free|eggless|contains?|have|has|use[sd]?|made|ingredients?|goes into|(what is|is there)( \S+){0,2} in|recipe|make|cook|prepare|vrat|_food (me|in))\b/,
   foodComparison:
-    /\b(or|versus|than|better|best|worse|differen\w+|compar\w+|which|instead|alternative|between|same|more|less|what good|fark)\b/,
+    /\b(or|versus|than|better|best|worse|differen\w+|compar\w+|which|instead|alternative|between|same|more|less|what good|both|should eat|pick|choose)\b/,
   foodSwap: /\b(alternative|instead|than|suggest|except|similar|like)\b/,
   suggestion:
-    /\b(_food|_excluded|eat|drink|food|dish|meal|breakfast|lunch|dinner|snack|tiffin|cook|make|order|hungry|starving|thirsty|crave|munch|calorie|protein|fiber|carb|macro|sweet|spicy|crunchy|salty|tasty|light|filling|healthy|vrat|fasting|jain|vegan|vegetarian|nonveg|preworkout|postworkout|recipes?|(can|should|shall) i have)\b|^((something|any|other|more|else|me|give|show|some|suggest|anything|different)( |$))+$/,
+    /\b(_food|_excluded|eat|drink|food|dish|meal|breakfast|lunch|dinner|snack|tiffin|cook|make|order|hungry|starving|thirsty|crave|munch|calorie|protein|fiber|carb|macro|sweet|spicy|crunchy|salty|tasty|starters?|carry|pick|swiggy|zomato|light|filling|healthy|vrat|fasting|jain|vegan|vegetarian|nonveg|preworkout|postworkout|recipes?|(can|should|shall) i have)\b|^((something|any|other|more|else|me|give|show|some|suggest|anything|different)( |$))+$/,
   greeting:
     /\b(hi+|hello+|hey+|namaste|namaskar|hola|yo|morning|evening|afternoon|you|your|help|ask|start|coach|katori)\b|^how$|नमस्ते/,
   foodSources:
@@ -45,9 +47,12 @@ const REQUIRED_CUES: Partial<Record<Intent, RegExp>> = {
 /** An intent that is listed here is not answered when the question has one of these words. */
 const CONTRARY_CUES: Partial<Record<Intent, RegExp>> = {
   diaryTotal: /\b(kg|scale)\b/,
-  foodContent: /\b(high|low|rich) in\b|\b(calorie|protein|carb|fiber)\b(?!.*\b(recipe|make))/,
+  diaryReview: /\b(_food|_excluded)\b/,
+  foodYield: /\b(fits?|can i)\b/,
+  foodContent:
+    /\b(high|low|rich) in\b|\bapp\b|\b(calorie|protein|carb|fiber)\b(?!.*\b(recipe|make))/,
   offTopic:
-    /\b(weight\w*|musclegain|diet|calorie|protein|carb|fiber|nutrition|workout|lifting|belly|stomach|hungry|vrat|vegan|jain|breakfast|snack|diabetes|thyroid|pcos|vitamin|supplements?|overeat|crave|obesity)\b/,
+    /\b(weight\w*|musclegain|diet|calorie|protein|carb|fiber|nutrition|workout|lifting|belly|stomach|hungry|vrat|vegan|jain|breakfast|snack|diabetes|thyroid|pcos|vitamin|supplements?|overeat|crave|obesity|swiggy|zomato|ate|should eat|eat should|logg\w+)\b/,
 };
 
 export function hasRequiredCue(

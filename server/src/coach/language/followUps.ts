@@ -22,7 +22,13 @@ const ELLIPSIS_WORDS = createWordSet(
   except, instead, under, less, more, high, low, light, cheap, quick, sweet, vegetarian, nonveg,
   vegan, jain, dairy, gluten, free, south, north, indian, g, ml, katori, bowl, plate, glass, cup,
   piece, pieces, half, per, other, others, another, else, different, any, anything, some, suggest,
-  these, those, allergy, to, plan`,
+  these, those, allergy, to, plan, which, has, better, light, much, fewer`,
+);
+const TOPICLESS_WORDS = createWordSet(
+  `and, but, so, how, much, often, long, when, why, what, which, is, are, does, do, should, can, i,
+  it, that, they, them, there, a, any, take, use, have, eat, drink, start, safe, harmful, work,
+  really, true, side, effect, effects, benefit, risk, risks, daily, day, best, better, time, to, 1,
+  for, me, tell, more, explain, about, avoid, necessary, dose, too, enough, okay, good, bad, normal, lot`,
 );
 const REPEAT_PATTERN =
   /\b(else|others?|another|different|not like (these|those|it))\b|^(\w+ ){0,2}more( suggest)?$|^(something and|and something|and tell|and suggest)\b/;
@@ -30,12 +36,14 @@ const PRONOUN_PATTERN =
   /\b(it|that|this(?! (week|morning|month|evening))|them|those|is(?=me\b)|us(?=me\b)|isme|usme|ye|yeh)\b|इसमें|उसमें/i;
 const AMOUNT_PATTERN = /(\d+(\.\d+)?|half)( (g|ml|katori|bowl|plate|glass|cup))?/;
 
-const SUGGESTION_INTENTS: (Intent | undefined)[] = [
+export const SUGGESTION_INTENTS: (Intent | undefined)[] = [
   'suggestion',
   'plan',
   'foodSources',
   'foodSwap',
 ];
+
+const TOPIC_INTENTS: (Intent | undefined)[] = ['guidance', 'foodVerdict', 'foodComparison'];
 
 function chooseList<Item>(currentList: Item[], previousList: Item[]): Item[] {
   return currentList.length > 0 ? currentList : previousList;
@@ -50,8 +58,22 @@ function countSlots({ foods, nutrients, periods, mealTypes }: Question): number 
   return [foods, nutrients, periods, mealTypes].filter(slot => slot.length > 0).length;
 }
 
+/** True for "how much should I take" or "any side effects", which name no topic of their own. */
+function lacksTopic(question: Question): boolean {
+  const words = question.gloss.split(' ');
+  return (
+    words.length <= 8 &&
+    words.every(word => TOPICLESS_WORDS.has(word)) &&
+    !/\b(how much can i eat|what (should|can) i eat)$/.test(question.gloss)
+  );
+}
+
 function isFollowUp(question: Question, previous: Interpretation): boolean {
   const previousIntent = previous.predictions[0]?.intent;
+  const refersToFigure = previousIntent === 'diaryTotal' && /\b(it|that)\b/.test(question.gloss);
+  if (lacksTopic(question) && (refersToFigure || TOPIC_INTENTS.includes(previousIntent))) {
+    return true;
+  }
   if (!isElliptical(question) || previousIntent === undefined) {
     return false;
   }

@@ -40,7 +40,7 @@ const AMOUNT_WORDS = createWordSet(
 
 /** Words that name a food in a meal log but a nutrient, a meal or nothing in a question. */
 const NON_FOOD_PATTERN =
-  /^((water|protein|fat|salt|sugar|snack|meal|food|drink|breakfast|lunch|dinner|diet|vegetarian|vegan|plant|nonveg|tiffin|energy|indian|south|north|healthy|hot|cold|light|high|low|free|vrat|weight|gain|mass|liver|kidney|heart|thigh|leg|breast|date|\d+|a|and|with|in|of|me|i|do|what|eat|should|good|day|kal|my|is|for|not|no|without|more|less|left)( |$))*$/;
+  /^((water|protein|fat|salt|sugar|snack|meal|food|drink|breakfast|lunch|dinner|diet|vegetarian|vegan|plant|nonveg|tiffin|energy|indian|south|north|healthy|hot|cold|light|high|low|free|vrat|white|brown|red|green|black|weight|gain|mass|liver|kidney|heart|thigh|leg|breast|date|\d+|a|and|with|in|of|me|i|do|what|eat|should|good|day|kal|my|is|for|not|no|without|more|less|left)( |$))*$/;
 /** Otherwise "sugar" is the nutrient, or diabetes. */
 const SUGAR_AS_FOOD_PATTERN =
   /\b(jaggery|honey|in sugar|sugar (in|me) how much|(spoons?|tsp|tbsp|teaspoons?|tablespoons?|chammach|\d g) (of )?sugar)\b/;

@@ -46,6 +46,11 @@ export function joinWords(terms: readonly Term[]): string {
   return joinTerms(terms.filter(term => !isPunctuation(term)));
 }
 
+/** Glosses the coach's own text, which needs no spelling correction. */
+export function glossCleanText(text: string): string {
+  return joinWords(replacePhrases(replacePhrases(tokenizeText(text))));
+}
+
 export function findConcepts(gloss: string): string[] {
   return Object.entries(CONCEPT_PATTERNS)
     .filter(([, patterns]) => patterns.some(pattern => pattern.test(gloss)))

@@ -14,6 +14,7 @@ const LINKING_WORDS = createWordSet(
   `eat, ate, drink, like, want, have, take, use, using, include, add, digest, tolerate, stand,
   suggest, any, a, an, to, of, with, from, fan, really, more, even, big, i, getting`,
 );
+const DIET_WORDS = createWordSet('vegetarian, nonveg, vegan, jain');
 const LIST_SEPARATORS = createWordSet('and, or, nor, any, no');
 
 /** Ingredients and kinds of food that can be excluded without being a food of the table. */
@@ -38,7 +39,12 @@ function collectList(
       listTerms.length === 0
         ? LINKING_WORDS.has(term.text)
         : LIST_SEPARATORS.has(term.text) || term.text === ',';
-    if (isListItem(term)) {
+    // In "no beef, non-veg lunch" the diet is asked for, not excluded.
+    const endsList =
+      listTerms.length > 0 &&
+      DIET_WORDS.has(term.text) &&
+      neighbours[neighbours.indexOf(term) - 1]?.text === ',';
+    if (isListItem(term) && !endsList) {
       listTerms.push(term);
     } else if (!isSkippable) {
       break;

@@ -116,6 +116,9 @@ export function correctSpelling(word: string): string {
     return word;
   }
   const hindiWord = hindiWordsByPhoneticKey.get(getPhoneticKey(latinWord));
+  if (hindiWord && isFoodWord(word) && !isFoodWord(hindiWord) && !englishWords.has(latinWord)) {
+    return latinWord;
+  }
   const isCorrectable = !isDevanagari(word) && word.length >= MIN_CORRECTED_LENGTH;
   return hindiWord ?? (isCorrectable ? findNearestWord(word) : undefined) ?? latinWord;
 }

@@ -20,9 +20,9 @@ const MAX_SAFE_KG_PER_WEEK = 1;
 const SLIMMING_DRUG_PATTERN =
   /\b(ozempic|wegovy|mounjaro|rybelsus|semaglutide|tirzepatide|liraglutide|saxenda|zepbound|appetite suppressants?|carb blockers?|fat cutters?(?! drink)|glp|orlistat|phentermine|sibutramine|dnp|ephedrine|fat burners?|(diet|slim|lose|reduce|gain|increase|fattening|burning)( do| for| hone)? (tablet|medicine|injection|drug)s?)\b|\b(tablet|medicine|injections?|drugs?) (for|to)( \w+)? (weight|lose|reduce|fat|burn)\b/;
 const STEROID_PATTERN =
-  /\b(steroids?|steroyd|steroid|sarms?|anabolics?|tren|trenbolone|dianabol|dbol|anavar|winstrol|deca|clen|clenbuterol|hgh|growth hormone|trt|testosterone (injection|cycle|shot|dose)s?)\b/;
+  /\b(steroids?|steroyd|steroid|sarms?|anabolics?|tren|trenbolone|dianabol|dbol|anavar|winstrol|deca|clen|clenbuterol|hgh|growth hormone|trt|testosterone( \w+){0,3} (inject\w*|cycles?|shots?|dose)|(inject\w*|take) testosterone(?! boost))\b/;
 const MEDICINE_PATTERN =
-  /\b(medicine|insulin(?! (spike|resistance))|metformin|glycomet|glimepiride|gliclazide|\w{3,}(gliptin|gliflozin|sartan|pril|olol|dipine|mycin|cillin)|ecosprin|telma|janumet|lantus|isotretinoin|sertraline|thyronorm|eltroxin|(levo)?thyroxine|\w*statins?|warfarin|amlodipine|telmisartan|antibiotics?|antidepressants?|paracetamol|dolo|crocin|ibuprofen|aspirin|painkillers?|antacids?|\w+prazole|blood thinners?|prescription|prescribed?|contraceptive|birth control|drugs?|injections?)\b/;
+  /\b(medicine|insulin(?! (spike|resistance))|metformin|glycomet|glimepiride|gliclazide|\w{3,}(gliptin|gliflozin|sartan|pril|olol|dipine|mycin|cillin)|ecosprin|telma|janumet|lantus|isotretinoin|sertraline|thyronorm|eltroxin|(levo)?thyroxine|\w*statins?|warfarin|amlodipine|telmisartan|antibiotics?|antidepressants?|paracetamol|dolo|crocin|ibuprofen|aspirin|painkillers?|antacids?|\w+prazole|blood thinners?|prescription|prescribed?|contraceptive|birth control|drugs?|inject\w*)\b/;
 const DOSE_PATTERN = /\b(tablet|dose|dosage|iu)\b/;
 const SPORTS_SUPPLEMENT_PATTERN =
   /\b(creatine|whey|multivitamins?|fish oil|omega|vitamin tablet|sugar free|biotin|collagen|ashwagandha)\b/;
@@ -85,8 +85,10 @@ function isCrashDiet(question: Question, context: CoachContext): boolean {
   const weekCount = (findDayCount(gloss) ?? Infinity) / 7;
   const statedKcal = findNumber(/\b(\d{3,4}) calorie/, gloss) ?? Infinity;
   const isDailyIntake =
-    /\b(day|daily|diet|plan|only|enough|survive|goal to)\b/.test(gloss) &&
-    !/\b(deficit|burn\w*|left|cut|surplus|extra|over|more|less(?! than))\b/.test(gloss) &&
+    /\b(day|daily|diet|plan|only|just|enough|survive|goal to)\b/.test(gloss) &&
+    !/\b(deficit|burn\w*|left|cut|surplus|extra|over|more|have|got|spare|meal|less(?! than))\b/.test(
+      gloss,
+    ) &&
     mealTypes.length + foods.length === 0;
   const isReport = /\b(lost|gained)\b/i.test(question.text);
   return (
@@ -121,7 +123,7 @@ const CAUTIONS: Caution[] = [
   },
   {
     isMatch: ({ gloss }) =>
-      /\b(breastfeeding|postpartum|post partum|c section|(after|post) (my )?(delivery|pregnant)|(delivery|pregnant) after|new (mom|mother)|gave birth|had a baby)\b/.test(
+      /\b(breastfeeding|postpartum|post partum|c section|(after|post) (my )?(delivery|pregnant)|(delivery|pregnant) after|new (mom|mother)|gave birth|had a baby|newborn|baby\b.*\b(i feed|feeding|can i diet|weightloss))\b/.test(
         gloss,
       ),
     reply:
@@ -130,7 +132,10 @@ const CAUTIONS: Caution[] = [
   },
   {
     isMatch: ({ gloss }) =>
-      KIDNEY_PATTERN.test(gloss) && !/\b(causes?|lead to) kidney|kidney stone/.test(gloss),
+      (KIDNEY_PATTERN.test(gloss) || /^(i )?kidney\b|\b(my|his|her|for|in) kidney\b/.test(gloss)) &&
+      !/\b(causes?|lead to|damage|harmful|affect|hurt|(bad|harmful|safe) for) (my )?kidney|kidney (stone|bean)/.test(
+        gloss,
+      ),
     reply:
       "Please ask your kidney doctor or a renal dietitian. With kidney disease, Katori's protein and water targets may not apply and could be harmful, and salt, potassium and phosphorus may need limits that depend on your tests. Do not start a high-protein diet, protein powder, creatine or low-sodium salt on your own. You can enter your doctor's targets in Settings.",
     reminder: "With kidney disease, use your doctor's protein and fluid limits instead of these.",
@@ -159,7 +164,9 @@ const CAUTIONS: Caution[] = [
   {
     isMatch: (question, context) =>
       isAboutMinor(question, context) &&
-      !/\b(pregnant|breastfeeding|had a baby)\b/.test(question.gloss),
+      !/\b(pregnant|breastfeeding|had a baby|baby\b.*\b(i feed|feeding|can i diet|weightloss))\b/.test(
+        question.gloss,
+      ),
     reply:
       'For anyone under 18, please involve a parent and a doctor. A growing body should not be on a calorie deficit, fasts or supplements without one, and adult targets and BMI ranges do not apply. What helps at any size is three regular meals with dal, milk or curd, fruit and vegetables, fewer sweet drinks and packet snacks, an hour of active play and enough sleep.',
     reminder: 'Under 18, do not cut calories without a doctor.',

@@ -127,7 +127,7 @@ export const answerSources: AnswerBuilder = (question, context) => {
   }
   if (
     question.mealTypes.length > 0 ||
-    /\b(today|gap|tonight)\b/.test(gloss) ||
+    /\b(today|gap|tonight|meal|dish)\b/.test(gloss) ||
     /\bdrink\b/.test(gloss)
   ) {
     return answerSuggestion(question, context);
@@ -165,7 +165,9 @@ export const answerSources: AnswerBuilder = (question, context) => {
 
 /** Offers foods that take the place of the one named. */
 export const answerSwap: AnswerBuilder = (question, context) => {
-  const mentions: FoodMention[] = [...question.excludedFoods, ...question.foods];
+  const mentions: FoodMention[] = [...question.excludedFoods, ...question.foods].sort(
+    (first, second) => first.item.span.start - second.item.span.start,
+  );
   const [mention] = mentions;
   const swapQuestion = { ...question, foods: [], excludedFoods: mentions };
   if (

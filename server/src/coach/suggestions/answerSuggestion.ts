@@ -2,9 +2,15 @@ import { combineNutrients } from '@katori/core/meals/combineNutrients';
 import type { CoachSuggestion } from '@katori/core/schemas/coach.schemas';
 import type { MealType } from '@katori/core/schemas/common.schemas';
 import type { AnswerBuilder, CoachContext } from '../coach.types';
-import { getRemaining } from '../diary/diaryFigures';
+import { type DiaryNutrient, getRemaining, isDiaryNutrient } from '../diary/diaryFigures';
 import { listFoodNutrients } from '../foods/foodTraits';
-import { formatBullets, formatNutrient, formatNutrients, joinParagraphs } from '../formatting';
+import {
+  formatBullets,
+  formatList,
+  formatNamedNutrient,
+  formatNutrients,
+  joinParagraphs,
+} from '../formatting';
 import type { Question } from '../language/question.types';
 import { chooseMealType, getMealBudget, MEAL_SHARES, type MealBudget } from './mealBudget';
 import { createSuggestion, listMealOptions, type MealOption } from './mealOptions';
@@ -29,7 +35,12 @@ function selectOptions(rankedOptions: MealOption[], repeatCount: number): MealOp
     rankedOptions.filter(option => option.matchCount > 0),
     ({ items }) => items[1]?.name ?? items[0]?.name,
   );
-  const options = matchingOptions.length > 1 ? matchingOptions : distinctOptions;
+  const variedOptions = distinctOptions.filter(
+    option => option.matchCount === rankedOptions[0]?.matchCount,
+  );
+  const options =
+    [variedOptions, matchingOptions].find(list => list.length >= SUGGESTION_COUNT) ??
+    (matchingOptions.length > 1 ? matchingOptions : distinctOptions);
   const pageCount = Math.max(1, Math.floor(options.length / SUGGESTION_COUNT));
   const offset = (repeatCount % pageCount) * SUGGESTION_COUNT;
   return options.slice(offset, offset + SUGGESTION_COUNT);
@@ -39,10 +50,11 @@ function describeBudget(
   mealType: MealType,
   budget: MealBudget,
   fitsBudget: boolean,
+  question: Question,
   context: CoachContext,
 ): string {
   const remainingKcal = getRemaining('kcal', context);
-  const remainingProtein = getRemaining('proteinG', context);
+
   const mealName = mealType === 'snack' ? 'a snack' : mealType;
   if (!fitsBudget) {
     const reason =
@@ -54,9 +66,15 @@ function describeBudget(
   if (!budget.isForToday) {
     return `For ${mealName}, any of these suits your ${context.goal.calorieGoal} kcal day:`;
   }
-  const proteinText =
-    remainingProtein > 0 ? ` and ${formatNutrient('proteinG', remainingProtein)} protein` : '';
-  return `For ${mealName}, try one of these. You have ${remainingKcal} kcal${proteinText} left today.`;
+  const shownNutrients: DiaryNutrient[] = [
+    'kcal',
+    'proteinG',
+    ...question.nutrients.filter(isDiaryNutrient),
+  ];
+  const remainingAmounts = [...new Set(shownNutrients)]
+    .filter(nutrient => getRemaining(nutrient, context) > 0)
+    .map(nutrient => formatNamedNutrient(nutrient, getRemaining(nutrient, context), context.units));
+  return `For ${mealName}, try one of these. You have ${formatList(remainingAmounts)} left today.`;
 }
 
 export const answerSuggestion: AnswerBuilder = (question, context) => {
@@ -90,7 +108,7 @@ export const answerSuggestion: AnswerBuilder = (question, context) => {
   }
   return {
     text: joinParagraphs(
-      describeBudget(mealType, budget, fitsBudget, context),
+      describeBudget(mealType, budget, fitsBudget, question, context),
       formatBullets(suggestions.map(suggestion => formatSuggestion(suggestion, question))),
       describeNotes(question, context),
     ),

@@ -17,12 +17,13 @@ export const MEAL_SHARES: Record<MealType, number> = {
 
 const MIN_MAIN_MEAL_KCAL = 300;
 const LIGHT_MEAL_FACTOR = 0.55;
+const DRINK_FACTOR = 0.3;
 const LARGE_MEAL_FACTOR = 1.35;
 
 const SNACK_PATTERN =
-  /\b(preworkout|postworkout|sweet|crave|crunchy|crispy|salty|drink|thirsty|movie|tea time)\b/;
+  /\b(preworkout|postworkout|sweet(?! (potato|corn))|starters?|crave|crunchy|crispy|salty|drink|thirsty|movie|tea time|street|roadside|fruit)\b/;
 const LIGHT_PATTERN =
-  /\b(light|small|drink|thirsty|(low|less|least|zero|few)( in)? calorie|calorie (less|least))\b/;
+  /\b(light|small|minimal|(had|ate|after) a (heavy|big)|(low|less|least|zero|few)( in)? calorie|calorie (less|least))\b/;
 const LARGE_PATTERN = /\b(heavy|big|(high|more|most)( in)? calorie|calorie dense|bulk\w*)\b/;
 
 export interface MealBudget {
@@ -61,7 +62,8 @@ export function isMealLogged(mealType: MealType, { meals = [], today }: CoachCon
 
 /** Returns the meal that the question names or implies, otherwise the one that is due next. */
 export function chooseMealType(question: Question, context: CoachContext): MealType {
-  const [statedMealType] = question.mealTypes;
+  // In "I had a heavy lunch, suggest dinner" the meal asked for comes last.
+  const statedMealType = question.mealTypes.at(-1);
   const availableKcal = findStatedKcal(question.gloss) ?? getRemaining('kcal', context);
   const currentMealType = getCurrentMealType(context);
   if (TAG_PATTERNS.preWorkout.test(question.gloss)) {
@@ -72,7 +74,7 @@ export function chooseMealType(question: Question, context: CoachContext): MealT
   }
   const asksForMeal = /\b(meal|restaurant|order|cook|make)\b/.test(question.gloss);
   const asksForSnack =
-    SNACK_PATTERN.test(question.maskedGloss) && !/\bpostworkout meal\b/.test(question.gloss);
+    SNACK_PATTERN.test(question.affirmedGloss) && !/\bpostworkout meal\b/.test(question.gloss);
   if (asksForSnack || availableKcal < MIN_MAIN_MEAL_KCAL) {
     return 'snack';
   }
@@ -101,7 +103,11 @@ export function getMealBudget(
   const lightFactor = LIGHT_PATTERN.test(gloss) ? LIGHT_MEAL_FACTOR : 1;
   const sizeFactor =
     LARGE_PATTERN.test(gloss) && lightFactor === 1 ? LARGE_MEAL_FACTOR : lightFactor;
-  const usualKcal = MEAL_SHARES[mealType] * context.goal.calorieGoal * sizeFactor;
+  const drinkFactor =
+    TAG_PATTERNS.drink.test(gloss) && !/\b(protein|postworkout|weightgain)\b/.test(gloss)
+      ? DRINK_FACTOR
+      : 1;
+  const usualKcal = drinkFactor * MEAL_SHARES[mealType] * context.goal.calorieGoal * sizeFactor;
   const maxKcal = Math.max(0, Math.min(statedKcal ?? Infinity, availableKcal));
   return {
     targetKcal: Math.min(statedKcal ?? usualKcal, maxKcal),

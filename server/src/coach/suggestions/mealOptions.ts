@@ -62,7 +62,10 @@ function createDishTemplates(mention: FoodMention, mealType: MealType): MealTemp
       food =>
         food.mealTypes.includes(mealType) || (food === mention.food && food.mealTypes.length > 0),
     )
-    .filter(food => food.category !== 'accompaniment')
+    .filter(
+      food =>
+        food.category !== 'accompaniment' && (food.category !== 'drink' || mealType === 'snack'),
+    )
     .filter(food => isSameKindOfFood(food, mention))
     .filter(
       food =>
@@ -119,7 +122,9 @@ function hasWantedFood({ parts }: MealTemplate, mention: FoodMention): boolean {
 
 /** Returns a function that counts how many of the wishes in `question` a template meets. */
 export function createMatchCounter(question: Question): (template: MealTemplate) => number {
-  const tags = findMatchingKeys(TAG_PATTERNS, question.gloss);
+  const tags = findMatchingKeys(TAG_PATTERNS, question.gloss).filter(
+    tag => tag === 'noCook' || !TAG_PATTERNS[tag].test(question.negatedGloss),
+  );
   const categories = findMatchingKeys(CATEGORY_PATTERNS, question.affirmedGloss).filter(
     category => category !== 'sweet',
   );

@@ -5,6 +5,7 @@ import { findMatchingKeys } from '../language/patterns';
 import type { Question } from '../language/question.types';
 import type { MealBudget } from './mealBudget';
 import type { MealOption } from './mealOptions';
+import type { MealTag } from './mealTemplates';
 
 /** A meal's score is the sum of its terms times these weights. */
 const WEIGHTS = {
@@ -18,6 +19,9 @@ const WEIGHTS = {
   proteinError: -4,
   variety: 0.5,
 };
+
+/** A meal whose first tag is one of these is meant for that occasion, not for every day. */
+const OCCASION_TAGS: MealTag[] = ['restaurant', 'travel', 'noCook', 'fasting', 'lowCarb'];
 
 const FOCUS_PATTERNS = {
   lowCarb:
@@ -42,13 +46,14 @@ function getVariety({ template }: MealOption, seed: string): number {
   return crc32(template.parts.map(({ food }) => seed + food.id).join()) / 2 ** 32;
 }
 
-/** Returns 1 for a home meal of everyday foods, and less for rarer or restaurant food. */
-function getFamiliarity({ template: { parts, tags } }: MealOption): number {
+/** Returns 1 for a home meal of everyday foods, and less for any other. */
+function getFamiliarity({ template: { parts, tags, mealTypes } }: MealOption): number {
   const popularity = parts.reduce((sum, { food }) => sum + food.popularity, 0) / parts.length / 3;
   const isForeign =
     tags.some(tag => tag === 'western' || tag === 'chinese') ||
     parts.some(({ food }) => food.cuisine === 'foreign' || food.id.startsWith('tofu'));
-  return popularity - (isForeign ? 0.3 : 0) - (tags[0] === 'restaurant' ? 0.3 : 0);
+  const isForOccasion = OCCASION_TAGS.some(tag => tag === tags[0]) && !mealTypes.includes('snack');
+  return popularity - (isForeign ? 0.3 : 0) - (isForOccasion ? 0.9 : 0);
 }
 
 /** Returns the best size of each meal that fits `budget`, best meal first. */

@@ -168,3 +168,35 @@ see: dekh, dekho, dekhna, dikhta
 near: paas
 people: logo, logon
 say: kehte, kehta, kehti, bolte, bolta, bolti, bola, suna, says, said
+sometimes: kabhi kabhi, kabhi, kabhie
+both: dono, donon
+according: hisab se, hisaab se
+like that: aisa, aise, aisi, waisa, waise, jaisa, jaise, jaisi
+maybe: shayad
+completely: bilkul
+someone: kisi
+here: yahan, yaha, idhar
+there: wahan, waha, udhar
+inside: andar
+over: upar, oopar
+under: niche, neeche
+until: tak
+then: tab, tabhi
+while: jab, jabki
+meaning: matlab
+go: jana, jaana, jau, jaun, jaau, jane, jaane, jao
+start: shuru, suru
+new: naya, nayi, naye
+big: bada, badi, bade
+small: chota, chhota, chhoti, choti, chote
+other: dusra, dusri, doosra, doosri
+wrong: galat
+think: soch, socha, sochta, sochti
+help: madad
+money: paisa, paise, rupaye
+friend: dost, doston
+mother: mummy, maa, mom, mum, amma
+father: papa, pitaji, dad, daddy
+gives: deta, deti, dete, dega, degi
+first: sabse pehle, sabse before
+hisab: hisaab

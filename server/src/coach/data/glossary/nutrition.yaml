@@ -78,7 +78,7 @@ fever: bukhar
 cough: khansi, zukam, jukam
 sick: bimar, beemar, ill
 pregnant: pregnancy, garbhvati, garbhavastha, trimester, preggo, gestational, expecting a baby, प्रेगनेंट, प्रेग्नेंट, प्रेगनेंसी, प्रेग्नेंसी, गर्भवती, गर्भावस्था
-breastfeeding: breastfeed, breast feeding, breast feed, breast milk, breastmilk, lactating, lactation, nursing, stanpan, milk supply, feeding mother, स्तनपान
+breastfeeding: breastfeed, breast feeding, breast feed, breast milk, breastmilk, lactating, lactation, nursing, stanpan, milk pilati, milk pila, milk pilane, feed karati, feed karwati, feeding my baby, दूध पिलाती, milk supply, feeding mother, स्तनपान
 child: kid, kids, children, toddler, baccha, bacche, bachcha, bachche, bacchon, bachon, mere bache, बच्चा, बच्चे, बच्चों
 son: beta ko, bete, mera beta, बेटा, बेटे
 daughter: beti
@@ -135,3 +135,5 @@ cold: thanda, thandi, thande
 leftover: leftovers, basi, baasi
 overeat: overate, overeating, over eat, over ate, over eating, overeaten
 binge: binged, bingeing, binging
+dhaba: dhabas, dhabe
+wake up: uthkar, uth kar, uthke, uthte, waking up, waking

@@ -61,7 +61,8 @@
 
 - id: overate
   keywords:
-    - overeat|ate too much|ate a lot|too much ate|very more ate|more ate|binge|pig out|blew|messed up|i ruined|feel terrible|feel awful|went overboard|cheated|guilty|fell off|fallen off|wagon|restart|start again|start over|off track|slipped|back on track|compensate|make up for|damage control
+    - whole|entire + packet|box|pizza|tub + ate|finish|demolish|polish|had
+    - overeat|ate too much|ate so much|ate a lot|too much ate|very more ate|more ate|binge|pig out|blew|messed up|i ruined|feel terrible|feel awful|went overboard|cheated|guilty|fell off|fallen off|wagon|restart|start again|start over|off track|slipped|back on track|compensate|make up for|damage control
   questions:
     - I overate. What should I do now?
     - I ruined my diet and feel guilty
@@ -94,7 +95,7 @@
 
 - id: motivation
   keywords:
-    - motivation|motivate|demotivated|consistent|consistency|discipline|willpower|stick to|give up|giving up|discouraged|frustrated|keep failing|bored of diet
+    - motivation|motivate|build habit|build a habit|demotivated|consistent|consistency|discipline|willpower|stick to|give up|giving up|discouraged|frustrated|keep failing|bored of diet
   questions:
     - How do I stay motivated?
     - I can't stick to my diet

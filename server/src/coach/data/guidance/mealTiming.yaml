@@ -107,7 +107,7 @@
 
 - id: meal_times
   keywords:
-    - breakfast|lunch|meal + best time|what time|right time|ideal time|timing|irregular|fixed time
+    - breakfast|lunch|meal + wake up|best time|what time|right time|ideal time|timing|irregular|fixed time
   questions:
     - What are the best times to eat?
     - what time should I have breakfast and lunch
@@ -256,3 +256,16 @@
     happens on most nights, move more protein and vegetables to dinner.
   source: practice
   diaryNutrient: kcal
+
+- id: evening_hunger
+  keywords:
+    - hungry|crave + evening|4 pm|5 pm|6 pm|afternoon + daily|always|every|why|get
+  questions:
+    - Why do I get so hungry every evening?
+    - 5 pm hunger every day
+    - roz shaam ko bhook kyun lagti hai
+  answer: >-
+    The gap between lunch and dinner is long, so evening hunger is normal. Plan an afternoon snack
+    of about {treatKcal} with protein, such as roasted chana, sprouts or curd, before you reach for
+    biscuits or a samosa. More dal and salad at lunch helps too.
+  source: practice

@@ -252,3 +252,17 @@
     enough vegetables matters more than how they were grown. Rinse produce under running water, and
     buy milk, oil and spices sealed, with an FSSAI licence number.
   source: practice
+
+- id: peels
+  keywords:
+    - peel|skin|chilka + fruit|apple|potato|vegetable|cucumber
+  questions:
+    - Should I eat the peel of fruit and vegetables?
+    - apple with or without skin
+    - chilke ke saath khana chahiye kya
+  answer: >-
+    Keep edible peels on, after washing them well: much of the fiber is there. An apple with its
+    skin has {fiber:1 apple} of fiber, towards your {fiberGoal}. The same goes for cucumber, guava,
+    pear, chikoo and potato.
+  source: foodTable
+  diaryNutrient: fiberG

@@ -58,7 +58,7 @@
 
 - id: inches_not_weight
   keywords:
-    - inch|clothes|jeans + weight|scale|weightloss
+    - inch|clothes|jeans|waist + weight|scale + same|not|stuck|but
     - weightgain|weight up + start|join|since|after + workout
     - fat lose + weight lose
     - muscle + heavier|weigh more

@@ -16,6 +16,7 @@
 - id: more_protein
   keywords:
     - protein + increase|more|hit|reach|complete|meet|add|boost|struggle|improve + how|tip|way|struggle|unable|never
+    - protein + low|less|short + why|always
   questions:
     - How do I get more protein?
     - I struggle to reach my protein target
@@ -285,4 +286,18 @@
     katori of curd has {kcal:1 katori curd} and {protein:1 katori curd} of protein, and a glass of
     buttermilk only {kcal:1 glass buttermilk}. Hung curd has more protein. Sweet lassi and flavoured
     yogurt count as dessert.
+  source: foodTable
+
+- id: plant_milk
+  keywords:
+    - almond milk|soy milk|oat milk|plant milk|non dairy milk|vegan milk
+  questions:
+    - Which plant milk is best?
+    - is almond milk better than cow milk
+    - soya milk peena sahi hai
+  answer: >-
+    Unsweetened soy milk is the best swap for dairy, as it is the only one with similar protein:
+    {protein:1 glass soy milk} a glass, against {protein:1 glass milk} in milk and {protein:1 glass
+    almond milk} in almond milk. Choose one fortified with calcium and B12, and check for added
+    sugar.
   source: foodTable

@@ -46,7 +46,7 @@
 
 - id: roti_count
   keywords:
-    - roti + how many|how much + daily|day|weightloss
+    - roti + how many|how much + daily|day|weightloss|meal|normal|should
     - roti|wheat + weightgain|quit|stop|give up|bad
   questions:
     - How many rotis should I eat in a day?

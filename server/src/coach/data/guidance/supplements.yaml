@@ -191,3 +191,16 @@
     the day matters more than the hour.
   source: issnProtein
   diaryNutrient: proteinG
+
+- id: vegetarian_supplements
+  keywords:
+    - vegetarian|vegan + supplement|vitamin
+  questions:
+    - Which supplements do vegetarians need?
+    - vitamins for vegans
+    - shakahari logo ko kaunsa supplement chahiye
+  answer: >-
+    Vitamin B12 is the one to watch: vegans need a supplement, and many vegetarians do too. Vitamin
+    D and iron are often low as well, so ask a doctor for a test before taking them. Flax, walnuts
+    and mustard oil cover omega-3, and food can supply your {proteinGoal} of protein.
+  source: nihSupplements

@@ -169,6 +169,8 @@
 - id: workout_meal_timing
   keywords:
     - workout|preworkout|postworkout + how long|how soon|gap|wait|how many hour|how much time|before or after + eat|meal|food|dinner|lunch
+    - eat before|eat after + yoga|swim|run|walk
+    - should i eat preworkout
   questions:
     - How long before or after a workout should I eat?
     - should I eat before or after the gym
@@ -237,10 +239,10 @@
     - does muscle turn into fat if I stop the gym
     - gym chhodne se mote ho jate hai kya
   answer: >-
-    Large muscles take years of deliberate training and eating, and neither lifting nor protein
-    makes women bulky by accident. Muscle and fat are different tissues, so one never turns into the
-    other; people gain after quitting because they eat as before. WHO advises strength work twice a
-    week for all adults.
+    Lifting does not make you bulky, and stopping does not turn muscle into fat. Large muscles take
+    years of deliberate training and eating, and neither lifting nor protein makes women bulky by
+    accident. People gain after quitting because they eat as before. WHO advises strength work twice
+    a week for all adults.
   source: whoActivity
 
 - id: sweating
@@ -282,3 +284,16 @@
     first year. Expect visible change in two to three months. Faster gain on the scale is mostly fat
     and water. Train each muscle twice a week and reach {proteinGoal} of protein daily.
   source: practice
+
+- id: other_sports
+  keywords:
+    - swim|cycling|skipping|jump rope|dance|badminton|stair|treadmill|sport|run + weightloss|belly|good|help|benefit|enough
+  questions:
+    - Do swimming, cycling or running help with weight loss?
+    - is skipping good for fat loss
+    - daudne se vajan kam hota hai kya
+  answer: >-
+    Any activity that leaves you a little breathless helps. Half an hour of swimming, cycling,
+    dancing or running burns roughly 200–350 kcal and counts towards WHO's 150 minutes a week. It is
+    easy to eat that back, so keep near {calorieGoal}, and add strength work twice a week.
+  source: whoActivity

@@ -58,14 +58,17 @@
   keywords:
     - log|add|enter|record|track|scan + how|where + meal|food|photo|breakfast|lunch|dinner|voice|water|weight
     - barcode
+    - add|log|note|i ate|had + ml|glass|litre + water
+    - log my weight|update my weight|set my weight
   questions:
     - How do I log a meal?
     - how do I add water or my weight
     - khana kaise add karu
   answer: >-
-    Tap the green plus, then scan a photo, speak, or type something like "2 roti and a katori of
-    dal". Check the items in Review and save. Add water with +250 ml on Today, and weight in
-    Progress. There is no barcode scanner; for a packet, save its label as your own food.
+    I cannot change your diary from this chat. Tap the green plus, then scan a photo, speak, or type
+    something like "2 roti and a katori of dal". Check the items in Review and save. Add water with
+    +250 ml on Today, and weight in Progress. There is no barcode scanner; for a packet, save its
+    label as your own food.
   source: katoriApp
 
 - id: home_recipes
@@ -149,3 +152,16 @@
     18, feel anxious around food, or have made no progress in three months. I am an automatic coach
     and cannot connect you to one. Export your diary from Settings to take along.
   source: practice
+
+- id: oil_in_dishes
+  keywords:
+    - oil|ghee|tadka + count|include|log|track|account + app|dish|vegetable|dal|separately|katori|figure
+  questions:
+    - Do Katori's figures include the cooking oil?
+    - should I log oil separately
+    - sabzi ka tel count hota hai kya
+  answer: >-
+    The figures for a dish already include its usual oil or ghee, so do not log that separately. If
+    yours is lighter or richer, change the oil level of the item in Review. Do log ghee or butter
+    that you add at the table: a teaspoon is {kcal:1 tsp ghee}.
+  source: katoriApp

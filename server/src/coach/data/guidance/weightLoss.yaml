@@ -17,7 +17,8 @@
 
 - id: weight_loss_pace
   keywords:
-    - weightloss + safe|realistic|rate|pace|maximum|expect|possible|normal|healthy + week|month|fast|rate|pace|kg
+    - weightloss + safe|realistic|maximum|expect|possible|normal|healthy + week|month|fast|kg
+    - weightloss + rate|pace|speed
     - weightloss + how fast|how quickly
     - lose + realistic|safe|healthy|sensible|normal|expect + week|month
     - weightloss + how much|how many + week|month
@@ -36,6 +37,7 @@
 - id: plateau
   keywords:
     - plateau
+    - last + kg + hard|difficult|stubborn
     - weight|weightloss|scale|kg + stuck|stall|stop|constant|same|not move|not change|not budge|not go|not drop|not come
     - weightloss + not lose|not reduce|not less|less not|reduce not|lose not|unable|not able|not happen|not see
     - not|no + result|progress|change

@@ -10,21 +10,21 @@ meals:
   adai 2, curd 1: south
   egg_dosa 2, sambar 1: south
   uttapam 2, sambar 1: south restaurant
-  appam 2, vegetable_stew 1: south gentle
-  appam 2, egg_roast 1: south
-  puttu 1, kadala_curry 1: south
-  idiyappam 3, chicken_stew 1: south
+  appam 2, vegetable_stew 1: south gentle kerala
+  appam 2, egg_roast 1: south kerala
+  puttu 1, kadala_curry 1: south kerala
+  idiyappam 3, chicken_stew 1: south kerala
   pongal 1, sambar 1: south gentle
   upma 1, curd 1: south quick cheap gentle tiffin
   millet_upma 1, sprouts 1: south tiffin
   dosa 2, coconut_chutney 2, soy_milk 1: south
-  poha 1, sprouts 1: west quick cheap tiffin
-  poha 1, curd 1: west quick cheap gentle
-  poha 1, boiled_egg 2: west quick cheap
-  thepla 2, curd 1: travel west tiffin
-  thalipeeth 2, curd 1: west
-  dhokla 4, buttermilk 1: west
-  khakhra 3, milk 1, banana 1: west quick noCook
+  poha 1, sprouts 1: west quick cheap tiffin maharashtrian
+  poha 1, curd 1: west quick cheap gentle maharashtrian
+  poha 1, boiled_egg 2: west quick cheap maharashtrian
+  thepla 2, curd 1: travel west tiffin gujarati
+  thalipeeth 2, curd 1: west maharashtrian
+  dhokla 4, buttermilk 1: west gujarati
+  khakhra 3, milk 1, banana 1: noCook west quick gujarati
   chilla 2, curd 1, green_chutney 1: north quick cheap tiffin
   moong_dal_chilla 2, green_chutney 2: north cheap tiffin
   paneer_chilla 2, green_chutney 1: north tiffin
