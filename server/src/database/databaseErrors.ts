@@ -16,8 +16,10 @@ export function getSqlState(error: unknown): string | undefined {
   return cause instanceof pg.DatabaseError ? cause.code : undefined;
 }
 
-export function isForeignKeyViolation(error: unknown): boolean {
-  return getSqlState(error) === '23503';
+/** True when a write violated a foreign key to `accounts`, whose names Drizzle generates. */
+export function isAccountMissing(error: unknown): boolean {
+  const cause = unwrapQueryError(error);
+  return cause instanceof pg.DatabaseError && /_accounts_id_fk$/.test(cause.constraint ?? '');
 }
 
 /** True when a query got no answer, or PostgreSQL answered that it cannot serve it at present. */

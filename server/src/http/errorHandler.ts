@@ -1,6 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { createInvalidSessionError } from '../accounts/authentication';
-import { isDatabaseUnavailable, isForeignKeyViolation } from '../database/databaseErrors';
+import { isAccountMissing, isDatabaseUnavailable } from '../database/databaseErrors';
 import { HttpError } from './HttpError';
 
 const DATABASE_RETRY_SECONDS = 5;
@@ -18,8 +18,8 @@ function convertToHttpError(error: FastifyError): HttpError {
       DATABASE_RETRY_SECONDS,
     );
   }
-  // Every foreign key leads to accounts, so the account was deleted during the request.
-  if (isForeignKeyViolation(error)) {
+  // The account was deleted during the request.
+  if (isAccountMissing(error)) {
     return createInvalidSessionError();
   }
   if (statusCode >= 400 && statusCode < 500) {
