@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 import type { LocalFile } from '../types/device.types';
 import { useServices } from './useServices';
 
-export type VoiceRecorderStatus = 'idle' | 'starting' | 'recording' | 'denied' | 'failed';
+type VoiceRecorderStatus = 'idle' | 'starting' | 'recording' | 'denied' | 'failed';
 
 export interface VoiceRecorder {
   status: VoiceRecorderStatus;

@@ -133,7 +133,7 @@ export interface ShareSheet {
   shareFile(file: TextFile): Promise<void>;
 }
 
-export interface PickedDocument {
+interface PickedDocument {
   fileName: string;
   byteCount: number;
   /** Reads the document as UTF-8. Check `byteCount` first. */

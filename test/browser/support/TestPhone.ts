@@ -5,7 +5,7 @@ const SCREENS = {
   large: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
   small: { viewport: { width: 320, height: 640 }, insets: { top: 24, bottom: 16 } },
 };
-export type ScreenSize = keyof typeof SCREENS;
+type ScreenSize = keyof typeof SCREENS;
 
 const SCREENSHOT_DIRECTORY =
   process.env.SCREENSHOT_DIRECTORY ??
