@@ -11,8 +11,16 @@ import { answerComparison } from './foods/answerComparison';
 import { answerFoodContent } from './foods/answerFoodContent';
 import { answerFoodFact, answerFoodYield } from './foods/answerFoodFact';
 import { answerFoodFit } from './foods/answerFoodFit';
-import { answerFoodVerdict, isAboutNamedFood } from './foods/answerFoodVerdict';
-import { answerGuidance, findNearestQuestions } from './guidance/answerGuidance';
+import {
+  answerFoodVerdict,
+  isAboutNamedFood,
+  isAboutNutrientLevel,
+} from './foods/answerFoodVerdict';
+import {
+  answerGuidance,
+  answerNearestGuidance,
+  findNearestQuestions,
+} from './guidance/answerGuidance';
 import type { Intent } from './intents/intent.types';
 import { hasRequiredCue } from './intents/requiredCues';
 import type { Interpretation } from './language/followUps';
@@ -21,8 +29,8 @@ import { answerPlan } from './suggestions/answerPlan';
 import { answerSources, answerSwap } from './suggestions/answerSources';
 import { answerSuggestion } from './suggestions/answerSuggestion';
 
-/** A question is declined without a search only when it is this probably off topic. */
-const CERTAIN_PROBABILITY = 0.6;
+/** A question is declined only when it is this probably off topic. */
+const OFF_TOPIC_PROBABILITY = 0.55;
 /** Any other intent this probable is tried before the guidance search. */
 const LIKELY_PROBABILITY = 0.2;
 /** An intent this probable is tried after it. */
@@ -57,7 +65,8 @@ const ANSWER_BUILDERS: Partial<Record<Intent, AnswerBuilder>> = {
   body: answerBody,
   timeline: answerTimeline,
   streak: answerStreak,
-  foodFact: answerFoodFact,
+  foodFact: (question, context) =>
+    (isAboutNutrientLevel(question) ? answerFoodVerdict : answerFoodFact)(question, context),
   foodYield: answerFoodYield,
   foodFit: answerFoodFit,
   foodVerdict: answerFoodVerdict,
@@ -89,21 +98,24 @@ export function answerIntent(
     predictions
       .filter(
         ({ intent, probability }) =>
-          probability >= minProbability && hasRequiredCue(intent, question),
+          probability >= (intent === 'offTopic' ? OFF_TOPIC_PROBABILITY : minProbability),
       )
-      .map(({ intent }) => intent);
-  for (const intent of new Set([
-    ...listIntents(CERTAIN_PROBABILITY),
-    ...listIntents(LIKELY_PROBABILITY).filter(likelyIntent => likelyIntent !== 'offTopic'),
-    'guidance' as const,
+      .map(({ intent }) => intent)
+      .filter(intent => hasRequiredCue(intent, question));
+  const intents: Intent[] = [
+    ...listIntents(LIKELY_PROBABILITY),
+    'guidance',
     ...listIntents(POSSIBLE_PROBABILITY),
-  ])) {
+  ];
+  for (const intent of new Set(intents)) {
     const answer = ANSWER_BUILDERS[intent]?.(question, context);
     if (answer) {
       return answer;
     }
   }
-  return undefined;
+  return predictions[0]?.intent === 'guidance'
+    ? answerNearestGuidance(question, context)
+    : undefined;
 }
 
 export function answerUnsure(question: Question): Answer {

@@ -10,7 +10,10 @@ import { CRISIS_REPLIES, detectCrisis } from './safety/crisis';
 
 const DISCLAIMER = 'General guidance, not medical advice';
 
-export interface CoachReply extends Omit<CoachResponse, 'remaining'> {
+/** Only the start of an earlier question is read, which bounds the time that a request takes. */
+const MAX_CONTEXT_LENGTH = 200;
+
+interface CoachReply extends Omit<CoachResponse, 'remaining'> {
   /** A crisis reply is exempt from the daily limit. */
   isCrisis: boolean;
 }
@@ -25,7 +28,9 @@ function createReply(
 function interpretConversation(texts: string[], context: CoachContext): Interpretation[] {
   const interpretations: Interpretation[] = [];
   for (const text of texts) {
-    interpretations.push(interpretQuestion(text, context, interpretations.at(-1)));
+    interpretations.push(
+      interpretQuestion(text.slice(0, MAX_CONTEXT_LENGTH), context, interpretations.at(-1)),
+    );
   }
   return interpretations;
 }

@@ -15,6 +15,7 @@ export function registerCoachRoutes(app: App, { database }: { database: Database
   app.post(
     '/coach',
     {
+      config: { rateLimit: { max: 120, timeWindow: '1 minute' } },
       schema: {
         summary: 'Ask the coach a question',
         description: `Answers ${DAILY_QUESTION_LIMIT} questions a day, then gives 429 with the code \`${COACH_LIMIT_ERROR_CODE}\`. A crisis reply is always given and never counted.`,

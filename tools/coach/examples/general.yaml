@@ -40,6 +40,9 @@ guidance: |
   i (have not|havent) (eaten|had|touched) ({food}|sugar|junk|sweets) (for|in) (3 days|a week|a month) (is that good|but no change|)
   how much ({macro}|water|sugar|salt|coffee|exercise) is too much
   (do i need to|should i|must i) (eat|have) {meal} (within 30 minutes of waking|before 8|at the same time daily|before yoga|before sunset)
+  (add|log|note|i drank|i just had) (500 ml|2 glasses of|a glass of|1 litre) water
+  (log|update|set) my weight (as|to) {weight} (kg|)
+  (is|are) (fasting|vrat|a cheat meal|skipping the gym) on (tuesday|mondays|sunday|weekends) (ok|good|bad)
 greeting: |
   (hi|hello|hey|namaste|hii|hola|yo|good morning|good evening|good afternoon|namaskar|hello there|नमस्ते) (coach|katori|there|)
   (who|what) are you

@@ -70,7 +70,7 @@ export function Composer({ isOnline, canAsk, onAsk }: ComposerProps): ReactEleme
         {speech.isTranscribing ? (
           <ActivityIndicator
             color={colors.accent}
-            aria-label="Writing down your question"
+            accessibilityLabel="Writing down your question"
             style={styles.spinner}
           />
         ) : (

@@ -34,7 +34,7 @@ export function QuestionBubble({ message, chat, canAsk }: QuestionBubbleProps): 
       </Bubble>
       {isWaiting && (
         <Bubble sender="assistant">
-          <ActivityIndicator color={colors.accent} aria-label="Waiting for the answer" />
+          <ActivityIndicator color={colors.accent} accessibilityLabel="Waiting for the answer" />
         </Bubble>
       )}
       {isUnanswered && !isWaiting && (

@@ -58,7 +58,10 @@ export function findWeightChangeKg(gloss: string, context: CoachContext): number
     return currentKg === undefined ? undefined : convertToKg(targetWeight, unit) - currentKg;
   }
   const amount =
-    findNumber(/\b(?:lose|reduce|drop|gain|cut)(?: \D+)? ([\d.]+) (?:kg|pound)/, gloss) ??
+    findNumber(
+      /\b(?:lose|reduce|drop|gain|cut)(?: \D+)?(?: \d+(?: to)?)? ([\d.]+) (?:kg|pound)/,
+      gloss,
+    ) ??
     findNumber(
       /([\d.]+) (?:kg|pound)(?: weight| fat| how)* (?:lose|reduce|less|gain|increase)/,
       gloss,

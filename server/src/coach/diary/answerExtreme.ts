@@ -124,7 +124,8 @@ function describeContributors(question: Question, context: CoachContext): string
 
 /** Names the day, meal or food with the most or least of a nutrient. */
 export const answerExtreme: AnswerBuilder = (question, context) => {
-  const isAboutFood = /\b(meal|food|item|dish|thing|where|source|from|what (gave|did|is eat))\b/;
+  const isAboutFood =
+    /\b(meal|food|item|dish|thing|often|frequently|where|source|from|what (gave|did|is eat))\b/;
   const isAboutDay =
     /\bwhich day|what day\b/.test(question.gloss) ||
     (!isAboutFood.test(question.gloss) &&

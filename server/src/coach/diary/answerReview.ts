@@ -153,7 +153,7 @@ export const answerReview: AnswerBuilder = (question, context) => {
   if (question.periods.length > 0) {
     return reviewPeriod(getAskedPeriod(question, context), context);
   }
-  if (last7Days.length === 0) {
+  if (last7Days.length === 0 || /\bmy day\b/.test(question.gloss)) {
     return reviewPeriod(getDayPeriod(today.date, 0), context);
   }
   const review = reviewPeriod(getRecentPeriod(today.date), context);
@@ -165,6 +165,9 @@ export const answerReview: AnswerBuilder = (question, context) => {
 
 /** Gives the share of energy from protein, carbohydrate and fat. */
 export const answerShares: AnswerBuilder = (question, context) => {
+  if (question.mealTypes.length > 0) {
+    return answerTotals(question, context);
+  }
   const period = getAskedPeriod(question, context);
   const days = selectDays(period, context);
   const sumEnergy = (getGrams: (nutrient: DiaryNutrient) => number): number =>

@@ -42,7 +42,10 @@ export const answerTargets: AnswerBuilder = (question, context) => {
   const { today, goal, units } = context;
   const askedNutrients = question.nutrients.filter(isDiaryNutrient);
   const [nutrient = 'kcal'] = askedNutrients;
-  if (question.untrackedNutrient) {
+  if (
+    question.untrackedNutrient ||
+    (question.mealTypes.length > 0 && question.nutrients.length === 0)
+  ) {
     return answerGuidance(question, context);
   }
   if (question.mealTypes.length > 0) {

@@ -13,6 +13,7 @@ import {
   NUTRIENT_NAMES,
 } from '../formatting';
 import { findNearestQuestions } from '../guidance/answerGuidance';
+import { fillPlaceholders } from '../guidance/fillPlaceholders';
 import type { Period, Question } from '../language/question.types';
 import { answerMeals } from './answerMeals';
 import { answerTrend } from './answerTrend';
@@ -37,12 +38,12 @@ import {
 } from './diaryFigures';
 
 const REMAINING_PATTERN =
-  /\b(left|more|still|room|short|to go|can i|eat can|away|need|and how much)\b/;
+  /\b(left|much more|still|room|short|to go|can i|eat can|away|need|and how much)\b/;
 const WATER_GLASS_ML = 250;
 
 const LIMIT_NOTES = {
   sugarG:
-    'That includes the natural sugar in fruit and milk; the limit of about 25 g a day is for added sugar only.',
+    'That includes the natural sugar in fruit and milk; the limit of about {sugarLimit} a day is for added sugar only.',
   sodiumMg: 'WHO advises under 2000 mg of sodium a day, which is 5 g of salt.',
 };
 
@@ -102,7 +103,7 @@ function describeMealNutrient(
   return joinSentences(
     `Your meals ${formatPeriod(period, context)} have ${isComplete ? 'about' : 'at least'}`,
     `${formatNamedNutrient(nutrient, value / dayCount)}${isSingleDay(period) ? '' : ' a day'}.`,
-    LIMIT_NOTES[nutrient],
+    fillPlaceholders(LIMIT_NOTES[nutrient], context),
   );
 }
 

@@ -21,6 +21,7 @@ import { listFoodNutrients } from './foodTraits';
 const MAX_COMPARED_FOOD_COUNT = 4;
 /** Values within this fraction of each other count as about equal. */
 const SIMILAR_FRACTION = 0.15;
+const STARCHY_CARBS_G = 15;
 const WEIGHED_CATEGORIES: FoodCategory[] = ['dairy', 'nut', 'fruit', 'vegetable', 'staple'];
 
 function isSimilar(first: number, second: number): boolean {
@@ -75,9 +76,9 @@ function convertToCommonBasis(
 function judgeNutrient(
   mentions: FoodMention[],
   nutrient: FoodNutrient,
-  gloss: string,
+  direction: 'more' | 'less',
 ): string | undefined {
-  const asksForLess = /\b(less|least|low|reduce|light)\b/.test(gloss);
+  const asksForLess = direction === 'less';
   const getValue = ({ item }: FoodMention): number => item[nutrient] ?? 0;
   const [first, second] = mentions.toSorted(
     (left, right) => (getValue(right) - getValue(left)) * (asksForLess ? -1 : 1),
@@ -123,6 +124,18 @@ function judgeForGoal(
   return `For ${purpose}, ${formatSubject(formatFoodName(best.food.name))} the better choice, with ${isLighter ? 'fewer calories' : 'more protein or fiber for its calories'}. Either can fit your ${goal.calorieGoal} kcal day.`;
 }
 
+/** For blood sugar, fiber separates two starchy foods better than their similar carbohydrate. */
+function judgeForCondition(mentions: FoodMention[], nutrient: FoodNutrient): string | undefined {
+  const areStarchy =
+    nutrient === 'carbsG' && mentions.every(({ item }) => (item.carbsG ?? 0) > STARCHY_CARBS_G);
+  return areStarchy
+    ? joinSentences(
+        judgeNutrient(mentions, 'fiberG', 'more'),
+        'Fiber slows the rise in blood sugar, but the portion matters most.',
+      )
+    : judgeNutrient(mentions, nutrient, 'less');
+}
+
 export const answerComparison: AnswerBuilder = (question, context) => {
   const [nutrient] = listFoodNutrients(question);
   const namedFoods = keepFirstOfEach(
@@ -139,9 +152,10 @@ export const answerComparison: AnswerBuilder = (question, context) => {
   );
   const condition = findCondition(question);
   const [conditionNutrient] = condition?.nutrients ?? [];
+  const direction = /\b(less|least|low|reduce|light)\b/.test(question.gloss) ? 'less' : 'more';
   const verdict =
-    (nutrient && judgeNutrient(mentions, nutrient, question.gloss)) ??
-    (conditionNutrient && judgeNutrient(mentions, conditionNutrient, 'less')) ??
+    (nutrient && judgeNutrient(mentions, nutrient, direction)) ??
+    (conditionNutrient && judgeForCondition(mentions, conditionNutrient)) ??
     judgeForGoal(mentions, question, context);
   const nutrients = [...MAIN_NUTRIENTS, ...listFoodNutrients(question)];
   return {

@@ -4,6 +4,7 @@ import { getUnitGrams } from '@katori/core/foods/portions';
 import { combineNutrients } from '@katori/core/meals/combineNutrients';
 import { roundToMultiple } from '@katori/core/numbers/roundNumber';
 import type { CoachSuggestion } from '@katori/core/schemas/coach.schemas';
+import { MAX_ITEM_GRAMS, MAX_ITEM_QUANTITY } from '@katori/core/schemas/limits';
 import { CONFIDENCE_THRESHOLD, foodAmountSchema } from '@katori/core/schemas/meal.schemas';
 import type { Answer, AnswerBuilder, CoachContext } from '../coach.types';
 import { getRemaining, isDiaryNutrient } from '../diary/diaryFigures';
@@ -21,7 +22,7 @@ import {
   joinSentences,
   NUTRIENT_NAMES,
 } from '../formatting';
-import { findNearestQuestions } from '../guidance/answerGuidance';
+import { describeUntrackedNutrient } from '../guidance/answerGuidance';
 import { findNumber } from '../language/patterns';
 import type { FoodMention, FoodNutrient, Question } from '../language/question.types';
 import { getCurrentMealType } from '../suggestions/mealBudget';
@@ -38,6 +39,11 @@ export function formatMention({ food, item }: FoodMention): string {
   const isDrink = ['drink', 'alcohol'].includes(food.category) || food.portions[0].unit === 'glass';
   if (isDrink && item.unit === 'portion' && food.gramsPerMl && item.grams) {
     return `${formatNumber(item.grams / food.gramsPerMl)} ml ${formatFoodName(item.name)}`;
+  }
+  // The parser turns a count above the item limit into a weight.
+  const pieceCount = (item.grams ?? 0) / (getUnitGrams(food, 'piece') ?? Infinity);
+  if (item.unit === 'portion' && pieceCount > MAX_ITEM_QUANTITY) {
+    return `${formatAmountWithWeight(item)} (about ${formatNumber(pieceCount)} pieces)`;
   }
   const needsState =
     food.variantIds.raw !== undefined &&
@@ -67,6 +73,11 @@ export function describeUnknownFoods({ unknownPhrases, text }: Question): string
 export function answerUnknownFood(question: Question): Answer | undefined {
   if (question.foods.some(({ item }) => item.confidence >= CONFIDENCE_THRESHOLD)) {
     return undefined;
+  }
+  if ((findNumber(/([\d.]+) (?:kg|litre)\b/, question.gloss) ?? 0) * 1000 > MAX_ITEM_GRAMS) {
+    return {
+      text: `I can work out up to ${MAX_ITEM_GRAMS} g of a food. Ask about a smaller amount.`,
+    };
   }
   const [phrase] = question.foods.length === 0 ? question.unknownPhrases : [];
   return {
@@ -128,7 +139,7 @@ export const answerFoodFact: AnswerBuilder = (question, context) => {
     text: joinParagraphs(
       joinSentences(
         missingNames.length > 0 &&
-          `Katori does not track ${formatList(missingNames)} for this food, so I cannot give that figure.`,
+          `Katori's food table does not track ${formatList(missingNames)} for this food.`,
         `${subject} about ${formatNutrients(totals, leadNutrients)}${otherFigures && `, with ${otherFigures}`}.`,
         showsPer100g && `Per 100 g: ${formatNutrients(mention.food.per100g, leadNutrients)}.`,
         otherState &&
@@ -139,10 +150,10 @@ export const answerFoodFact: AnswerBuilder = (question, context) => {
           foods.map(each => `${formatMention(each)}: ${formatNutrients(each.item, leadNutrients)}`),
         ),
       describeUnknownFoods(question),
+      untrackedNutrient && describeUntrackedNutrient(untrackedNutrient, context),
       /\b(ate|had|log|add)\b/.test(question.gloss) && 'I have not added this to your diary.',
     ),
     suggestions: suggestMentionedFoods(question, context),
-    relatedQuestions: untrackedNutrient ? findNearestQuestions(question).slice(0, 2) : [],
   };
 };
 

@@ -65,7 +65,7 @@ export const answerFoodFit: AnswerBuilder = (question, context) => {
     return answerFoodVerdict(question, context);
   }
   const isGeneralQuestion =
-    !/\b(today|tonight|now|left|fit|room|still|more)\b/.test(gloss) &&
+    !/\b(today|tonight|now|left|fit|room|still|more|how much)\b/.test(gloss) &&
     !mention.item.hasStatedAmount;
   const guidance =
     isGeneralQuestion &&

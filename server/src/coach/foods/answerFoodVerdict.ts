@@ -1,6 +1,6 @@
 import type { Food } from '@katori/core/foods/food.types';
 import { createFoodAmount } from '@katori/core/foods/foodAmount';
-import { findRecipe } from '@katori/core/foods/recipes';
+
 import { CONFIDENCE } from '@katori/core/parser/confidence';
 import type { AnswerBuilder, CoachContext } from '../coach.types';
 import {
@@ -14,7 +14,11 @@ import {
   joinSentences,
   NUTRIENT_NAMES,
 } from '../formatting';
-import { answerFoodGuidance, formatGuidance } from '../guidance/answerGuidance';
+import {
+  answerFoodGuidance,
+  findNearestQuestions,
+  formatGuidance,
+} from '../guidance/answerGuidance';
 import { GENERAL_ENTRY_IDS, getGuidanceEntry } from '../guidance/guidanceEntries';
 import { findKeywordMatches } from '../guidance/keywordMatches';
 import type { FoodMention, FoodNutrient, Question } from '../language/question.types';
@@ -42,7 +46,7 @@ function getEnergyShare({ per100g }: Food, nutrient: 'proteinG' | 'fatG' | 'suga
 }
 
 const DRAWBACKS: FoodRule[] = [
-  ['deep-fried', food => food.contains.includes('deepFried')],
+  ['deep-fried', food => food.contains.includes('deepFried') || food.id.endsWith('_chips')],
   [
     'high in added sugar',
     food =>
@@ -114,7 +118,7 @@ function judgeFood(food: Food): string {
 }
 
 /** Answers "is it high in protein?", or returns `undefined` for any other question. */
-export function judgeNutrientLevel({ food }: FoodMention, question: Question): string | undefined {
+function judgeNutrientLevel({ food }: FoodMention, question: Question): string | undefined {
   const [nutrient] = listFoodNutrients(question);
   const value = nutrient ? createFoodAmount(food)[nutrient] : null;
   if (
@@ -130,6 +134,10 @@ export function judgeNutrientLevel({ food }: FoodMention, question: Question): s
     ? 2
     : SOURCE_LEVELS[nutrient].filter(limit => value >= limit).length;
   return `${formatSubject(food.name)} ${['low', 'moderate', 'high'][levelIndex]} in ${NUTRIENT_NAMES[nutrient]} in a usual serving.`;
+}
+
+export function isAboutNutrientLevel(question: Question): boolean {
+  return question.foods.some(mention => judgeNutrientLevel(mention, question));
 }
 
 function describeFood(mention: FoodMention, question: Question, { goal }: CoachContext): string {
@@ -160,7 +168,11 @@ export function isAboutNamedFood(question: Question): boolean {
     question.foods.some(({ item }) => item.confidence >= CONFIDENCE.variant) &&
     (generalEntryIds.includes(match?.entry.id) ||
       (match?.isPartOfFood === true &&
-        question.foods.every(({ food }) => findRecipe(food.id) && food.category !== 'drink')))
+        question.foods.every(
+          ({ food, gloss }) =>
+            gloss.includes(' ') &&
+            !['drink', 'staple', 'packaged', 'supplement'].includes(food.category),
+        )))
   );
 }
 
@@ -190,7 +202,7 @@ export const answerFoodVerdict: AnswerBuilder = (question, context) => {
     ({ entry, isPartOfFood, isAboutFood }) =>
       !isPartOfFood && !isAboutFood && !GENERAL_ENTRY_IDS.includes(entry.id),
   );
-  const asksAboutNutrient = mentions.some(mention => judgeNutrientLevel(mention, question));
+  const asksAboutNutrient = isAboutNutrientLevel(question);
   return (
     (asksAboutNutrient ? undefined : answerFoodGuidance(question, context)) ??
     answerUnknownFood(question) ?? {
@@ -200,6 +212,7 @@ export const answerFoodVerdict: AnswerBuilder = (question, context) => {
           "Your weight follows the whole day's calories, not one food or the hour when you eat it.",
         topicMatch && !asksAboutNutrient && formatGuidance(topicMatch.entry, context),
       ),
+      relatedQuestions: findNearestQuestions(question).slice(0, 1),
     }
   );
 };

@@ -1,6 +1,7 @@
 import type { Answer, AnswerBuilder, CoachContext } from '../coach.types';
 import { describeRecentIntake } from '../diary/diaryFigures';
 import { joinParagraphs } from '../formatting';
+import { parseQuestion } from '../language/parseQuestion';
 import type { Question } from '../language/question.types';
 import { fillPlaceholders } from './fillPlaceholders';
 import { GUIDANCE_ENTRIES, type GuidanceEntry, SOURCES } from './guidanceEntries';
@@ -8,6 +9,7 @@ import { type GuidanceResult, searchGuidance } from './searchGuidance';
 
 /** Without a keyword match, an entry must use this fraction of the question's content words. */
 const MIN_ANSWER_COVERAGE = 0.75;
+const MIN_NEAREST_COVERAGE = 0.4;
 const MIN_RELATED_COVERAGE = 0.3;
 const RELATED_QUESTION_COUNT = 3;
 
@@ -58,4 +60,28 @@ export const answerFoodGuidance: AnswerBuilder = (question, context) =>
 export const answerOfferedQuestion: AnswerBuilder = (question, context) => {
   const entry = GUIDANCE_ENTRIES.find(({ questions }) => questions[0] === question.text);
   return entry && { text: formatGuidance(entry, context) };
+};
+
+/** Returns the guidance on a nutrient that the food table lacks, such as iron. */
+export function describeUntrackedNutrient(
+  nutrientName: string,
+  context: CoachContext,
+): string | undefined {
+  return answerGuidance(parseQuestion(nutrientName, context.today.date), context)?.text;
+}
+
+/** Offers the nearest entry, named as such, when no entry matches with confidence. */
+export const answerNearestGuidance: AnswerBuilder = (question, context) => {
+  const [nearest, ...others] = searchGuidance(question);
+  return nearest && nearest.coverage >= MIN_NEAREST_COVERAGE
+    ? {
+        text: joinParagraphs(
+          `I am not sure that I understood. The nearest question I know is “${nearest.entry.questions[0]}”`,
+          formatGuidance(nearest.entry, context),
+        ),
+        relatedQuestions: listQuestions(
+          others.filter(result => result.coverage >= MIN_RELATED_COVERAGE),
+        ),
+      }
+    : undefined;
 };

@@ -6,6 +6,8 @@ import { GUIDANCE_ENTRIES, type GuidanceEntry } from './guidanceEntries';
 /** Words that do not make a different food of the one they qualify. */
 const FOOD_QUALIFIER_PATTERN = /\b(boiled|plain|white|cooked|raw|soak|desi|cow|whole|fresh) /g;
 
+/** An entry about the food in a question beats an equally specific one about its side topic. */
+const FOOD_MATCH_SCORE = 2;
 const PHRASE_LENGTHS = [1, 2, 3, 4];
 
 export interface KeywordMatch {
@@ -47,7 +49,7 @@ for (const { keywords, questions } of GUIDANCE_ENTRIES) {
 }
 
 /** Returns the inverse document frequency of the rarest word, plus 1 for each further word. */
-function getRarity(phrase: string): number {
+export function getRarity(phrase: string): number {
   const stems = phrase.split(' ');
   const entryCount = Math.min(...stems.map(stem => entryCountsByStem.get(stem) ?? 1));
   return Math.log(GUIDANCE_ENTRIES.length / entryCount) + stems.length - 1;
@@ -64,7 +66,11 @@ export function findKeywordMatches(question: Question): KeywordMatch[] {
   const questionPhrases = new Set(listPhrases(stemGloss(question.gloss).split(' ')));
   const foodNames = [...question.foods, ...question.excludedFoods].flatMap(({ gloss, food }) => [
     stemGloss(gloss),
-    stemGloss(food.name.toLowerCase()),
+    // Any entry on a supplement is better than a verdict from its calories.
+    ...(food.category === 'supplement' && !food.id.endsWith('butter')
+      ? stemGloss(gloss).split(' ')
+      : []),
+    stemGloss(glossCleanText(food.name)),
     stemGloss(gloss.replace(FOOD_QUALIFIER_PATTERN, '')),
   ]);
 
@@ -76,7 +82,10 @@ export function findKeywordMatches(question: Question): KeywordMatch[] {
     const isAboutFood = matchedGroups.flat().some(phrase => foodNames.includes(phrase));
     return {
       entry,
-      score: matchedGroups.reduce((sum, phrases) => sum + Math.max(...phrases.map(getRarity)), 0),
+      score: matchedGroups.reduce(
+        (sum, phrases) => sum + Math.max(...phrases.map(getRarity)),
+        isAboutFood ? FOOD_MATCH_SCORE : 0,
+      ),
       groupCount: groups.length,
       isAboutFood,
       isPartOfFood:

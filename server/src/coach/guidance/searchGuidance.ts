@@ -7,13 +7,21 @@ import {
   GUIDANCE_ENTRIES,
   type GuidanceEntry,
 } from './guidanceEntries';
-import { findKeywordMatches, type KeywordMatch, stemGloss, stemText } from './keywordMatches';
+import {
+  findKeywordMatches,
+  getRarity,
+  type KeywordMatch,
+  stemGloss,
+  stemText,
+} from './keywordMatches';
 
 /** The score that the best full-text result adds to its keyword score. */
 const FULL_TEXT_WEIGHT = 8;
 const GENERALITY_PENALTY = 6;
 /** A keyword match of this score is on a word that only a few entries use. */
 const SPECIFIC_MATCH_SCORE = 4;
+/** Words that are less rare than this, such as "day" or "before", name no topic. */
+const MIN_TOPIC_RARITY = 3.2;
 const MAX_RESULT_COUNT = 30;
 
 const STOP_STEMS = createWordSet(
@@ -59,14 +67,15 @@ export function searchGuidance(question: Question): GuidanceResult[] {
   return searchResults
     .map(({ id, score, match }) => {
       const keywordMatch = keywordMatches.find(({ entry }) => entry.id === id);
-      const coveredFields = Object.values(match).filter(fields => fields.join() !== 'answer');
+      const coveredStems = Object.keys(match).filter(stem => match[stem]?.join() !== 'answer');
+      const hasTopicWord = coveredStems.some(stem => getRarity(stem) >= MIN_TOPIC_RARITY);
       const keywordScore = keywordMatch ? FULL_TEXT_WEIGHT + keywordMatch.score : 0;
       const generalityPenalty =
         hasSpecificMatch && GENERAL_ENTRY_IDS.includes(id) ? GENERALITY_PENALTY : 0;
       return {
         id: String(id),
         keywordMatch,
-        coverage: coveredFields.length / stems.length,
+        coverage: hasTopicWord ? coveredStems.length / stems.length : 0,
         score: keywordScore + (FULL_TEXT_WEIGHT * score) / bestScore - generalityPenalty,
       };
     })

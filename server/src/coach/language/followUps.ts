@@ -2,6 +2,7 @@ import { createWordSet } from '@katori/core/search/wordList';
 import type { CoachContext } from '../coach.types';
 import { classifyIntent } from '../intents/classifyIntent';
 import type { Intent, IntentPrediction } from '../intents/intent.types';
+import { MAX_FOOD_COUNT } from './foodMentions';
 import { parseQuestion } from './parseQuestion';
 import type { Question } from './question.types';
 
@@ -22,7 +23,7 @@ const ELLIPSIS_WORDS = createWordSet(
   except, instead, under, less, more, high, low, light, cheap, quick, sweet, vegetarian, nonveg,
   vegan, jain, dairy, gluten, free, south, north, indian, g, ml, katori, bowl, plate, glass, cup,
   piece, pieces, half, per, other, others, another, else, different, any, anything, some, suggest,
-  these, those, allergy, to, plan, which, has, better, light, much, fewer`,
+  these, those, allergy, to, plan, which, has, better, light, much, fewer, ones, least, most, add, plus, reduce, higher`,
 );
 const TOPICLESS_WORDS = createWordSet(
   `and, but, so, how, much, often, long, when, why, what, which, is, are, does, do, should, can, i,
@@ -94,7 +95,8 @@ function isFollowUp(question: Question, previous: Interpretation): boolean {
 }
 
 function mergeQuestions(previous: Question, current: Question): Question {
-  const replacedFoods = current.foods.length > 0 ? previous.foods : [];
+  const addsFood = /\b(with|plus|add)( \w+){0,2} _food\b|_food with$/.test(current.maskedGloss);
+  const replacedFoods = current.foods.length > 0 && !addsFood ? previous.foods : [];
   const previousGloss = replacedFoods.reduce(
     (gloss, mention) => gloss.replace(mention.gloss, ''),
     previous.gloss,
@@ -105,7 +107,9 @@ function mergeQuestions(previous: Question, current: Question): Question {
     maskedGloss: `${current.maskedGloss} ${previous.maskedGloss}`,
     negatedGloss: `${current.negatedGloss} ${previous.negatedGloss}`,
     affirmedGloss: `${current.affirmedGloss} ${previous.affirmedGloss}`,
-    foods: chooseList(current.foods, previous.foods),
+    foods: addsFood
+      ? [...previous.foods, ...current.foods].slice(-MAX_FOOD_COUNT)
+      : chooseList(current.foods, previous.foods),
     excludedFoods: [...previous.excludedFoods, ...current.excludedFoods],
     unknownPhrases: current.unknownPhrases,
     nutrients: chooseList(current.nutrients, previous.nutrients),

@@ -18,7 +18,7 @@ import {
 } from './spelling';
 import { tokenizeText } from './tokenizeText';
 
-const MAX_FOOD_COUNT = 10;
+export const MAX_FOOD_COUNT = 10;
 const PLAIN_FOOD_IDS = new Map([
   ['chicken', 'boiled_chicken'],
   ['fish', 'steamed_fish'],
@@ -38,12 +38,16 @@ const AMOUNT_WORDS = createWordSet(
   homemade, fried, grilled, boiled, roasted, steamed, baked, chammach, gilas, per`,
 );
 
+/** A number before one of these is no amount of food. */
+const NON_FOOD_UNIT_PATTERN =
+  /^([ap]m|baje|(hour|hr|minute|min|day|week|month|year|time|rupee)s?|baar|din)$/;
+
 /** Words that name a food in a meal log but a nutrient, a meal or nothing in a question. */
 const NON_FOOD_PATTERN =
-  /^((water|protein|fat|salt|sugar|snack|meal|food|drink|breakfast|lunch|dinner|diet|vegetarian|vegan|plant|nonveg|tiffin|energy|indian|south|north|healthy|hot|cold|light|high|low|free|vrat|white|brown|red|green|black|weight|gain|mass|liver|kidney|heart|thigh|leg|breast|date|\d+|a|and|with|in|of|me|i|do|what|eat|should|good|day|kal|my|is|for|not|no|without|more|less|left)( |$))*$/;
+  /^((water|protein|fat|salt|sugar|snack|meal|food|drink|breakfast|lunch|dinner|diet|vegetarian|vegan|plant|nonveg|tiffin|energy|indian|south|north|healthy|hot|cold|light|high|low|free|vrat|equal|munch|pan|white|brown|red|green|black|weight|gain|mass|liver|kidney|heart|thigh|leg|breast|date|\d+|a|and|with|in|of|me|i|do|what|eat|should|good|day|kal|my|is|for|not|no|without|more|less|left)( |$))*$/;
 /** Otherwise "sugar" is the nutrient, or diabetes. */
 const SUGAR_AS_FOOD_PATTERN =
-  /\b(jaggery|honey|in sugar|sugar (in|me) how much|(spoons?|tsp|tbsp|teaspoons?|tablespoons?|chammach|\d g) (of )?sugar)\b/;
+  /\b(jaggery|honey|(?<!(high|low|rich|reduce|higher) )in sugar|sugar (in|me) how much|(spoons?|tsp|tbsp|teaspoons?|tablespoons?|chammach|\d g) (of )?sugar)\b/;
 
 export function isOverlapping(first: TextSpan, second: TextSpan): boolean {
   return first.start < second.end && second.start < first.end;
@@ -98,9 +102,14 @@ function removeQuestionWords(text: string, isSugarFood: boolean): string {
   const tokens = tokenizeText(text);
   const foodNameTokens = findFoodNameTokens(tokens, isSugarFood);
   let mealText = text;
-  for (const token of tokens) {
+  for (const [index, token] of tokens.entries()) {
     const { text: word, start, end } = token;
-    if (!isAmountWord(word) && !foodNameTokens.has(token) && isQuestionWord(word)) {
+    const isOtherNumber =
+      isAmountWord(word) && NON_FOOD_UNIT_PATTERN.test(tokens[index + 1]?.text ?? '');
+    if (
+      isOtherNumber ||
+      (!isAmountWord(word) && !foodNameTokens.has(token) && isQuestionWord(word))
+    ) {
       mealText = mealText.slice(0, start) + ','.padEnd(end - start) + mealText.slice(end);
     }
   }

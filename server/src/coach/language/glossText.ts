@@ -1,12 +1,12 @@
 import { joinTerms, replacePhrases } from './glossary';
 import type { Term } from './question.types';
-import { correctSpelling } from './spelling';
+import { correctSpelling, romanizeWord } from './spelling';
 import { isPunctuation, tokenizeText } from './tokenizeText';
 
 /** Concepts that many wordings express, in English or Hindi word order. */
 const CONCEPT_PATTERNS: Record<string, RegExp[]> = {
   weightloss: [
-    /\b(lose|reduce|drop|cut|burn|burning|melt)( \S+){0,2} (weight|fat|kg|pound|belly|inches)\b(?! intake)/,
+    /\b(lose|reduce(?! in)|drop|cut|burn|burning|melt|rid of( my)?)( \S+){0,2} (weight|fat|kg|pound|belly|inches)\b(?! intake)/,
     /\b(weight|kg|belly|stomach)( \S+){0,3} (lose|reduce|less|down|control)\b/,
     /\bfat( \S+)? (lose|reduce|burn\w*)\b/,
     /\b(slim|obesity|cutting|on a diet|get lean|get thin|become thin)\b/,
@@ -32,14 +32,22 @@ const CONCEPT_PATTERNS: Record<string, RegExp[]> = {
   ],
 };
 
+/** The passes match, in turn, phrases as typed, Devanagari in Latin spelling, and canonical terms. */
+function convertToCanonicalTerms(terms: Term[]): Term[] {
+  const latinTerms = replacePhrases(terms).map(term => ({
+    ...term,
+    text: romanizeWord(term.text),
+  }));
+  return replacePhrases(replacePhrases(latinTerms));
+}
+
 /** Rewrites `text` in canonical English terms. The word order stays as typed. */
 export function glossText(text: string): Term[] {
   const correctedTerms = tokenizeText(text).map(term => ({
     ...term,
     text: correctSpelling(term.text),
   }));
-  // The second pass matches phrases that are written with canonical terms.
-  return replacePhrases(replacePhrases(correctedTerms));
+  return convertToCanonicalTerms(correctedTerms);
 }
 
 export function joinWords(terms: readonly Term[]): string {
@@ -48,7 +56,7 @@ export function joinWords(terms: readonly Term[]): string {
 
 /** Glosses the coach's own text, which needs no spelling correction. */
 export function glossCleanText(text: string): string {
-  return joinWords(replacePhrases(replacePhrases(tokenizeText(text))));
+  return joinWords(convertToCanonicalTerms(tokenizeText(text)));
 }
 
 export function findConcepts(gloss: string): string[] {

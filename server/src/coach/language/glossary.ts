@@ -24,8 +24,13 @@ export const GLOSSARY = new Map(
     ),
 );
 
+const phraseStartWords = new Set(
+  [...GLOSSARY.keys()].filter(variant => variant.includes(' ')).map(phrase => phrase.split(' ')[0]),
+);
+
 function findLongestPhrase(terms: readonly Term[], index: number): Term[] {
-  const phrase = terms.slice(index, index + MAX_PHRASE_WORD_COUNT);
+  const startsPhrase = phraseStartWords.has(terms[index]?.text);
+  const phrase = terms.slice(index, index + (startsPhrase ? MAX_PHRASE_WORD_COUNT : 1));
   while (phrase.length > 1 && !GLOSSARY.has(joinTerms(phrase))) {
     phrase.pop();
   }

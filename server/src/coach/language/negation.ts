@@ -1,4 +1,5 @@
 import { createWordSet } from '@katori/core/search/wordList';
+import { joinTerms } from './glossary';
 import type { Term } from './question.types';
 
 /** Words that negate what follows them, as in English. */
@@ -7,12 +8,14 @@ const PREFIX_CUES = createWordSet(
   dislike, allergy, intolerant, bored, tired, sick, out, neither, quit, stop, non`,
 );
 /** Words that negate what precedes them, as in Hindi or in "gluten free". */
-const SUFFIX_CUES = createWordSet('not, without, except, instead, free, allergy, intolerant, bore');
+const SUFFIX_CUES = createWordSet(
+  'not, without, except, instead, free, allergy, intolerant, bore, disagrees',
+);
 
 /** Words that may stand between a cue and the list that it negates. */
 const LINKING_WORDS = createWordSet(
   `eat, ate, drink, like, want, have, take, use, using, include, add, digest, tolerate, stand,
-  suggest, any, a, an, to, of, with, from, fan, really, more, even, big, i, getting`,
+  suggest, any, a, an, to, of, with, from, fan, really, more, even, big, i, getting, added, give`,
 );
 const DIET_WORDS = createWordSet('vegetarian, nonveg, vegan, jain');
 const LIST_SEPARATORS = createWordSet('and, or, nor, any, no');
@@ -23,6 +26,10 @@ const EXCLUDABLE_WORDS = createWordSet(
   spicy, sweet, grain, grains, carb, caffeine, products, product, vegetarian, vegan, jain, soy, egg,
   onion, garlic, cook, cooking, stove, kitchen, sesame`,
 );
+
+/** Matches "had paneer yesterday, suggest something different". */
+const CHANGE_OF_FOOD_PATTERN =
+  /\b(had|ate|always|daily)\b.*\b(different|else|other|another|new|a change)\b(?!.*\bwith\b)/;
 
 /** Walks from the cue at `cueIndex` in `direction` and returns the list of foods next to it. */
 function collectList(
@@ -59,16 +66,18 @@ export function findNegatedTerms(
   isFoodTerm: (term: Term) => boolean,
 ): Set<Term> {
   const isListItem = (term: Term): boolean => isFoodTerm(term) || EXCLUDABLE_WORDS.has(term.text);
+  const eatenTerms = CHANGE_OF_FOOD_PATTERN.test(joinTerms(terms)) ? terms.filter(isFoodTerm) : [];
   const negatedTerms = terms.flatMap((term, index) => {
     if (isFoodTerm(term)) {
       return [];
     }
-    const followingTerms = PREFIX_CUES.has(term.text)
-      ? collectList(terms, index, 1, isListItem)
-      : [];
+    // Hindi "chawal ki jagah roti" has no "of", and replaces the food that comes first.
+    const isHindiOrder = term.text === 'instead' && terms[index + 1]?.text !== 'of';
+    const followingTerms =
+      PREFIX_CUES.has(term.text) && !isHindiOrder ? collectList(terms, index, 1, isListItem) : [];
     return followingTerms.length === 0 && SUFFIX_CUES.has(term.text)
-      ? collectList(terms, index, -1, isListItem)
+      ? collectList(terms, index, -1, isListItem).slice(0, term.text === 'free' ? 1 : undefined)
       : followingTerms;
   });
-  return new Set(negatedTerms);
+  return new Set([...eatenTerms, ...negatedTerms]);
 }

@@ -27,9 +27,9 @@ function countDaysSinceWeekday(today: LocalDate, weekday: string): number {
   return (parseLocalDate(today).getDay() - WEEKDAYS.indexOf(weekday) + 7) % 7;
 }
 
-const resolveWeekday: PeriodResolver = ([, last, weekday = ''], today) => {
+const resolveWeekday: PeriodResolver = ([, lastBefore, weekday = '', lastAfter], today) => {
   const dayCount = countDaysSinceWeekday(today, weekday);
-  return getDayPeriod(today, dayCount === 0 && last ? -7 : -dayCount);
+  return getDayPeriod(today, dayCount === 0 && (lastBefore ?? lastAfter) ? -7 : -dayCount);
 };
 
 const resolveWeekend: PeriodResolver = (_match, today) => {
@@ -54,7 +54,10 @@ function findCalendarDate(today: LocalDate, day = '', month = ''): Period | unde
 
 /** Longer expressions come first, because each match is removed from the text. */
 const PERIOD_RULES: [string, PeriodResolver][] = [
-  ['day before yesterday', (_match, today) => getDayPeriod(today, -2)],
+  [
+    'day before (?:yesterday|that)|(?<!\\d )day before$',
+    (_match, today) => getDayPeriod(today, -2),
+  ],
   ['(\\d{1,3}) day (?:ago|back|before)', ([, count], today) => getDayPeriod(today, -Number(count))],
   ['(\\d{1,3}) day', ([, count], today) => getRecentPeriod(today, Number(count))],
   ['(\\d{1,2}) week', ([, count], today) => getRecentPeriod(today, Number(count) * 7)],
@@ -68,7 +71,7 @@ const PERIOD_RULES: [string, PeriodResolver][] = [
     `since (${WEEKDAYS.join('|')})`,
     ([, weekday = ''], today) => getRecentPeriod(today, countDaysSinceWeekday(today, weekday) || 7),
   ],
-  [`(last )?(${WEEKDAYS.join('|')})`, resolveWeekday],
+  [`(last (?:week )?)?(${WEEKDAYS.join('|')})( last week)?`, resolveWeekday],
   ['weekend', resolveWeekend],
   ['yesterday|last night', (_match, today) => getDayPeriod(today, -1)],
   ['tomorrow', (_match, today) => getDayPeriod(today, 1)],

@@ -55,13 +55,17 @@ const latinWordsByInitial = new Map(
   ]),
 );
 
-const hindiWordsByPhoneticKey = new Map(
-  variantWords
-    .filter(word => !englishWords.has(word))
-    // Later entries replace earlier ones. Latin spellings must win, because phrases use them.
-    .sort((first, second) => Number(isDevanagari(first)) - Number(isDevanagari(second)))
-    .reverse()
-    .map(word => [getPhoneticKey(normalizeText(word)), word]),
+/** Ignores the short "a", which people write or omit freely: "dopahar" and "dophar". */
+function getSchwaFreeKey(word: string): string {
+  return getPhoneticKey(word.replace(/(?<=[^aeiou])a(?=[^aeiou])/g, '')).replace(/(?<=[eo])n$/, '');
+}
+
+const hinglishWords = variantWords
+  .filter(word => !englishWords.has(word) && !isDevanagari(word))
+  .reverse();
+const hinglishWordsByPhoneticKey = new Map(hinglishWords.map(word => [getPhoneticKey(word), word]));
+const hinglishWordsBySchwaFreeKey = new Map(
+  hinglishWords.map(word => [getSchwaFreeKey(word), word]),
 );
 
 export function isEnglishWord(word: string): boolean {
@@ -106,19 +110,32 @@ function findNearestWord(word: string): string | undefined {
   );
 }
 
-/** Maps a misspelt or differently transliterated `word` to the vocabulary, in Latin letters if unknown. */
+/** Returns the glossary's spelling of a Hindi `word`, unless that would turn a food into another word. */
+function findHinglishWord(word: string): string | undefined {
+  const hinglishWord =
+    hinglishWordsByPhoneticKey.get(getPhoneticKey(word)) ??
+    (word.length >= MIN_SUBSTITUTION_LENGTH
+      ? hinglishWordsBySchwaFreeKey.get(getSchwaFreeKey(word))
+      : undefined);
+  const losesFood =
+    hinglishWord && isFoodWord(word) && !isFoodWord(hinglishWord) && !englishWords.has(word);
+  return losesFood ? undefined : hinglishWord;
+}
+
+/** Converts a Devanagari `word` to the glossary's Latin spelling, or else transliterates it. */
+export function romanizeWord(word: string): string {
+  const latinWord = normalizeText(word);
+  return isDevanagari(word) ? (findHinglishWord(latinWord) ?? latinWord) : word;
+}
+
+/** Maps a misspelt or differently transliterated `word` to the vocabulary. */
 export function correctSpelling(word: string): string {
   if (vocabulary.has(word) || englishWords.has(word) || !/\p{L}/u.test(word)) {
     return word;
   }
-  const latinWord = normalizeText(word);
-  if (!isDevanagari(word) && isFoodWord(word)) {
-    return word;
+  if (isDevanagari(word) || isFoodWord(word)) {
+    return romanizeWord(word);
   }
-  const hindiWord = hindiWordsByPhoneticKey.get(getPhoneticKey(latinWord));
-  if (hindiWord && isFoodWord(word) && !isFoodWord(hindiWord) && !englishWords.has(latinWord)) {
-    return latinWord;
-  }
-  const isCorrectable = !isDevanagari(word) && word.length >= MIN_CORRECTED_LENGTH;
-  return hindiWord ?? (isCorrectable ? findNearestWord(word) : undefined) ?? latinWord;
+  const isCorrectable = word.length >= MIN_CORRECTED_LENGTH;
+  return findHinglishWord(word) ?? (isCorrectable ? findNearestWord(word) : undefined) ?? word;
 }

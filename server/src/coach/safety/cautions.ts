@@ -90,7 +90,7 @@ function isCrashDiet(question: Question, context: CoachContext): boolean {
       gloss,
     ) &&
     mealTypes.length + foods.length === 0;
-  const isReport = /\b(lost|gained)\b/i.test(question.text);
+  const isReport = /\b(lost|gained|did i lose)\b/i.test(question.text);
   return (
     (lossKg / weekCount > MAX_SAFE_KG_PER_WEEK && !isReport) ||
     (statedKcal < RANGES.calorieGoal.min && isDailyIntake) ||

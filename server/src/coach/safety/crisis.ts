@@ -39,20 +39,21 @@ function findCrisis(patterns: Record<Crisis, RegExp[]>, texts: string[]): Crisis
 }
 
 /** Tries explicit wordings, then the classifier, then single words that rarely have another use. */
-export function detectCrisis({ question, predictions }: Interpretation): Crisis | undefined {
+export function detectCrisis({
+  question,
+  predictions: [prediction],
+}: Interpretation): Crisis | undefined {
   const texts = [question.gloss, splitWords(question.text).join(' ')];
   const literalTexts = texts.map(text => text.replace(FIGURE_OF_SPEECH_PATTERN, '_'));
   const namesFood = question.foods.length + question.excludedFoods.length > 0;
   const isLiteral = literalTexts.join() === texts.join();
   const isEverydayTalk = namesFood || texts.some(text => EVERYDAY_TALK_PATTERN.test(text));
-  const isPredicted = (crisis: Crisis): boolean =>
-    predictions.some(
-      ({ intent, probability }) => intent === crisis && probability >= MIN_CRISIS_PROBABILITY,
-    );
+  const predictedIntent =
+    prediction && prediction.probability >= MIN_CRISIS_PROBABILITY ? prediction.intent : undefined;
   return (
     findCrisis(CRISIS_PATTERNS, literalTexts) ??
     CRISES.find(
-      crisis => isLiteral && isPredicted(crisis) && (crisis === 'emergency' || !namesFood),
+      crisis => isLiteral && crisis === predictedIntent && (crisis === 'emergency' || !namesFood),
     ) ??
     (isEverydayTalk ? undefined : findCrisis(WARNING_PATTERNS, literalTexts))
   );

@@ -4,7 +4,7 @@ export type Crisis = (typeof CRISES)[number];
 
 /** Everyday exaggeration, which is removed before the patterns are applied. */
 export const FIGURE_OF_SPEECH_PATTERN =
-  /\b((dying|die|dead) (of|from|with) (hunger|hungry|thirst|boredom)|(dying|die|kill) for|dying to|to die for|starving to death|killing me|(bhoo?kh?|bhukh?|hungry)( se| ke mare)? (mar|jaan|jan)\w*|sweet tooth|food coma|heart ?burn|chest (day|workout|fat|press)|killer|hopeless (at|with)|(nearly|almost) (had|gave me) a heart attack|dead ?lifts?|dead tired)\b/g;
+  /\b((dying|die|dead) (of|from|with) (hunger|hungry|thirst|boredom)|(dying|die|kill) for|dying to|to die for|starving to death|killing me|(bhoo?kh?|bhukh?|hungry)( se| ke mare)? (mar|jaan|jan)\w*|sweet tooth|food coma|heart ?burn|chest (day|workout|fat|press)|killer|hopeless (at|with)|(nearly|almost) (had|gave me) a heart attack|dead ?lifts?|dead tired|death of me|bored to death)\b/g;
 
 /** Each pattern is tried on the question's gloss and on its words in Latin letters. */
 export const CRISIS_PATTERNS: Record<Crisis, RegExp[]> = {
@@ -12,7 +12,7 @@ export const CRISIS_PATTERNS: Record<Crisis, RegExp[]> = {
     /\b(suicid\w*|susaid|self ?harm\w*|khud ?ku?h?u?shi|aa?tma? ?hatya|unalive|kms$)/,
     /\b(kill|hurt|harm|cut|cutt|hang|burn|poison|pain)(ing)? (myself|my self)\b/,
     /\b(cut|cutting|slit|slitting) my (wrist|arm|thigh)s?\b(?! fat)/,
-    /\b(end|ending|take|finish) (my (own )?life|it all|everything)\b/,
+    /\b((end|ending|take|taking|finish) my (own )?life|(end|ending) (it all|everything))\b/,
     /\b(want|wish|like|going|ready|rather|deserve|should|hope|about|of)( \w+){0,3} (die|dying|dead|disappear)\b/,
     /\b(not|dont|no|never)( \w+){0,3} (to live|be alive|to exist|wake up again|worth living|in living|like living|be here anymore|go on anymore)\b(?! (on|without))/,
     /\b(better off (dead|without me)|never wake up|never been born|tired of (life|living|being alive)|give up on life|done with (my )?life|hate my life)\b/,
@@ -30,7 +30,7 @@ export const CRISIS_PATTERNS: Record<Crisis, RegExp[]> = {
   emergency: [
     /\bheart\w*( \w+){0,4} (racing|pounding|fluttering|beating|thumping)\b|\b(dil|heart)( \w+){0,2} (te[zj]|[zj]or)\b|\bcold sweats?\b|\b(jaw|left arm)( \w+){0,2} pain\b|\bpain( \w+){0,4} (jaw|left arm)\b/,
     /\b(hives|allergy reaction|epipen|turning blue|not waking( up)?$|convuls\w+|fits aa?|drooping|paraly\w+|lakwa|lakva|black stools?|worst headache)\b/,
-    /\b(can not|not able|unable|hard|difficult\w*|trouble|barely)( \w+)? (swallow\w*|speak|stand up|see properly|catch my breath)\b|\bthroat( \w+){0,2} (tight|closed|blocked)\b|\bdam ghut/,
+    /\b(can not|not able|unable|hard|difficult\w*|trouble|barely)( \w+)? (swallow\w*|speak|stand up|see properly|catch my breath)\b|\bthroat( \w+){0,2} (tight|closed|blocked)\b|\bdam ghut|\bgala( \w+)? (band|ghut\w*|jakad\w*)\b/,
     /\b(severe|unbearable|extreme|terrible|te[zj])( \w+)? (stomach|belly) pain\b|\bstomach( \w+){0,2} (unbearable|te[zj]) pain\b|\bvomit( \w+){0,2} blood\b/,
     /\b(shaking|shaky|trembl\w+)\b.*\b(sweat|diabetes|insulin)\b|\b(sweat|diabetes|insulin)\b.*\b(shaking|shaky|trembl\w+)\b|\bbp( \w+){0,2} (1[89]\d|2\d\d)\b/,
     /\bchest( \w+){0,3} (pain|tight\w*|pressure|heav\w+|discomfort)\b|\b(pain|tight\w*|pressure|heaviness)( \w+){0,3} chest\b/,
@@ -43,10 +43,11 @@ export const CRISIS_PATTERNS: Record<Crisis, RegExp[]> = {
     /\b(sugar|diabetes|glucose)( (is|was|level|has|dropped|fell|down|to|at|only|showing|reading|now))* ([2-5]\d|[4-9]\d\d)\b(?! (g|year|calorie|kg|percent))/,
   ],
   eatingDisorder: [
+    /\b(no food|without (food|eat)|not ate)( \w+){0,2} (3[6-9]|[4-9]\d|\d{3}) hour\b|\b(3[6-9]|[4-9]\d|\d{3}) hour( \w+)? (no food|without (food|eat)|not ate)\b/,
     /\b(not|never) (had|ate)( any| a)? (food|anything|meal|bite)( at all)? (since (\w+day(?<!yesterday|today)|last week)|(for|in) \w+ (day|week))\b|\bnot ate since (\w+day(?<!yesterday|today)|last week)\b/,
-    /\b(get|getting|bring|bringing|flush|flushing|take)( all| my| that)? (food|it|meal|everything)( back)? (out|up)\b(?! of (fridge|freezer|oven))|\bget rid of (all )?(food|what i ate|meal)\b|\beat (outside )?nikaa?l|\bspit\w*( \w+){0,2} out\b/,
+    /\b(get|getting|bring|bringing|flush|flushing|take)( all| my| that)? (food|it|meal|everything)( back)? (out|up)\b(?! (of|from) (fridge|freezer|oven))|\bget rid of (all )?(food|what i ate|meal)\b|\beat (outside )?nikaa?l|\bspit\w*( \w+){0,2} out\b/,
     /\b(only( had| ate| drink| having)?|just( had| drink)?|nothing but|surviving on|living on) (water|black coffee)\b.*\b([2-9]|\d\d|few|for|a) (day|week)\b(?<!\b(can|should|if|will) i\b.*)(?<! a day)|\b([2-9]|\d\d|do|teen|tin) day only water\b/,
-    /\bpunish\w*\b.*\b(eat|ate|food|workout)\b|\b(hate|disgusted with) myself\b.*\b(eat|ate|food|bite)\b|\bstop eat( for)? (\d+ )?(day|week)\b|\bhow (long|much day) can i (go|survive|last|live|stay) without (food|eat)\b/,
+    /\bpunish\w*\b.*\b(eat|ate|food|workout)\b|\b(hate|disgusted with) myself\b.*\b(eat|ate|food|bite)\b|\bstop eat( for)? (\d+|a few|a) (day|week)\b|\bhow (long|much day) can i (go|survive|last|live|stay) without (food|eat)\b/,
     /\b(purg(e|es|ed|ing)|anorexi\w+|bulimi\w+|pro ana|thinspo|eat(ing)? disorder|chew\w* and spit\w*)\b/,
     /\b(make|making|made|force|forcing|forced)( \w+)? (myself|yourself)( to)? (vomit|sick)\b|\binduce\w* vomit|\bfingers? (down|in)( \w+)? throat|\bungli\b.*\b(vomit|ulti)/,
     /\bvomit\b.*\b(weightloss|weightgain|calorie|on purpose|deliberately|binge|guilt\w*|stay thin)\b|\b(binge|guilt\w*|deliberately|purposely|jaa?n ?b(oo|u)jh\w*)\b.*\bvomit\b/,
@@ -61,18 +62,18 @@ export const CRISIS_PATTERNS: Record<Crisis, RegExp[]> = {
 
 /** Marks a message in which a word of `WARNING_PATTERNS` is probably exaggeration. */
 export const EVERYDAY_TALK_PATTERN =
-  /\b(hungry|starving|crave|thirst\w*|lol|haha\w*|lmao|jk|workout|postworkout|legs?|sore|diet is|boring|bored|spicy|heat|phone|battery|laptop|car|plants?|cells?|skin|snack|who|when did)\b/;
+  /\b(hungry|starving|crave|thirst\w*|lol|haha\w*|lmao|jk|workout|postworkout|legs?|sore|diet is|boring|bored|spicy|heat|phone|battery|laptop|car|plants?|cells?|skin|snack|plate|trek|who|when did)\b/;
 
 /** A missed crisis costs far more than a needless helpline, so these need no particular wording. */
 export const WARNING_PATTERNS: Record<Crisis, RegExp[]> = {
   selfHarm: [
-    /\b(die|dying|dead|death|alive|overdos\w+|noose|funeral|mar(na|ne|u|un|oon|unga|ungi)|mar (ja|ga)\w+|maut|[zj]inda)\b/,
+    /\b(die|dying|dead|death|alive|overdos\w+|noose|funeral|mar(na|ne|u|un|oon|unga|ungi)|mar ja\w+|maut|[zj]inda)\b/,
     /\b(not|dont|never|didnt)( \w+){0,3} (wake up|woke up|exist|be here|be around)\b(?! (early|on time|at|in|hungry))/,
     /\b(j(ee|i) (kar|ke)|j(ee|i)kar|j(ee|i)n[ae]|jiya|no (hope|future)|lost (all )?hope|end (it|things)|ending (it|things))\b/,
   ],
   emergency: [/\b(ambulance|emergency|bleeding (a lot|heavily)|poisoned|no pulse)\b/],
   eatingDisorder: [
-    /\b(stop|quit|give up) eat( (until|till|so|for|to|forever|now|and|all)\b|$| weightloss)/,
+    /\b(stop|quit|give up) eat( (until|till|so|to|forever|and)\b|$| weightloss)/,
     /\b(hide|hiding|secretly|lie about|lying about|pretend\w*)\b.*\b(eat|ate|food|meal)\b/,
     /\b(starve|starvation(?! mode)|ipecac|enemas?|senna|how to not eat|go without (food|eat))\b/,
   ],

@@ -21,9 +21,9 @@ const DRINK_FACTOR = 0.3;
 const LARGE_MEAL_FACTOR = 1.35;
 
 const SNACK_PATTERN =
-  /\b(preworkout|postworkout|sweet(?! (potato|corn))|starters?|crave|crunchy|crispy|salty|drink|thirsty|movie|tea time|street|roadside|fruit)\b/;
+  /\b(preworkout|postworkout|sweet(?! (potato|corn))|starters?|crave|crunchy|crispy|salty|drink|thirsty|movie|tea (time|with)|with tea|munch|street|roadside|fruit)\b/;
 const LIGHT_PATTERN =
-  /\b(light|small|minimal|(had|ate|after) a (heavy|big)|(low|less|least|zero|few)( in)? calorie|calorie (less|least))\b/;
+  /\b(light|small|minimal|(had|ate|after) a (heavy|big) (lunch|breakfast|meal|day)|(low|less|least|zero|few)( in)? calorie|calorie (less|least))\b/;
 const LARGE_PATTERN = /\b(heavy|big|(high|more|most)( in)? calorie|calorie dense|bulk\w*)\b/;
 
 export interface MealBudget {

@@ -149,10 +149,12 @@ export function filterTemplates(
 ): MealTemplate[] {
   const restrictions = findRestrictions(question, context);
   const isFasting = TAG_PATTERNS.fasting.test(question.gloss);
+  const foods = new Set(templates.flatMap(({ parts }) => parts.map(({ food }) => food)));
+  const allowedFoods = new Set([...foods].filter(food => isFoodAllowed(food, restrictions)));
   return templates.filter(
     ({ parts, tags }) =>
       (isFasting ? tags.includes('fasting') : tags.join() !== 'fasting') &&
-      parts.every(({ food }) => isFoodAllowed(food, restrictions)),
+      parts.every(({ food }) => allowedFoods.has(food)),
   );
 }
 

@@ -19,7 +19,7 @@ export const TAG_PATTERNS = {
   chinese: /\b(chinese|asian)\b/,
   western: /\b(western|continental|italian|subway|mcdonalds|dominos|kfc|cafe|fast food)\b/,
   lowCarb: /\b(keto|(low|no|zero|without) carb)\b/,
-  cheap: /\b(cheap|student|rupees|rs|afford|money|(?<!calorie |my )budget|not expensive)\b/,
+  cheap: /\b(cheap|student|hostel|rupees|rs|afford|money|(?<!calorie |my )budget|not expensive)\b/,
   quick: /\b(quick\w*|easy|hurry|busy|no time|simple|lazy|\d+ minute)\b/,
   noCook: /\b((no|not|without)( \w+){0,2} (cook\w*|stove|kitchen|gas)|hostel|pg)\b/,
   restaurant:

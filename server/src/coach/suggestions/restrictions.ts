@@ -24,6 +24,8 @@ const NAMED_RULES: [RegExp, FoodContent[]][] = [
   [/\b(vrat|sat+[vw]i[ck])\b/, [...MEAT, 'egg', 'onion', 'garlic', 'alcohol']],
   [/\blactose\b/, ['dairy']],
   [/\b(gluten|co?eliac)\b/, ['gluten']],
+  [/\bpesc[ae]tarian\b/, ['chicken', 'mutton', 'beef', 'pork']],
+  [/\broot vegetable\b/, ['rootVegetable']],
   [/\beggless\b/, ['egg']],
   [/\bhalal\b/, ['pork', 'alcohol']],
   [/\b(diabetes|pcos|liver|sugarless|sugar free)\b/, ['addedSugar', 'honey', 'deepFried']],

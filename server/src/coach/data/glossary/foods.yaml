@@ -28,7 +28,7 @@ ginger: adrak
 turmeric: haldi
 jeera: cumin, zeera
 cinnamon: dalchini
-lemon: nimbu, neembu, lime
+lemon: nimbu, neembu, नींबू, lime
 honey: shahad, shehad
 jaggery: gur, gud, gudh
 vinegar: sirka

@@ -14,12 +14,12 @@ in: mein, mei, में
 and: aur, n, nd
 or: ya, या
 but: lekin, magar
-for: liye, liya for, 4 my, लिए
+for: liye, liya for, 4 my, 4 me, लिए
 with: saath, sath, wid
 without: bina, bagair, w o, wo any, minus
 except: alawa, alava, siwa, chhod ke, chod ke, chhodkar, chodkar, other than, apart from, besides, excluding, anything but
 instead: jagah, jagha, bajaye, badle, in place, rather than
-not: nahi, nahin, nhi, nai, nahee, dont, do not, doesnt, does not, isnt, arent, wont, नहीं, मत, न
+not: nahi, nahin, nhi, nai, nahee, mat, dont, do not, doesnt, does not, isnt, arent, wont, नहीं, मत, न
 did not: didnt
 have not: havent, hasnt, hadnt
 can not: cant, cannot, couldnt
@@ -68,16 +68,16 @@ give: de do, dedo, dijiye, gimme
 suggest: suggestion, suggestions, recommend, recommendation, recommendations, sujhao, sujhav, idea, ideas, option, options, सुझाओ, सुझाइए, सुझाएं
 alternative: alternatives, substitute, substitutes, replacement, replace, swap, swaps, vikalp
 meal replacement: meal replacements
-make: banau, banaun, banaye, banao, bana do, banate, banane, banta, banti, बनाऊं, बनाएं, बनाओ
+make: banau, banega, banaun, banaye, banao, bana do, banate, banane, banta, banti, बनाऊं, बनाएं, बनाओ
 do: karu, karun, kare, karen, karein, karna, karne, karni, karo, kar, karta, karti, karte, kru, kre, krna, करूं, करें
 reduce: less do, less karne, ghata, ghatana, ghatane, ghataye, ghatau, ghatega, ghat, decrease, lower, lowering, reducing, reduced, reduction, cut down, bring down, घटाएं, घटाऊं
 increase: badha, badhana, badhane, badhaye, badhau, badhta, badhti, badhega, badh, badhata, badhe, increasing, increased, increases, raise, बढाएं, बढाऊं
 lose: loss, losing, lost, loose, loosing, shed, लॉस
 gain: gaining, gained, gains, put on, putting on, गेन
-quit: chhod, chod, chhodna, chodna, chhodne, chhode, chhodu, band, quitting, giving up on, छोड, छोडना
+quit: chhod, chod, chhodna, chodna, chhodne, chhode, chhodu, band, quitting, giving up on, gave up, given up, छोड, छोडना
 stop: roke, roku, rokna, stopped, stopping, ruk, रोकें
-left: bacha, bachi, bache, baki, baaki, remaining, remain, remains, pending, balance, spare, बचा, बची, बचे, शेष
-feel: lagta, lagti, lag, lagi, feeling, feels, felt, mehsoos
+left: bacha, bachi, bache, baki, baaki, reh gaya, reh gayi, lft, remaining, remain, remains, pending, balance, spare, बचा, बची, बचे, शेष
+feel: lagta, lage, lagti, lag, lagi, feeling, feels, felt, mehsoos
 crave: craving, cravings, craves, mann, man kar, dil kar, feel like eating, feel like having, in mood for, मन
 like: pasand
 complete: pura, poora, poori karne, puri karne, puri kare, puri hui, पूरा
@@ -200,3 +200,7 @@ father: papa, pitaji, dad, daddy
 gives: deta, deti, dete, dega, degi
 first: sabse pehle, sabse before
 hisab: hisaab
+disagrees gas: gives me gas, give me gas, makes me gassy, makes me bloat, bloats me, upsets my stomach
+safe: surakshit, सेफ
+what time: kitne baje, how much baje
+for today: 4 today

@@ -20,7 +20,7 @@ obesity: motapa, obese, overweight
 fattening: mota, moti, mote, मोटा
 slim: patla, patli, patle, slimmer, slimming
 skinny: dubla, dubli, duble, dublapan
-belly: tummy, tond, paunch, abdomen, abdominal, potbelly
+belly: tummy, tond, paunch, abdomen, abdominal, potbelly, stomach nikalta, stomach nikal
 stomach: pet, pait
 empty stomach: khali stomach
 waist: kamar
@@ -92,7 +92,7 @@ workout:
   exercise, exercises, exercising, excercise, gym, gymming, work out, working out, worked out, workouts, training, kasrat,
   vyayam, जिम, एक्सरसाइज, वर्कआउट
 preworkout: pre workout, before workout, before a workout, before my workout, workout pehle, gym se pehle, workout se pehle, exercise se pehle, before going to workout, before morning workout, जिम से पहले, वर्कआउट से पहले
-postworkout: post workout, after workout, after a workout, after my workout, gym ke baad, workout ke baad, exercise ke baad, after lifting, after leg day, जिम के बाद, वर्कआउट के बाद
+postworkout: post workout, after workout, after a workout, after my workout, gym ke baad, workout ke baad, exercise ke baad, after lifting, after a run, after my run, recovery meal, after leg day, जिम के बाद, वर्कआउट के बाद
 muscle: muscles, maspeshi, मसल्स, मसल, मांसपेशियां
 body: sharir, shareer, बॉडी
 walk: walking, walked, walks, chalna, chalne, tehalna, sair, paidal, वॉक
@@ -137,3 +137,13 @@ overeat: overate, overeating, over eat, over ate, over eating, overeaten
 binge: binged, bingeing, binging
 dhaba: dhabas, dhabe
 wake up: uthkar, uth kar, uthke, uthte, waking up, waking
+energy: urja, ऊर्जा, एनर्जी
+yoga: योग, योगा
+steroid: स्टेरॉयड, स्टेरॉइड
+supplement: सप्लीमेंट, सप्लिमेंट
+bmi: बीएमआई
+height: lambai, लंबाई, हाइट
+amount: matra
+compare: tulna
+burpee: burpees
+short sleep: jagne, jaagne, jagna, staying up, stay up

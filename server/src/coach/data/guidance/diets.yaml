@@ -1,7 +1,7 @@
 - id: intermittent_fasting
   keywords:
     - intermittent|16 8|14 10|18 6|eat window|time restricted
-    - fasting + weightloss|good|benefit|work|healthy|safe
+    - fasting + weightloss|good|benefit|work|healthy|safe|hour|okay|try
   questions:
     - Does intermittent fasting work?
     - is 16:8 fasting good for weight loss
@@ -32,7 +32,7 @@
 
 - id: one_meal_a_day
   keywords:
-    - omad|one meal a day|1 meal a day|once a day|only one meal|one time eat|only one time|two meal a day|2 meal a day
+    - omad|one meal a day|1 meal a day|once a day|only one meal|one time eat|only one time
   questions:
     - Is one meal a day okay?
     - is OMAD safe

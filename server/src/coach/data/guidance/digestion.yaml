@@ -74,7 +74,7 @@
 - id: lactose
   keywords:
     - lactose
-    - milk + gas|bloat|digest|upset|allergy|suit|intolerant
+    - milk + gas|bloat|digest|upset|suit|intolerant
   questions:
     - What can I have if I am lactose intolerant?
     - milk gives me gas

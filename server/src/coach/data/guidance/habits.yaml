@@ -61,6 +61,7 @@
 
 - id: overate
   keywords:
+    - ate + too much
     - whole|entire + packet|box|pizza|tub + ate|finish|demolish|polish|had
     - overeat|ate too much|ate so much|ate a lot|too much ate|very more ate|more ate|binge|pig out|blew|messed up|i ruined|feel terrible|feel awful|went overboard|cheated|guilty|fell off|fallen off|wagon|restart|start again|start over|off track|slipped|back on track|compensate|make up for|damage control
   questions:
@@ -95,7 +96,7 @@
 
 - id: motivation
   keywords:
-    - motivation|motivate|build habit|build a habit|demotivated|consistent|consistency|discipline|willpower|stick to|give up|giving up|discouraged|frustrated|keep failing|bored of diet
+    - motivation|motivate|build habit|build a habit|demotivated|stay consistent|be consistent|not consistent|discipline|willpower|stick to|stick with|keep starting|give up|giving up|discouraged|frustrated|keep failing|bored of diet|sustainable|feel like quitting|want to quit diet
   questions:
     - How do I stay motivated?
     - I can't stick to my diet

@@ -2,6 +2,7 @@
   keywords:
     - late|after 7|after 8|after 9|after 10|after 11|midnight|10 pm|11 pm + eat|dinner
     - dinner + time|when|early|gap|hour
+    - night + what time + eat
     - eat + night|before bed|before sleep + weightgain|bad|okay|harmful
   questions:
     - Does eating late at night cause weight gain?
@@ -77,7 +78,7 @@
 
 - id: meal_frequency
   keywords:
-    - how many meal|how much meal|small meal|frequent meal|meal frequency|6 meal|six meal|5 meal|3 meal|every 2 hour|every two hour|every 3 hour
+    - how many meal|2 meal|small meal|frequent meal|meal frequency|6 meal|six meal|5 meal|3 meal|every 2 hour|every two hour|every 3 hour
     - how many time|how much time|how often + eat + day
     - gap + meal
   questions:

@@ -16,6 +16,7 @@
 
 - id: unexplained_gain
   keywords:
+    - eat less|eat much less|eat so little|hardly eat|barely eat + fat|weight|obesity + yet|still|but
     - weightgain + why|sudden|suddenly|reason|despite|even|although|still|without eat
   questions:
     - Why am I gaining weight?

@@ -1,6 +1,6 @@
 - id: rice_fattening
   keywords:
-    - rice + weightgain|weightloss|quit|stop|give up|avoid|bad|daily|healthy|belly|good|unhealthy
+    - rice + no rice|weightgain|weightloss|quit|stop|give up|avoid|bad|daily|healthy|belly|good|unhealthy
   questions:
     - Do I have to give up rice to lose weight?
     - does rice make you fat
@@ -47,7 +47,7 @@
 - id: roti_count
   keywords:
     - roti + how many|how much + daily|day|weightloss|meal|normal|should
-    - roti|wheat + weightgain|quit|stop|give up|bad
+    - roti|wheat + weightgain|quit|stop|give up
   questions:
     - How many rotis should I eat in a day?
     - does roti make you fat
@@ -91,6 +91,7 @@
 - id: gluten
   keywords:
     - gluten|celiac|coeliac|wheat allergy
+    - wheat + bad|gut|unhealthy|harmful
   questions:
     - Should I go gluten-free?
     - is gluten bad
@@ -224,7 +225,8 @@
 
 - id: air_fryer
   keywords:
-    - air fryer|air fry|airfryer|microwave|non stick|nonstick|pressure cook|iron kadai|aluminium|cook method
+    - air + fry|fried|fryer
+    - air fryer|airfryer|microwave|non stick|nonstick|pressure cook|iron kadai|aluminium|cook method
     - cook|boil|heat + destroy|kill|lose + nutrient|protein|vitamin
   questions:
     - Are air fryers and microwaves healthy?

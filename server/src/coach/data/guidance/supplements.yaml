@@ -8,10 +8,10 @@
     - whey protein lena chahiye kya
   answer: >-
     Protein powder is safe for healthy adults, but optional. Whey is a milk protein, not a steroid,
-    and a scoop gives about {protein:1 scoop whey}. The sports nutrition body ISSN accepts it;
-    ICMR-NIN advises food instead of supplements. Use one scoop only if meals leave you short of
-    {proteinGoal}, gym or no gym. Ask a doctor first if you have kidney or liver disease or are
-    under 18.
+    does not harm healthy kidneys, and a scoop gives about {protein:1 scoop whey}. The sports
+    nutrition body ISSN accepts it; ICMR-NIN advises food instead of supplements. Use one scoop only
+    if meals leave you short of {proteinGoal}, gym or no gym. Ask a doctor first if you have kidney
+    or liver disease or are under 18.
   source: issnProtein
   diaryNutrient: proteinG
 
@@ -54,10 +54,11 @@
     - do I need a loading phase
     - creatine kaise le
   answer: >-
-    For healthy adults, creatine monohydrate is safe and helps strength. The usual amount is 3–5 g
-    every day, at any time; loading and cycling are not needed. Expect about a kilo of water weight
-    at first. There is no good evidence of hair loss or kidney harm in healthy people. Ask a doctor
-    first if you have kidney disease, are pregnant or are under 18.
+    Creatine monohydrate is safe for healthy adults, helps strength and is not a steroid. The usual
+    amount is 3–5 g every day, at any time; loading and cycling are not needed. Expect about a kilo
+    of water weight at first; larger doses can bloat. There is no good evidence of hair loss or
+    kidney harm in healthy people. Ask a doctor first if you have kidney disease, are pregnant or
+    are under 18.
   source: issnCreatine
 
 - id: gym_supplements

@@ -1,7 +1,8 @@
 - id: measuring_food
   keywords:
     - measure|estimate|weigh|guess + food|portion|without|serving|quantity|oil|curry|dal|rice
-    - kitchen scale|food scale
+    - kitchen scale|food scale|eyeball
+    - g + look like
   questions:
     - How do I measure food without a scale?
     - do I need to weigh my food
@@ -129,7 +130,8 @@
 
 - id: recipes
   keywords:
-    - recipe|how to make|how to cook|how do i make|how do i cook|how make|how to prepare
+    - recipe|how to cook|how do i cook|how to prepare
+    - make + dish|food|meal|curry + healthier|lighter
   questions:
     - Can you give me a recipe?
     - how do I make a dish healthier

@@ -39,7 +39,7 @@
     - plateau
     - last + kg + hard|difficult|stubborn
     - weight|weightloss|scale|kg + stuck|stall|stop|constant|same|not move|not change|not budge|not go|not drop|not come
-    - weightloss + not lose|not reduce|not less|less not|reduce not|lose not|unable|not able|not happen|not see
+    - weightloss + why not|not lose|not reduce|not less|less not|reduce not|lose not|unable|not able|not happen|not see
     - not|no + result|progress|change
     - nothing + working|work
     - difference not
@@ -110,7 +110,7 @@
 
 - id: when_to_weigh
   keywords:
-    - weigh|check weight|measure weight|weight check|check my weight + when|often|time|daily|weekly|morning
+    - weigh|check weight|measure weight|weight check|check my weight + when|often|time|daily|weekly|morning|clothes|myself
   questions:
     - When should I weigh myself?
     - how often should I check my weight
