@@ -40,9 +40,15 @@ CREATE TABLE "diary_rows" (
 	"version" bigint NOT NULL,
 	"updated_at" text NOT NULL,
 	"clamped_from" text,
+	"data" json,
 	"date" text,
 	"photo_key" uuid,
-	"data" json,
+	"kcal" double precision NOT NULL,
+	"protein_g" double precision NOT NULL,
+	"carbs_g" double precision NOT NULL,
+	"fat_g" double precision NOT NULL,
+	"fiber_g" double precision NOT NULL,
+	"water_ml" double precision NOT NULL,
 	CONSTRAINT "diary_rows_account_id_collection_id_pk" PRIMARY KEY("account_id","collection","id")
 );
 --> statement-breakpoint

@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { pino, type DestinationStream, type Logger } from 'pino';
+import { destination, pino, type DestinationStream, type Logger } from 'pino';
 import { unwrapQueryError } from './database/databaseErrors';
 
 /**
@@ -24,6 +24,10 @@ function serialiseError(thrownValue: unknown): object {
   };
 }
 
-export function createLogger(level: string, destination?: DestinationStream): Logger {
-  return pino({ level, serializers: { err: serialiseError } }, destination);
+/** Writes JSON lines, by default to standard output without blocking. Pino flushes them on exit. */
+export function createLogger(
+  level: string,
+  stream: DestinationStream = destination({ sync: false }),
+): Logger {
+  return pino({ level, serializers: { err: serialiseError } }, stream);
 }

@@ -1,29 +1,12 @@
 import type { LocalDate } from '@katori/core/schemas/common.schemas';
 import type { Collection, SyncRow } from '@katori/core/schemas/sync.schemas';
-import { and, between, eq, gt, isNotNull, or, sql } from 'drizzle-orm';
-import { accounts } from '../accounts/accounts.tables';
+import { and, between, eq, gt, isNotNull, or, sql, sum } from 'drizzle-orm';
 import type { Database } from '../database/database';
 import { diaryRows } from './diary.tables';
+import type { DateTotals, RowKey, StoredRow } from './diary.types';
+import { createRowWriter, type RowWriter } from './rowWriter';
 
 const { placeholder } = sql;
-
-export interface RowKey {
-  collection: Collection;
-  id: string;
-}
-
-export interface StoredRow {
-  row: SyncRow;
-  version: number;
-  clampedFrom: string | null;
-}
-
-export interface RowWrite {
-  row: SyncRow;
-  clampedFrom: string | null;
-  /** The `version` that this write replaces; `undefined` when the row is expected to be new. */
-  expectedVersion: number | undefined;
-}
 
 const syncRowColumns = {
   collection: diaryRows.collection,
@@ -37,65 +20,26 @@ const storedRowColumns = {
   clampedFrom: diaryRows.clampedFrom,
 };
 const isAccountRow = eq(diaryRows.accountId, placeholder('accountId'));
-
-/**
- * Reserving versions locks the account's row until commit, so versions become visible in order and
- * a cursor cannot skip one. They start from the clock in microseconds, so that cursors stay valid
- * after the database is restored from a backup.
- */
-function prepareWriteRows(database: Database) {
-  const microseconds = sql`(extract(epoch from clock_timestamp()) * 1000000)::bigint`;
-  const reservation = database.$with('reservation').as(
-    database
-      .update(accounts)
-      .set({
-        diaryVersion: sql`greatest(${accounts.diaryVersion}, ${microseconds}) + ${placeholder('rowCount')}`,
-      })
-      .where(eq(accounts.id, placeholder('accountId')))
-      .returning({ diaryVersion: accounts.diaryVersion }),
-  );
-  // A deleted account reserves nothing, and the insert then fails on its foreign key.
-  const lastVersion = sql`coalesce((select diary_version from reservation), 0)`;
-  return database
-    .with(reservation)
-    .insert(diaryRows)
-    .select(
-      sql`
-        select ${placeholder('accountId')}::uuid, collection, id,
-          ${lastVersion} - ${placeholder('rowCount')} + ordinality,
-          updated_at, clamped_from, date, photo_key, data
-        from unnest(
-          ${placeholder('collections')}::text[], ${placeholder('ids')}::text[],
-          ${placeholder('updatedAts')}::text[], ${placeholder('clampedFroms')}::text[],
-          ${placeholder('dates')}::text[], ${placeholder('photoKeys')}::uuid[],
-          ${placeholder('documents')}::json[]
-        ) with ordinality as input(collection, id, updated_at, clamped_from, date, photo_key, data)`,
-    )
-    .onConflictDoUpdate({
-      target: [diaryRows.accountId, diaryRows.collection, diaryRows.id],
-      set: {
-        version: sql`excluded.version`,
-        updatedAt: sql`excluded.updated_at`,
-        clampedFrom: sql`excluded.clamped_from`,
-        date: sql`excluded.date`,
-        photoKey: sql`excluded.photo_key`,
-        data: sql`excluded.data`,
-      },
-      setWhere: sql`${diaryRows.version} = any(${placeholder('expectedVersions')}::bigint[])`,
-    })
-    .returning({ collection: diaryRows.collection, id: diaryRows.id })
-    .prepare('write_diary_rows');
-}
+const isEntry = sql`${diaryRows.collection} in ('meals', 'waterLogs')`;
+const isTargets = sql`${diaryRows.collection} = 'targets'`;
+const isEntryInRangeOrTargets = and(
+  isAccountRow,
+  or(
+    and(isEntry, between(diaryRows.date, placeholder('from'), placeholder('to'))),
+    and(isTargets, isNotNull(diaryRows.date)),
+  ),
+);
 
 /** Reads and writes sync rows. Rows are validated before they are written, so reads cast them. */
 export class DiaryRepository {
-  private readonly writeRowsQuery;
+  readonly writeRows: RowWriter;
   private readonly rowsByKeyQuery;
   private readonly changedRowsQuery;
-  private readonly dateRangeQuery;
+  private readonly dayRowsQuery;
+  private readonly dateTotalsQuery;
 
   constructor(private readonly database: Database) {
-    this.writeRowsQuery = prepareWriteRows(database);
+    this.writeRows = createRowWriter(database);
     this.rowsByKeyQuery = database
       .select(storedRowColumns)
       .from(diaryRows)
@@ -114,39 +58,30 @@ export class DiaryRepository {
       .orderBy(diaryRows.version)
       .limit(placeholder('limit'))
       .prepare('select_changed_diary_rows');
-    this.dateRangeQuery = database
+    this.dayRowsQuery = database
       .select(syncRowColumns)
       .from(diaryRows)
-      .where(
-        and(
-          isAccountRow,
-          or(
-            sql`${diaryRows.collection} = 'targets'`,
-            and(
-              sql`${diaryRows.collection} in ('meals', 'waterLogs')`,
-              between(diaryRows.date, placeholder('from'), placeholder('to')),
-            ),
-          ),
-        ),
-      )
-      .prepare('select_diary_date_range');
-  }
-
-  /** Applies each write whose row is still at `expectedVersion`, and returns the keys of those. */
-  writeRows(accountId: string, writes: RowWrite[]): Promise<RowKey[]> {
-    const rows = writes.map(write => write.row);
-    return this.writeRowsQuery.execute({
-      accountId,
-      rowCount: rows.length,
-      collections: rows.map(row => row.collection),
-      ids: rows.map(row => row.id),
-      updatedAts: rows.map(row => row.updatedAt),
-      clampedFroms: writes.map(write => write.clampedFrom),
-      dates: rows.map(({ data }) => (data && 'date' in data ? data.date : null)),
-      photoKeys: rows.map(({ data }) => (data && 'photoKey' in data ? data.photoKey : null)),
-      documents: rows.map(({ data }) => data && JSON.stringify(data)),
-      expectedVersions: writes.flatMap(write => write.expectedVersion ?? []),
-    });
+      .where(isEntryInRangeOrTargets)
+      .prepare('select_diary_day_rows');
+    this.dateTotalsQuery = database
+      .select({
+        date: sql<LocalDate>`${diaryRows.date}`,
+        kcal: sum(diaryRows.kcal).mapWith(Number),
+        proteinG: sum(diaryRows.proteinG).mapWith(Number),
+        carbsG: sum(diaryRows.carbsG).mapWith(Number),
+        fatG: sum(diaryRows.fatG).mapWith(Number),
+        fiberG: sum(diaryRows.fiberG).mapWith(Number),
+        waterMl: sum(diaryRows.waterMl).mapWith(Number),
+        entryCount: sql`count(*) filter (where ${isEntry})`.mapWith(Number),
+        targets: sql<
+          DateTotals['targets']
+        >`json_agg(${diaryRows.data}) filter (where ${isTargets})`,
+      })
+      .from(diaryRows)
+      .where(isEntryInRangeOrTargets)
+      .groupBy(diaryRows.date)
+      .orderBy(diaryRows.date)
+      .prepare('select_diary_date_totals');
   }
 
   findRowsByKey(accountId: string, keys: RowKey[]): Promise<StoredRow[]> {
@@ -162,9 +97,14 @@ export class DiaryRepository {
     return this.changedRowsQuery.execute({ accountId, cursor, limit }) as Promise<StoredRow[]>;
   }
 
-  /** Returns the meals and water logs dated `from` to `to` inclusive, and all targets. */
-  findRowsInDateRange(accountId: string, from: LocalDate, to: LocalDate): Promise<SyncRow[]> {
-    return this.dateRangeQuery.execute({ accountId, from, to }) as Promise<SyncRow[]>;
+  /** Returns the meals and water logs of `date`, and all targets. */
+  findDayRows(accountId: string, date: LocalDate): Promise<SyncRow[]> {
+    return this.dayRowsQuery.execute({ accountId, from: date, to: date }) as Promise<SyncRow[]>;
+  }
+
+  /** Returns the dates with an entry from `from` to `to` inclusive, and all dates with targets. */
+  findDateTotals(accountId: string, from: LocalDate, to: LocalDate): Promise<DateTotals[]> {
+    return this.dateTotalsQuery.execute({ accountId, from, to });
   }
 
   /** Returns the keys of the rows of `collection` that are not deleted, oldest date first. */

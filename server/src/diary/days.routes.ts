@@ -1,7 +1,11 @@
-import { createDaySummary } from '@katori/core/days/daySummary';
-import { compareByDate, countDaysBetween } from '@katori/core/days/localDate';
+import { createDaySummary, isGoalMet } from '@katori/core/days/daySummary';
+import { countDaysBetween } from '@katori/core/days/localDate';
 import { localDateSchema, type LocalDate } from '@katori/core/schemas/common.schemas';
-import { daySummarySchema, waterLogSchema } from '@katori/core/schemas/diary.schemas';
+import {
+  daySummarySchema,
+  waterLogSchema,
+  type DaySummary,
+} from '@katori/core/schemas/diary.schemas';
 import { mealSchema } from '@katori/core/schemas/meal.schemas';
 import type { DatedTargets } from '@katori/core/schemas/profile.schemas';
 import type { SyncRow } from '@katori/core/schemas/sync.schemas';
@@ -9,6 +13,7 @@ import { getTargetsForDate } from '@katori/core/targets/targetHistory';
 import { z } from 'zod';
 import type { App } from '../http/http.types';
 import { compilePlainSerializer } from '../http/validation';
+import type { DateTotals } from './diary.types';
 import type { DiaryRepository } from './DiaryRepository';
 import { selectEntries } from './selectEntries';
 
@@ -26,37 +31,28 @@ const dateRangeSchema = z
     error: `"from" to "to" must cover 1 to ${MAX_RANGE_DAYS} days.`,
   });
 
-type Day = z.infer<typeof daySchema>;
-type DayEntries = Omit<Day, 'summary'>;
-
-function groupEntriesByDate(rows: SyncRow[]): Map<LocalDate, DayEntries> {
-  const entriesByDate = new Map<LocalDate, DayEntries>();
-  function getEntries(date: LocalDate): DayEntries {
-    const entries = entriesByDate.get(date) ?? { meals: [], waterLogs: [] };
-    entriesByDate.set(date, entries);
-    return entries;
-  }
-  selectEntries(rows, 'meals').forEach(meal => getEntries(meal.date).meals.push(meal));
-  selectEntries(rows, 'waterLogs').forEach(log => getEntries(log.date).waterLogs.push(log));
-  return entriesByDate;
+/** Returns NaN when there are no targets, so that no day meets its goal. */
+function getCalorieGoal(targetHistory: DatedTargets[], date: LocalDate): number {
+  return getTargetsForDate(targetHistory, date)?.calorieGoal ?? NaN;
 }
 
-function createDay(date: LocalDate, entries: DayEntries, targetHistory: DatedTargets[]): Day {
-  // Without targets, no day meets its goal.
-  const calorieGoal = getTargetsForDate(targetHistory, date)?.calorieGoal ?? NaN;
-  return {
-    summary: createDaySummary({ date, ...entries, calorieGoal }),
-    meals: entries.meals.toSorted((first, second) => first.eatenAt.localeCompare(second.eatenAt)),
-    waterLogs: entries.waterLogs,
-  };
+function createDay(rows: SyncRow[], date: LocalDate): z.infer<typeof daySchema> {
+  const meals = selectEntries(rows, 'meals').sort((first, second) =>
+    first.eatenAt.localeCompare(second.eatenAt),
+  );
+  const waterLogs = selectEntries(rows, 'waterLogs');
+  const calorieGoal = getCalorieGoal(selectEntries(rows, 'targets'), date);
+  return { summary: createDaySummary({ date, meals, waterLogs, calorieGoal }), meals, waterLogs };
 }
 
-/** Returns the days that have a meal or water in `rows`, oldest first. */
-function createDays(rows: SyncRow[]): Day[] {
-  const targetHistory = selectEntries(rows, 'targets');
-  return [...groupEntriesByDate(rows)]
-    .map(([date, entries]) => createDay(date, entries, targetHistory))
-    .sort((first, second) => compareByDate(first.summary, second.summary));
+function createDaySummaries(dateTotals: DateTotals[]): DaySummary[] {
+  const targetHistory = dateTotals.flatMap(totals => totals.targets ?? []);
+  return dateTotals
+    .filter(totals => totals.entryCount > 0)
+    .map(({ entryCount, targets, ...totals }) => ({
+      ...totals,
+      goalMet: isGoalMet(totals.kcal, getCalorieGoal(targetHistory, totals.date)),
+    }));
 }
 
 export function registerDayRoutes(app: App, { diary }: { diary: DiaryRepository }): void {
@@ -72,8 +68,7 @@ export function registerDayRoutes(app: App, { diary }: { diary: DiaryRepository 
     },
     async request => {
       const { date } = request.params;
-      const [day] = createDays(await diary.findRowsInDateRange(request.accountId, date, date));
-      return day ?? createDay(date, { meals: [], waterLogs: [] }, []);
+      return createDay(await diary.findDayRows(request.accountId, date), date);
     },
   );
 
@@ -89,8 +84,7 @@ export function registerDayRoutes(app: App, { diary }: { diary: DiaryRepository 
     },
     async request => {
       const { from, to } = request.query;
-      const rows = await diary.findRowsInDateRange(request.accountId, from, to);
-      return { days: createDays(rows).map(day => day.summary) };
+      return { days: createDaySummaries(await diary.findDateTotals(request.accountId, from, to)) };
     },
   );
 }

@@ -1,6 +1,15 @@
 import type { Collection, SyncRow } from '@katori/core/schemas/sync.schemas';
 import { sql } from 'drizzle-orm';
-import { bigint, index, json, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  doublePrecision,
+  index,
+  json,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { accounts } from '../accounts/accounts.tables';
 
 /** The latest version of every sync row, in all collections. */
@@ -18,12 +27,18 @@ export const diaryRows = pgTable(
     updatedAt: text('updated_at').notNull(),
     /** The last future `updatedAt` that the server replaced. It identifies a retry of that push. */
     clampedFrom: text('clamped_from'),
-    /** Copied from `data` for indexing. */
-    date: text('date'),
-    /** Copied from `data` for indexing. */
-    photoKey: uuid('photo_key'),
     /** `json`, not `jsonb`, which refuses NUL and unpaired surrogates. `null` marks a deletion. */
     data: json('data').$type<SyncRow['data']>(),
+
+    // Derived from `data`, so that queries filter and sum without parsing it.
+    date: text('date'),
+    photoKey: uuid('photo_key'),
+    kcal: doublePrecision('kcal').notNull(),
+    proteinG: doublePrecision('protein_g').notNull(),
+    carbsG: doublePrecision('carbs_g').notNull(),
+    fatG: doublePrecision('fat_g').notNull(),
+    fiberG: doublePrecision('fiber_g').notNull(),
+    waterMl: doublePrecision('water_ml').notNull(),
   },
   table => [
     primaryKey({ columns: [table.accountId, table.collection, table.id] }),

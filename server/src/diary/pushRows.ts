@@ -1,6 +1,7 @@
 import { syncRowSchema, type PushResult, type SyncRow } from '@katori/core/schemas/sync.schemas';
 import { describeValidationError } from '../http/validation';
-import type { DiaryRepository, RowKey, RowWrite, StoredRow } from './DiaryRepository';
+import type { RowKey, RowWrite, StoredRow } from './diary.types';
+import type { DiaryRepository } from './DiaryRepository';
 import { resolvePush } from './resolvePush';
 
 interface PendingRow {

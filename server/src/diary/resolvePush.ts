@@ -1,6 +1,6 @@
 import type { PushResult, SyncRow } from '@katori/core/schemas/sync.schemas';
 import { compareRowVersions, getNextUpdatedAt } from '@katori/core/sync/mergeRule';
-import type { RowWrite, StoredRow } from './DiaryRepository';
+import type { RowWrite, StoredRow } from './diary.types';
 
 const MAX_CLOCK_SKEW_MS = 5 * 60 * 1000;
 

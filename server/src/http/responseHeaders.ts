@@ -3,7 +3,8 @@ import type { App } from './http.types';
 
 /** Adds security headers to every response and keeps it out of caches. */
 export async function registerResponseHeaders(app: App): Promise<void> {
-  await app.register(helmet);
+  // The API serves no pages, so it has no use for a content security policy.
+  await app.register(helmet, { contentSecurityPolicy: false });
 
   let isClosing = false;
   app.addHook('preClose', async () => {
