@@ -4,7 +4,7 @@ export default defineProject({
   test: {
     name: 'browser',
     env: { TZ: 'Asia/Kolkata' },
-    globalSetup: ['./support/buildPreview.ts'],
+    globalSetup: ['./support/globalSetup.ts'],
     setupFiles: ['../support/seedPropertyTests.ts'],
     testTimeout: 120_000,
     hookTimeout: 180_000,

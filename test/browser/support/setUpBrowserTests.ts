@@ -1,8 +1,7 @@
 import type { SyncRow } from '@katori/core/schemas/sync.schemas';
 import type { Browser, BrowserContext, Page } from '@playwright/test';
-import { preview, type PreviewServer } from 'vite';
+import type { PreviewServer } from 'vite';
 import { afterAll, afterEach, beforeAll, inject } from 'vitest';
-import { createApiProxy } from '../../../dev/apiProxy';
 import { createOnboardingRows } from '../../../dev/sample/rows';
 import { pushRows } from '../../../dev/sample/sampleAccount';
 import type { TestUser } from '../../support/apiClient';
@@ -10,6 +9,7 @@ import { startTestServer, type TestServer } from '../../support/testServer';
 import { launchChromium } from './chromium';
 import { DEFAULT_START_TIME, TODAY } from './clock';
 import { expect } from './expect';
+import { servePreview } from './preview';
 import { TestPhone } from './TestPhone';
 
 const ACTION_TIMEOUT_MS = 20_000;
@@ -58,12 +58,7 @@ export function setUpBrowserTests(suiteOptions: SuiteOptions = {}) {
 
   beforeAll(async () => {
     server = await startTestServer(suiteOptions.server);
-    previewServer = await preview({
-      configFile: false,
-      logLevel: 'silent',
-      build: { outDir: inject('previewDirectory') },
-      preview: { host: '127.0.0.1', port: 0, proxy: createApiProxy(server.url) },
-    });
+    previewServer = await servePreview(inject('previewDirectory'), server.url);
     browser = await launchChromium(suiteOptions.microphonePath);
   });
 

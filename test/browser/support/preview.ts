@@ -1,15 +1,10 @@
 import { spawnSync } from 'node:child_process';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { TestProject } from 'vitest/node';
-
-declare module 'vitest' {
-  interface ProvidedContext {
-    previewDirectory: string;
-  }
-}
+import { preview, type PreviewServer } from 'vite';
+import { createApiProxy } from '../../../dev/apiProxy';
 
 const MAX_ATTEMPT_COUNT = 40;
 const RETRY_DELAY_MS = 2000;
@@ -36,10 +31,18 @@ async function runViteBuild(outputDirectory: string, attemptCount = 1): Promise<
   await runViteBuild(outputDirectory, attemptCount + 1);
 }
 
-/** Builds the preview once per run, into a directory of its own so that runs can overlap. */
-export default async function buildPreview(project: TestProject) {
+/** Builds the preview into a new temporary directory and returns its path. */
+export async function buildPreview(): Promise<string> {
   const previewDirectory = await mkdtemp(path.join(tmpdir(), 'katori-preview-'));
   await runViteBuild(previewDirectory);
-  project.provide('previewDirectory', previewDirectory);
-  return () => rm(previewDirectory, { recursive: true });
+  return previewDirectory;
+}
+
+export function servePreview(previewDirectory: string, apiUrl: string): Promise<PreviewServer> {
+  return preview({
+    configFile: false,
+    logLevel: 'silent',
+    build: { outDir: previewDirectory },
+    preview: { host: '127.0.0.1', port: 0, proxy: createApiProxy(apiUrl) },
+  });
 }
