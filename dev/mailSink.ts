@@ -4,7 +4,7 @@ import { text as readText } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import type { MailMessage } from '../server/src/mail/sender.types';
 
-export interface MailSink {
+interface MailSink {
   /** The value for `SMTP_URL`. */
   url: string;
   messages: MailMessage[];

@@ -53,7 +53,7 @@ export interface SyncRequest {
   rows: SyncRow[];
 }
 
-export const pushResultSchema = z.discriminatedUnion('status', [
+const pushResultSchema = z.discriminatedUnion('status', [
   // `updatedAt` differs from the pushed value when the phone's clock was in the future.
   z.object({ status: z.literal('applied'), updatedAt: timestampSchema }),
   z.object({ status: z.literal('superseded'), row: syncRowSchema }),

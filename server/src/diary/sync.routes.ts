@@ -1,5 +1,11 @@
 import type { MealData } from '@katori/core/schemas/meal.schemas';
-import { syncRequestSchema, syncResponseSchema } from '@katori/core/schemas/sync.schemas';
+import {
+  MAX_PUSH_ROW_COUNT,
+  syncRequestSchema,
+  syncResponseSchema,
+  syncRowSchema,
+} from '@katori/core/schemas/sync.schemas';
+import { z } from 'zod';
 import type { App } from '../http/http.types';
 import { compilePlainSerializer } from '../http/validation';
 import type { DiaryRepository } from './DiaryRepository';
@@ -8,6 +14,10 @@ import { pushRows } from './pushRows';
 const PULL_PAGE_SIZE = 1000;
 /** Holds a full push of the largest valid meals. */
 const MAX_BODY_BYTES = 8 * 1024 * 1024;
+
+const documentedBodySchema = syncRequestSchema.extend({
+  rows: z.array(syncRowSchema).max(MAX_PUSH_ROW_COUNT).optional(),
+});
 
 interface SyncDependencies {
   diary: DiaryRepository;
@@ -22,11 +32,12 @@ export function registerSyncRoutes(app: App, { diary, onMealsChanged }: SyncDepe
   app.post(
     '/sync',
     {
+      config: { documentedBodySchema },
       bodyLimit: MAX_BODY_BYTES,
       serializerCompiler: compilePlainSerializer,
       schema: {
         summary: 'Push changed rows and pull one page of changes',
-        description: "Pushed rows have the same shape as the response's `rows`.",
+        description: 'An invalid row gets the result `rejected` and blocks no other row.',
         body: syncRequestSchema,
         response: { 200: syncResponseSchema },
       },

@@ -22,5 +22,7 @@ declare module 'fastify' {
     isPublic?: boolean;
     /** Documents a multipart body in OpenAPI. The handler reads it with `readUpload`. */
     formSchema?: z.ZodType;
+    /** Replaces `schema.body` in OpenAPI when the handler validates part of the body itself. */
+    documentedBodySchema?: z.ZodType;
   }
 }

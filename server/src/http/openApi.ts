@@ -17,10 +17,11 @@ export async function registerOpenApi(app: App): Promise<void> {
       components: { securitySchemes: { bearerAuth: { type: 'http', scheme: 'bearer' } } },
     },
     transform: document => {
-      const { isPublic, formSchema } = document.route.config ?? {};
+      const { isPublic, formSchema, documentedBodySchema } = document.route.config ?? {};
       const schema = {
         ...document.schema,
         ...(formSchema && { consumes: ['multipart/form-data'], body: formSchema }),
+        ...(documentedBodySchema && { body: documentedBodySchema }),
         security: isPublic ? [] : [{ bearerAuth: [] }],
         response: { ...(document.schema.response as object), default: errorSchema },
       };
