@@ -17,8 +17,19 @@ function encodeDayMask(days: DayTotals[]): number {
   return days.reduce((mask, { date }) => mask | (1 << (Number(date.slice(-2)) - 1)), 0);
 }
 
-export function decodeDayMask(month: string, dayMask: number): LocalDate[] {
-  return DAY_SUFFIXES.filter((_, bit) => dayMask & (1 << bit)).map(suffix => month + suffix);
+/** Returns the dates whose bit is set, in ascending order. */
+export function decodeDayMasks(masksByPartition: Record<string, number>): LocalDate[] {
+  const dates: LocalDate[] = [];
+  for (const partition of Object.keys(masksByPartition).sort()) {
+    const month = parsePartition(partition).period;
+    const dayMask = masksByPartition[partition] ?? 0;
+    DAY_SUFFIXES.forEach((suffix, bit) => {
+      if (dayMask & (1 << bit)) {
+        dates.push(month + suffix);
+      }
+    });
+  }
+  return dates;
 }
 
 async function updateDayTotals(transaction: Transaction, month: string): Promise<DayTotals[]> {

@@ -3,8 +3,7 @@ import type { Profile } from '@katori/core/schemas/profile.schemas';
 import type { Collection } from '@katori/core/schemas/sync.schemas';
 import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
-import { decodeDayMask } from '../storage/derivedTables';
-import { parsePartition } from '../storage/partitions';
+import { decodeDayMasks } from '../storage/derivedTables';
 import { type Entity, getEntities } from '../storage/rowEntities';
 import {
   defineRowTable,
@@ -97,11 +96,7 @@ const selectMealDayMasks = createSelector(
   STABLE_RESULT,
 );
 
-export const selectLoggedDates = createSelector([selectMealDayMasks], masksByPartition =>
-  Object.entries(masksByPartition)
-    .sort(([first], [second]) => (first < second ? -1 : 1))
-    .flatMap(([partition, dayMask]) => decodeDayMask(parsePartition(partition).period, dayMask)),
-);
+export const selectLoggedDates = createSelector([selectMealDayMasks], decodeDayMasks);
 
 export const selectSyncStatus = createSelector(
   [selectIndex, (state: RootState) => state.sync],

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { countDaysBetween } from '../days/localDate';
 import type { LocalDate } from '../schemas/common.schemas';
 
@@ -14,15 +15,18 @@ export interface Streak {
  * day after `lastDate`.
  */
 export function getStreak(loggedDates: readonly LocalDate[], today: LocalDate): Streak {
+  const sortedDates = [...loggedDates].sort();
   let runLength = 0;
   let best = 0;
-  let lastDate: LocalDate | null = null;
-  for (const date of [...new Set(loggedDates)].sort()) {
-    const isConsecutive = lastDate !== null && countDaysBetween(lastDate, date) === 1;
-    runLength = isConsecutive ? runLength + 1 : 1;
-    best = Math.max(best, runLength);
-    lastDate = date;
+  let previousTime = -Infinity;
+  for (const time of sortedDates.map(Date.parse)) {
+    if (time > previousTime) {
+      runLength = time - previousTime === millisecondsInDay ? runLength + 1 : 1;
+      best = Math.max(best, runLength);
+      previousTime = time;
+    }
   }
+  const lastDate = sortedDates.at(-1) ?? null;
   const isCurrent = lastDate !== null && countDaysBetween(lastDate, today) <= 1;
   return { current: isCurrent ? runLength : 0, best, lastDate };
 }

@@ -1,4 +1,3 @@
-import { compareByDate } from '../days/localDate';
 import type { LocalDate } from '../schemas/common.schemas';
 import type { DatedTargets } from '../schemas/profile.schemas';
 
@@ -10,6 +9,15 @@ export function getTargetsForDate(
   history: readonly DatedTargets[],
   date: LocalDate,
 ): DatedTargets | undefined {
-  const sortedHistory = [...history].sort(compareByDate);
-  return sortedHistory.filter(targets => targets.date <= date).pop() ?? sortedHistory[0];
+  let earliestTargets: DatedTargets | undefined;
+  let currentTargets: DatedTargets | undefined;
+  for (const targets of history) {
+    if (!earliestTargets || targets.date < earliestTargets.date) {
+      earliestTargets = targets;
+    }
+    if (targets.date <= date && (!currentTargets || targets.date > currentTargets.date)) {
+      currentTargets = targets;
+    }
+  }
+  return currentTargets ?? earliestTargets;
 }
