@@ -6,7 +6,7 @@ const INVARIANT_WORDS = createWordSet('fries, greens, lays, sweets, meals, rawas
 const ENGLISH_PLURALS: [RegExp, string][] = [
   [/(lea|loa|hal)ves$/, '$1f'],
   [/(err|rr|str|nd|tt|av)ies$/, '$1y'],
-  [/(ook|own|ooth|gg|nk|^p)ies$/, '$1ie'],
+  [/(ook|own|ooth|gg|nk|lor|^p)ies$/, '$1ie'],
   [/(i|o|ch|sh|ss|x)es$/, '$1'],
   [/([^s])s$/, '$1'],
 ];

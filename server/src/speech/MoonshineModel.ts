@@ -122,7 +122,7 @@ export class MoonshineModel {
   async decodeStep(
     state: DecoderState,
     inputs: DecoderInput[],
-  ): Promise<{ logitRows: Float32Array[]; state: DecoderState }> {
+  ): Promise<{ getLogits(row: number): Float32Array; state: DecoderState }> {
     const parentRows = inputs.map(({ parentRow }) => parentRow);
     const feeds = { ...state };
     for (const name of DECODER_CACHE_NAMES) {
@@ -153,7 +153,7 @@ export class MoonshineModel {
       getTensor(outputs, `present.${name}`),
     ]);
     return {
-      logitRows: inputs.map((_, row) => logits.subarray(row * rowLength, (row + 1) * rowLength)),
+      getLogits: row => logits.subarray(row * rowLength, (row + 1) * rowLength),
       state: { ...state, ...Object.fromEntries(caches), use_cache_branch: new Tensor([true]) },
     };
   }

@@ -1,114 +1,130 @@
 import { SAMPLE_RATE } from './decodeAudio';
-import type { Lexicon } from './lexicon';
-import {
-  appendToken,
-  type BiasState,
-  createBiasState,
-  findNode,
-  finishWord,
-  getBonus,
-} from './lexiconBias';
+import { findNode, type LexiconNode } from './lexicon';
+import { appendToken, type BiasState, createBiasState, finishWord, getBonus } from './lexiconBias';
 import type { DecoderInput, MoonshineModel } from './MoonshineModel';
+import type { Transcript } from './speech.types';
 
 const START_TOKEN_ID = 1;
 const END_TOKEN_ID = 2;
 const MAX_TOKENS_PER_SECOND = 6.5;
 const EXTRA_TOKEN_COUNT = 6;
 
-export const SEARCH = {
-  beamWidth: 8,
-  /** How far below the best token, in nats, a token may be if it continues a lexicon word, or not. */
-  lexiconTokenMargin: 11,
-  otherTokenMargin: 4,
-  /** Hypotheses this far below the best one are dropped, which narrows the beam on clear speech. */
-  scoreMargin: 7,
-  finishedMargin: 2,
-};
+/** How far below the best token, in nats, a token may be if it continues a lexicon word, or not. */
+const LEXICON_TOKEN_MARGIN = 11;
+const OTHER_TOKEN_MARGIN = 3;
+/** Hypotheses this far below the best one are dropped, which narrows the beam on clear speech. */
+const SCORE_MARGIN = 6;
+/** The search ends once every open hypothesis is this far below a finished one. */
+const FINISHED_MARGIN = 2;
 
-export interface Hypothesis extends DecoderInput {
+interface Hypothesis extends DecoderInput {
   text: string;
   /** The negative log probability that the model gives to the tokens. */
   cost: number;
   bias: BiasState;
   score: number;
+  /** True while every token is the model's own first choice. */
+  isGreedy: boolean;
 }
 
-/** Returns the tokens within `margin` of the best, with their negative log probabilities. */
-function listLikelyTokens(
-  logits: Float32Array,
-): { tokenId: number; cost: number; isTop: boolean }[] {
-  let maxLogit = -Infinity;
+interface Decoder {
+  model: MoonshineModel;
+  lexicon: LexiconNode;
+  beamWidth: number;
+}
+
+interface LikelyToken {
+  tokenId: number;
+  cost: number;
+  /** How much more the token costs than the best one. */
+  gap: number;
+}
+
+function listLikelyTokens(logits: Float32Array): LikelyToken[] {
+  // One pass over the 32,768 logits: a token far below the best so far is also far below the best.
+  const tokenIds: number[] = [];
+  let minLogit = -Infinity;
   for (let tokenId = 0; tokenId < logits.length; tokenId++) {
-    maxLogit = Math.max(maxLogit, logits[tokenId] ?? -Infinity);
-  }
-  const gaps: [number, number][] = [];
-  let total = 0;
-  for (let tokenId = 0; tokenId < logits.length; tokenId++) {
-    const gap = maxLogit - (logits[tokenId] ?? -Infinity);
-    if (gap <= SEARCH.lexiconTokenMargin) {
-      gaps.push([tokenId, gap]);
-      total += Math.exp(-gap);
+    const logit = logits[tokenId] ?? -Infinity;
+    if (logit >= minLogit) {
+      tokenIds.push(tokenId);
+      minLogit = Math.max(minLogit, logit - LEXICON_TOKEN_MARGIN);
     }
   }
-  const logTotal = Math.log(total);
-  return gaps.map(([tokenId, gap]) => ({
-    tokenId,
-    cost: gap + logTotal,
-    isTop: gap <= SEARCH.otherTokenMargin,
-  }));
+  const maxLogit = tokenIds.reduce(
+    (max, tokenId) => Math.max(max, logits[tokenId] ?? max),
+    -Infinity,
+  );
+  const tokens = tokenIds
+    .filter(tokenId => (logits[tokenId] ?? -Infinity) >= minLogit)
+    .map(tokenId => ({ tokenId, gap: maxLogit - (logits[tokenId] ?? 0) }));
+  const logTotal = Math.log(tokens.reduce((total, { gap }) => total + Math.exp(-gap), 0));
+  return tokens.map(({ tokenId, gap }) => ({ tokenId, gap, cost: gap + logTotal }));
 }
 
 function listExtensions(
   parent: Hypothesis,
   parentRow: number,
   logits: Float32Array,
-  { model, lexicon }: { model: MoonshineModel; lexicon: Lexicon },
+  { model, lexicon }: Decoder,
 ): Hypothesis[] {
+  if (parent.tokenId === START_TOKEN_ID) {
+    logits[END_TOKEN_ID] = -Infinity;
+  }
   const finishedBias = finishWord(parent.bias, lexicon);
   const extensions: Hypothesis[] = [];
-  for (const { tokenId, cost, isTop } of listLikelyTokens(logits)) {
-    const { text = '', letters = '', continuesWord = false } = model.tokens[tokenId] ?? {};
-    const startBias = continuesWord ? parent.bias : finishedBias;
-    const isAllowed = tokenId === END_TOKEN_ID ? parent.text !== '' : text !== '';
-    if (isAllowed && (isTop || (letters !== '' && findNode(startBias.node, letters)))) {
-      const bias = letters === '' ? startBias : appendToken(startBias, letters, cost);
-      const totalCost = parent.cost + cost;
+  for (const { tokenId, cost, gap } of listLikelyTokens(logits)) {
+    const token = model.tokens[tokenId];
+    if (!token || (token.text === '' && tokenId !== END_TOKEN_ID)) {
+      continue;
+    }
+    const startBias = token.continuesWord ? parent.bias : finishedBias;
+    const hasLetters = token.letters !== '';
+    if (gap <= OTHER_TOKEN_MARGIN || (hasLetters && findNode(startBias.word.node, token.letters))) {
+      const bias = hasLetters ? appendToken(startBias, token.letters, cost) : startBias;
       extensions.push({
         tokenId,
         parentRow,
-        text: parent.text + text,
-        cost: totalCost,
+        text: parent.text + token.text,
+        cost: parent.cost + cost,
         bias,
-        score: getBonus(bias) - totalCost,
+        score: getBonus(bias) - parent.cost - cost,
+        isGreedy: parent.isGreedy && gap === 0,
       });
     }
   }
   return extensions;
 }
 
-/** Keeps the best of the hypotheses that differ only in case and punctuation. */
-function selectBest(candidates: Hypothesis[]): Hypothesis[] {
-  const minScore =
-    candidates.reduce((best, { score }) => Math.max(best, score), -Infinity) - SEARCH.scoreMargin;
+function isFinished({ tokenId }: Hypothesis): boolean {
+  return tokenId === END_TOKEN_ID;
+}
+
+/** Keeps the greedy hypothesis and the best others, counting those that differ only in case and punctuation once. */
+function selectBest(candidates: Hypothesis[], beamWidth: number): Hypothesis[] {
+  const maxScore = candidates.reduce((best, { score }) => Math.max(best, score), -Infinity);
+  const ranked = candidates
+    .filter(({ score }) => score >= maxScore - SCORE_MARGIN)
+    .sort((left, right) => right.score - left.score);
   const selected = new Map<string, Hypothesis>();
-  for (const candidate of candidates
-    .filter(({ score }) => score >= minScore)
-    .sort((left, right) => right.score - left.score)) {
-    const key = `${candidate.tokenId === END_TOKEN_ID} ${candidate.text.toLowerCase().replace(/[^a-z\d ]/g, '')}`;
+  for (const candidate of ranked) {
+    const key = `${isFinished(candidate)} ${candidate.text.toLowerCase().replace(/[^a-z\d ]/g, '')}`;
     selected.set(key, selected.get(key) ?? candidate);
-    if (selected.size === SEARCH.beamWidth) {
+    if (selected.size === beamWidth) {
       break;
     }
   }
-  return [...selected.values()];
+  return [
+    ...new Set([
+      ...selected.values(),
+      ...candidates.filter(({ isGreedy }) => isGreedy).slice(0, 1),
+    ]),
+  ];
 }
 
-/** Transcribes `samples`, favouring the words of `lexicon`. */
-export async function searchBeams(
-  model: MoonshineModel,
-  samples: Float32Array,
-  lexicon: Lexicon,
-): Promise<Hypothesis[]> {
+/** Transcribes `samples` both as the model hears them and with a bias towards the lexicon. */
+export async function searchBeams(samples: Float32Array, decoder: Decoder): Promise<Transcript[]> {
+  const { model, lexicon, beamWidth } = decoder;
   const maxTokenCount = (samples.length / SAMPLE_RATE) * MAX_TOKENS_PER_SECOND + EXTRA_TOKEN_COUNT;
   let state = await model.encodeAudio(samples);
   let beam: Hypothesis[] = [
@@ -119,6 +135,7 @@ export async function searchBeams(
       cost: 0,
       bias: createBiasState(lexicon),
       score: 0,
+      isGreedy: true,
     },
   ];
   let finished: Hypothesis[] = [];
@@ -127,16 +144,18 @@ export async function searchBeams(
     const step = await model.decodeStep(state, beam);
     state = step.state;
     const selected = selectBest(
-      beam.flatMap((parent, row) =>
-        listExtensions(parent, row, step.logitRows[row] ?? new Float32Array(), { model, lexicon }),
-      ),
+      beam.flatMap((parent, row) => listExtensions(parent, row, step.getLogits(row), decoder)),
+      beamWidth,
     );
-    finished = selectBest([
-      ...finished,
-      ...selected.filter(({ tokenId }) => tokenId === END_TOKEN_ID),
-    ]);
-    const minScore = (finished[0]?.score ?? -Infinity) - SEARCH.finishedMargin;
-    beam = selected.filter(({ tokenId, score }) => tokenId !== END_TOKEN_ID && score > minScore);
+    finished = selectBest([...finished, ...selected.filter(isFinished)], beamWidth);
+    const minScore = (finished[0]?.score ?? -Infinity) - FINISHED_MARGIN;
+    beam = selected.filter(
+      hypothesis => !isFinished(hypothesis) && (hypothesis.isGreedy || hypothesis.score > minScore),
+    );
   }
-  return finished.length > 0 ? finished : beam;
+
+  return (finished.length > 0 ? finished : beam).map(({ text, cost, score, bias, isGreedy }) => {
+    const { englishBonus, wordCosts } = finishWord(bias, lexicon);
+    return { text, cost, score, englishBonus, wordCosts, isUnbiased: isGreedy };
+  });
 }

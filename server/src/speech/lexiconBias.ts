@@ -1,96 +1,115 @@
 import { clampNumber } from '@katori/core/numbers/clampNumber';
-import type { Lexicon, LexiconNode } from './lexicon';
+import { findNode, type LexiconNode } from './lexicon';
 
-/** Bonuses in nats, like the model's costs. */
-export const BIAS = {
-  perLetter: 0.8,
+/** Bonuses are in nats, like the model's costs. Tuned on the synthetic tuning phrases. */
+const BIAS = {
+  perLetter: 0.9,
+  base: 2.5,
   maxLetterCount: 8,
-  /** The model already favours the words that it has one token for, so they get only this share. */
-  singleTokenShare: 0.3,
-  /** Subtracted for each factor of e by which a word is rarer than the commonest. */
-  rarity: 0.5,
-  knownPair: 3,
   afterAmount: 2,
+  knownPair: 3,
+  /** Subtracted for each factor of e by which a word is rarer than `commonWeight`. */
+  rarity: 0.8,
+  commonWeight: 30,
+  /** The model already knows English words, above all those that are one token, so they get a share. */
+  englishShare: 0.4,
+  singleTokenShare: 0.2,
   /** A word must keep part of its cost, or the search would repeat it for free. */
   maxCostShare: 0.9,
 };
-const MAX_WEIGHT = 30;
 
-export interface HeardWord {
-  word: string;
-  /** The negative log probability that the model gives to the word's tokens. */
+interface UnfinishedWord {
+  letterCount: number;
+  tokenCount: number;
   cost: number;
+  /** The word's nodes in the lexicon and among the previous word's successors, while it has any. */
+  node: LexiconNode | undefined;
+  successorNode: LexiconNode | undefined;
 }
 
 /** How far a hypothesis has followed the lexicon. */
 export interface BiasState {
-  finishedWords: HeardWord[];
-  /** The bonus that `finishedWords` earned. */
-  bonus: number;
+  /** The negative log probability that the model gave to each finished word. */
+  wordCosts: number[];
+  finishedBonus: number;
+  /** The part of `finishedBonus` that English words earned. */
+  englishBonus: number;
   followsAmount: boolean;
-  current: HeardWord & { tokenCount: number };
-  /** The trie node of the current word, while the lexicon has words that begin with it. */
-  node: LexiconNode | undefined;
+  word: UnfinishedWord;
 }
 
-const EMPTY_WORD = { word: '', cost: 0, tokenCount: 0 };
-
-export function createBiasState({ root }: Lexicon): BiasState {
-  return { finishedWords: [], bonus: 0, followsAmount: false, current: EMPTY_WORD, node: root };
+function startWord(lexicon: LexiconNode, successorNode?: LexiconNode): UnfinishedWord {
+  return { letterCount: 0, tokenCount: 0, cost: 0, node: lexicon, successorNode };
 }
 
-function getWordBonus(
-  { current, followsAmount }: BiasState,
-  weight: number,
-  pairBonus: number,
-): number {
-  const spellingBonus =
-    BIAS.perLetter * Math.min(current.word.length, BIAS.maxLetterCount) +
-    (followsAmount ? BIAS.afterAmount : 0) -
-    BIAS.rarity * Math.log(MAX_WEIGHT / Math.min(weight, MAX_WEIGHT));
-  const bonus = pairBonus + spellingBonus * (current.tokenCount === 1 ? BIAS.singleTokenShare : 1);
-  return clampNumber(bonus, 0, BIAS.maxCostShare * current.cost);
-}
-
-export function finishWord(state: BiasState, lexicon: Lexicon): BiasState {
-  const { current, node, finishedWords } = state;
-  if (current.word === '') {
-    return state;
-  }
-  const isKnownPair = lexicon.successors.get(finishedWords.at(-1)?.word ?? '')?.has(current.word);
-  const bonus = node?.wordClass
-    ? getWordBonus(state, node.weight, isKnownPair ? BIAS.knownPair : 0)
-    : 0;
+export function createBiasState(lexicon: LexiconNode): BiasState {
   return {
-    finishedWords: [...finishedWords, current],
-    bonus: state.bonus + bonus,
-    followsAmount: node?.wordClass !== undefined && node.wordClass !== 'food',
-    current: EMPTY_WORD,
-    node: lexicon.root,
+    wordCosts: [],
+    finishedBonus: 0,
+    englishBonus: 0,
+    followsAmount: true,
+    word: startWord(lexicon),
   };
 }
 
-export function findNode(start: LexiconNode | undefined, letters: string): LexiconNode | undefined {
-  let node = start;
-  for (let index = 0; node && index < letters.length; index++) {
-    node = node.children.get(letters.charAt(index));
+function getWordBonus(
+  { word, followsAmount }: BiasState,
+  weight: number,
+  share: number,
+  isKnownPair: boolean,
+): number {
+  const spellingBonus =
+    BIAS.base +
+    BIAS.perLetter * Math.min(word.letterCount, BIAS.maxLetterCount) +
+    (followsAmount ? BIAS.afterAmount : 0) -
+    BIAS.rarity * Math.max(0, Math.log(BIAS.commonWeight / weight));
+  return clampNumber(
+    spellingBonus * share + (isKnownPair ? BIAS.knownPair : 0),
+    0,
+    BIAS.maxCostShare * word.cost,
+  );
+}
+
+export function finishWord(state: BiasState, lexicon: LexiconNode): BiasState {
+  const { word } = state;
+  if (word.letterCount === 0) {
+    return state;
   }
-  return node;
+  const entry = word.node?.entry;
+  const englishShare = word.tokenCount === 1 ? BIAS.singleTokenShare : BIAS.englishShare;
+  const isKnownPair = word.successorNode?.entry !== undefined;
+  const bonus = entry
+    ? getWordBonus(state, entry.weight, entry.isEnglish ? englishShare : 1, isKnownPair)
+    : 0;
+  return {
+    wordCosts: [...state.wordCosts, word.cost],
+    finishedBonus: state.finishedBonus + bonus,
+    englishBonus: state.englishBonus + (entry?.isEnglish ? bonus : 0),
+    followsAmount: entry !== undefined && !entry.isName,
+    word: startWord(lexicon, entry?.successors),
+  };
 }
 
 export function appendToken(state: BiasState, letters: string, cost: number): BiasState {
-  const { word, tokenCount } = state.current;
+  const { word } = state;
   return {
     ...state,
-    current: { word: word + letters, cost: state.current.cost + cost, tokenCount: tokenCount + 1 },
-    node: findNode(state.node, letters),
+    word: {
+      letterCount: word.letterCount + letters.length,
+      tokenCount: word.tokenCount + 1,
+      cost: word.cost + cost,
+      node: findNode(word.node, letters),
+      successorNode: findNode(word.successorNode, letters),
+    },
   };
 }
 
 /** Includes a provisional bonus for the unfinished word, which is withdrawn if it leaves the lexicon. */
 export function getBonus(state: BiasState): number {
-  const { current, node, bonus } = state;
-  const isPrefix = node !== undefined && node.wordClass === undefined;
-  const provisionalState = isPrefix ? { ...state, current: { ...current, tokenCount: 2 } } : state;
-  return bonus + (node ? getWordBonus(provisionalState, node.maxWeight, 0) : 0);
+  const { node, successorNode, letterCount } = state.word;
+  const isInLexicon = node !== undefined && letterCount > 0;
+  return (
+    state.finishedBonus +
+    (isInLexicon ? getWordBonus(state, node.maxWeight, 1, successorNode !== undefined) : 0)
+  );
 }

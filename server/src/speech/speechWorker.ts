@@ -1,25 +1,44 @@
 import { searchBeams } from './beamSearch';
-import { decodeAudio } from './decodeAudio';
+import { correctTranscript } from './correctTranscript';
+import { decodeAudio, SAMPLE_RATE } from './decodeAudio';
 import { createLexicon } from './lexicon';
 import { MoonshineModel } from './MoonshineModel';
-import type { SpeechResult } from './speech.types';
+import { createPhraseTries } from './phraseTries';
+import type { SpeechResult, Transcript } from './speech.types';
 import { findSpeechSegments } from './speechSegments';
+import { listSpokenPhrases } from './spokenPhrases';
+
+const BEAM_WIDTH = 8;
+/** Long speech gets a narrower beam, so that a full minute is answered within seconds. */
+const LONG_SPEECH_BEAM_WIDTH = 4;
+const LONG_SPEECH_SECONDS = 30;
 
 export async function createTaskHandler(options: {
   modelDirectory: string;
 }): Promise<(audio: Uint8Array) => Promise<SpeechResult>> {
   const model = await MoonshineModel.load(options.modelDirectory);
-  const lexicon = createLexicon();
+  const phrases = listSpokenPhrases();
+  const lexicon = createLexicon(phrases);
+  const tries = createPhraseTries(phrases);
+
   return async audio => {
     const decoded = await decodeAudio(audio);
     if ('problem' in decoded) {
       return decoded;
     }
-    const texts: string[] = [];
-    for (const segment of findSpeechSegments(decoded.samples)) {
-      const [best] = await searchBeams(model, segment, lexicon);
-      texts.push(best?.text.trim() ?? '');
+    const segments = findSpeechSegments(decoded.samples);
+    const speechSeconds = segments.reduce((total, { length }) => total + length, 0) / SAMPLE_RATE;
+    const beamWidth = speechSeconds > LONG_SPEECH_SECONDS ? LONG_SPEECH_BEAM_WIDTH : BEAM_WIDTH;
+    const candidatesBySegment: Transcript[][] = [];
+    for (const segment of segments) {
+      candidatesBySegment.push(await searchBeams(segment, { model, lexicon, beamWidth }));
     }
-    return { transcript: texts.join(' ') };
+    const unbiasedCandidates = candidatesBySegment.flat().filter(({ isUnbiased }) => isUnbiased);
+    return {
+      transcript: candidatesBySegment
+        .map(candidates => correctTranscript(candidates, tries))
+        .join(' '),
+      unbiasedTranscript: unbiasedCandidates.map(({ text }) => text).join(' '),
+    };
   };
 }
