@@ -1,17 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactElement, type ReactNode, useContext } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  type ScrollViewProps,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../constants/colors';
 import { spacing, TAB_BUTTON_OVERHANG } from '../constants/layout';
+import { Toast } from './Toast';
 
-interface ScreenProps extends Pick<ScrollViewProps, 'children' | 'refreshControl'> {
+interface ScreenProps {
+  children?: ReactNode;
   header?: ReactNode;
   /** Pinned above the keyboard, the home indicator and the tab bar. */
   footer?: ReactNode;
@@ -23,30 +19,35 @@ export function Screen({
   header,
   footer,
   isScrollable = true,
-  refreshControl,
   children,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const bottomPadding = {
-    paddingBottom: spacing.md + (hasTabBar ? TAB_BUTTON_OVERHANG : insets.bottom),
-  };
+  const bottomInset = hasTabBar ? TAB_BUTTON_OVERHANG : insets.bottom;
+  const footerPadding = { paddingBottom: spacing.md + bottomInset };
+  const contentPadding = footer ? { paddingBottom: spacing.md } : footerPadding;
   return (
     // An edge-to-edge Android window does not resize for the keyboard, so both systems use padding.
-    <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: insets.top }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={[styles.page, { paddingTop: insets.top }]}
+    >
       {header}
-      {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          refreshControl={refreshControl}
-          contentContainerStyle={[styles.content, !footer && bottomPadding]}
-        >
-          {children}
-        </ScrollView>
-      ) : (
-        <View style={styles.page}>{children}</View>
-      )}
-      {footer && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
+      <View style={styles.page}>
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, contentPadding]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+        <Toast bottomOffset={contentPadding.paddingBottom} />
+      </View>
+      {footer && <View style={[styles.footer, footerPadding]}>{footer}</View>}
     </KeyboardAvoidingView>
   );
 }
@@ -57,7 +58,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingTop: spacing.md,
   },
   footer: {
     gap: spacing.sm,

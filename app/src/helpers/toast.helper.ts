@@ -1,41 +1,53 @@
-import { AccessibilityInfo, Animated } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { Notifier } from 'react-native-notifier';
-import { Toast, type ToastContent } from '../components/Toast';
-import { spacing, TAB_BAR_HEIGHT, TAB_BUTTON_OVERHANG } from '../constants/layout';
+import { ErrorBanner } from '../components/ErrorBanner';
+import type { NoticeProps } from '../components/Notice';
+import { ObservableValue } from './ObservableValue';
+
+type ToastContent = Pick<NoticeProps, 'tone' | 'message' | 'action'>;
 
 const CONFIRMATION_DURATION_MS = 2000;
 const READING_DURATION_MS = 6000;
 
-/** Notifier slides in from the top with a negative `translateY`; this mirrors it to the bottom. */
-function getContainerStyle(translateY: Animated.Value) {
-  return {
-    top: 'auto' as const,
-    bottom: TAB_BAR_HEIGHT + TAB_BUTTON_OVERHANG + spacing.sm,
-    opacity: translateY.interpolate({
-      inputRange: [-40, 0],
-      outputRange: [0, 1],
-      extrapolate: 'clamp',
-    }),
-    transform: [{ translateY: Animated.multiply(translateY, -1) }],
-  };
+export const activeToast = new ObservableValue<ToastContent | undefined>(undefined);
+let hideTimer: ReturnType<typeof setTimeout> | undefined;
+
+export function hideToast(): void {
+  clearTimeout(hideTimer);
+  activeToast.setValue(undefined);
 }
 
-export function showToast(toast: ToastContent): void {
-  const isConfirmation = toast.tone === 'success' && !toast.action;
-  const hiddenController = new AbortController();
+function replaceToast(toast: ToastContent, durationMs: number): void {
+  clearTimeout(hideTimer);
+  hideTimer = setTimeout(hideToast, durationMs);
+  activeToast.setValue(toast);
   AccessibilityInfo.announceForAccessibility(toast.message);
+}
+
+function showErrorBanner(message: string): void {
   Notifier.showNotification({
-    Component: Toast,
-    componentProps: { ...toast, hiddenSignal: hiddenController.signal },
-    onHidden: () => hiddenController.abort(),
-    duration: isConfirmation ? CONFIRMATION_DURATION_MS : READING_DURATION_MS,
-    animationDuration: 180,
-    swipeEnabled: false,
-    hideOnPress: false,
-    containerStyle: getContainerStyle,
+    Component: ErrorBanner,
+    componentProps: { message },
+    duration: READING_DURATION_MS,
   });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** An error appears at the top of the window, where an open sheet or dialog does not cover it. */
+export function showToast({ tone, message }: Pick<ToastContent, 'tone' | 'message'>): void {
+  if (tone === 'error') {
+    showErrorBanner(message);
+  } else {
+    const durationMs = tone === 'success' ? CONFIRMATION_DURATION_MS : READING_DURATION_MS;
+    replaceToast({ tone, message }, durationMs);
+  }
 }
 
 export function showUndoToast(message: string, onUndo: () => void): void {
-  showToast({ tone: 'success', message, action: { label: 'Undo', onPress: onUndo } });
+  const handlePress = () => {
+    hideToast();
+    onUndo();
+  };
+  const action = { label: 'Undo', onPress: handlePress };
+  replaceToast({ tone: 'success', message, action }, READING_DURATION_MS);
 }

@@ -1,0 +1,18 @@
+/** Transient interface state that lives outside React and is read with `useSyncExternalStore`. */
+export class ObservableValue<Value> {
+  private readonly listeners = new Set<() => void>();
+
+  constructor(private value: Value) {}
+
+  getValue = (): Value => this.value;
+
+  subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  setValue(value: Value): void {
+    this.value = value;
+    this.listeners.forEach(listener => listener());
+  }
+}
