@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../constants/colors';
 import { spacing } from '../constants/layout';
+import { ObservableValue } from '../helpers/ObservableValue';
 
 interface OverlayProps {
   position: 'center' | 'bottom';
@@ -12,6 +13,9 @@ interface OverlayProps {
   children: ReactNode;
 }
 
+/** iOS refuses to present a second modal beside an open one. */
+export const openOverlayCount = new ObservableValue(0);
+
 /** The modal backdrop of `Dialog` and `Sheet`. It is visible while it is mounted. */
 export function Overlay({
   position,
@@ -20,6 +24,11 @@ export function Overlay({
   children,
 }: OverlayProps): ReactElement {
   const insets = useSafeAreaInsets();
+  useEffect(() => {
+    openOverlayCount.setValue(openOverlayCount.getValue() + 1);
+    return () => openOverlayCount.setValue(openOverlayCount.getValue() - 1);
+  }, []);
+
   return (
     <Modal
       transparent

@@ -1,5 +1,14 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import {
+  Platform,
   type StyleProp,
   StyleSheet,
   TextInput,
@@ -28,6 +37,9 @@ export interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
+/** Android shows no keyboard for a field that takes focus before its dialog's window does. */
+const ANDROID_AUTO_FOCUS_DELAY_MS = 250;
+
 export function TextField({
   label,
   isLabelHidden,
@@ -38,11 +50,25 @@ export function TextField({
   fill,
   frameStyle,
   style,
+  ref,
+  autoFocus,
   onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
+
+  const isAutoFocusDelayed = autoFocus && Platform.OS === 'android';
+  useEffect(() => {
+    if (!isAutoFocusDelayed) {
+      return undefined;
+    }
+    const timer = setTimeout(() => inputRef.current?.focus(), ANDROID_AUTO_FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isAutoFocusDelayed]);
+
   return (
     <Column gap="xxs" fill={fill}>
       {!isLabelHidden && (
@@ -60,6 +86,10 @@ export function TextField({
         ]}
       >
         <TextInput
+          ref={inputRef}
+          autoFocus={autoFocus && !isAutoFocusDelayed}
+          // An iOS number pad gets its Done button only from an explicit `returnKeyType`.
+          returnKeyType={inputProps.multiline ? undefined : 'done'}
           aria-label={label}
           accessibilityHint={unit}
           placeholderTextColor={colors.placeholder}

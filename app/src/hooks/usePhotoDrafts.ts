@@ -56,7 +56,8 @@ export function usePhotoDrafts(): PhotoDrafts {
 
   async function discardDraft(draftId: string): Promise<void> {
     if (await dispatch(deleteMealDraft(draftId))) {
-      await photoFiles.deleteQueuedPhoto(draftId);
+      // A file that cannot be deleted only takes up space; its draft is gone.
+      await photoFiles.deleteQueuedPhoto(draftId).catch(() => undefined);
     }
   }
 

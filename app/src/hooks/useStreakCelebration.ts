@@ -1,5 +1,7 @@
 import { getUncelebratedMilestones } from '@katori/core/streaks/streak';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
+import { Keyboard } from 'react-native';
+import { openOverlayCount } from '../components/Overlay';
 import { saveMilestones } from '../store/diaryThunks';
 import { useAppDispatch } from './useAppDispatch';
 import { useMilestones } from './useMilestones';
@@ -23,21 +25,23 @@ export function useStreakCelebration(): StreakCelebrationState {
   const celebratedMilestones = useMilestones();
   const baselineLength = useRef(streakLength);
   const [dayCount, setDayCount] = useState<number>();
+  const overlayCount = useSyncExternalStore(openOverlayCount.subscribe, openOverlayCount.getValue);
 
   useEffect(() => {
     baselineLength.current = Math.min(baselineLength.current, streakLength);
     const milestones = getUncelebratedMilestones(streakLength, celebratedMilestones);
-    if (!milestones.some(milestone => milestone > baselineLength.current)) {
+    if (overlayCount > 0 || !milestones.some(milestone => milestone > baselineLength.current)) {
       return undefined;
     }
     const timer = setTimeout(() => {
       baselineLength.current = streakLength;
+      Keyboard.dismiss();
       setDayCount(streakLength);
       void dispatch(saveMilestones(milestones));
       void sound.playStreakSound();
     }, TRANSITION_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [streakLength, celebratedMilestones, dispatch, sound]);
+  }, [streakLength, celebratedMilestones, overlayCount, dispatch, sound]);
 
   return { dayCount, closeCelebration: () => setDayCount(undefined) };
 }

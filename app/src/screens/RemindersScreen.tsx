@@ -71,7 +71,7 @@ export function RemindersScreen({ navigation }: MainScreenProps<'Reminders'>): R
           description="Stops for the day once you reach your goal"
           trailing={
             <Switch
-              aria-label="Remind me to drink"
+              accessibilityLabel="Remind me to drink"
               value={isOn}
               trackColor={{ true: colors.accent, false: colors.placeholder }}
               thumbColor={colors.card}

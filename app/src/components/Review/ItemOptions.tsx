@@ -50,13 +50,16 @@ export function ItemOptions({ editor }: { editor: AmountEditor }): ReactElement 
         Amount
       </AppText>
       <Row gap="xs">
-        <ChipGroup
-          label="Amount"
-          options={QUANTITY_OPTIONS.filter(({ value }) => value <= getMaxQuantity(amount))}
-          selectedValue={amount.qty}
-          onChange={qty => changeAmount(changeQuantity(amount, qty))}
-        />
-        {amount.grams !== null && (
+        {/* Without a share of the row, Yoga stretches the growing chips over all of it. */}
+        <Column fill>
+          <ChipGroup
+            label="Amount"
+            options={QUANTITY_OPTIONS.filter(({ value }) => value <= getMaxQuantity(amount))}
+            selectedValue={amount.qty}
+            onChange={qty => changeAmount(changeQuantity(amount, qty))}
+          />
+        </Column>
+        {amount.grams !== null && amount.unit !== 'portion' && (
           <TextField
             label={`Weight of ${amount.name}`}
             isLabelHidden

@@ -30,7 +30,7 @@ export function StreakCelebration(): ReactElement | null {
         </AppText>
         <AppText color="textMuted" align="center">
           You have logged a meal {dayCount} days in a row.
-          {nextMilestone !== undefined && ` Next up: ${nextMilestone} days.`}
+          {nextMilestone !== undefined && `\nNext up: ${nextMilestone} days.`}
         </AppText>
       </Column>
     </Dialog>
