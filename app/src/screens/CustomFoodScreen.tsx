@@ -1,6 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { MAX_ITEM_GRAMS } from '@katori/core/schemas/limits';
-import type { LabelFood, UserFood } from '@katori/core/schemas/userFood.schemas';
+import {
+  type LabelFood,
+  servingUnitSchema,
+  type UserFood,
+} from '@katori/core/schemas/userFood.schemas';
 import { findLabelError } from '@katori/core/userFoods/validateUserFood';
 import type { ReactElement } from 'react';
 import { FormProvider, useController, useForm } from 'react-hook-form';
@@ -9,6 +13,7 @@ import { Card } from '../components/Card';
 import { NutrientFields } from '../components/Foods/NutrientFields';
 import { UserFoodForm } from '../components/Foods/UserFoodForm';
 import { FormField } from '../components/FormField';
+import { PickerField } from '../components/PickerField';
 import { SegmentedControl } from '../components/SegmentedControl';
 import {
   createFoodNameSchema,
@@ -20,10 +25,14 @@ import { useUserFoodEditor } from '../hooks/useUserFoodEditor';
 import type { MainScreenProps } from '../navigation/navigation.types';
 import type { Option } from '../types/option.types';
 
-const BASIS_OPTIONS: Option<LabelFood['basis']>[] = [
-  { value: '100g', label: 'Per 100 g' },
-  { value: 'serving', label: 'Per serving' },
-];
+function getBasisOptions(servingUnit: string): Option<LabelFood['basis']>[] {
+  return [
+    { value: '100g', label: 'Per 100 g' },
+    { value: 'serving', label: `Per ${servingUnit}` },
+  ];
+}
+
+const SERVING_UNIT_OPTIONS = servingUnitSchema.options.map(value => ({ value, label: value }));
 
 function createFormSchema(otherFoods: UserFood[]) {
   return nutrientFieldsSchema
@@ -34,10 +43,11 @@ function createFormSchema(otherFoods: UserFood[]) {
         range: { min: 0.1, max: MAX_ITEM_GRAMS },
         unit: 'g',
       }),
+      servingUnit: servingUnitSchema,
       basis: z.enum(['serving', '100g']),
     })
-    .transform(({ name, servingGrams, basis, ...nutrients }, context) => {
-      const food: LabelFood = { kind: 'label', name, servingGrams, basis, nutrients };
+    .transform(({ name, servingGrams, servingUnit, basis, ...nutrients }, context) => {
+      const food: LabelFood = { kind: 'label', name, servingGrams, servingUnit, basis, nutrients };
       const error = findLabelError(food);
       if (error) {
         context.addIssue({ code: 'custom', path: [error.field], message: error.message });
@@ -54,11 +64,13 @@ export function CustomFoodScreen({ route }: MainScreenProps<'CustomFood'>): Reac
     defaultValues: {
       name: savedFood?.name ?? route.params?.name ?? '',
       servingGrams: String(savedFood?.servingGrams ?? ''),
+      servingUnit: savedFood?.servingUnit ?? 'serving',
       basis: savedFood?.basis ?? '100g',
       ...getNutrientFieldValues(savedFood?.nutrients),
     },
   });
   const { control, formState } = form;
+  const { field: unitField } = useController({ control, name: 'servingUnit' });
   const { field: basisField } = useController({ control, name: 'basis' });
 
   return (
@@ -70,10 +82,16 @@ export function CustomFoodScreen({ route }: MainScreenProps<'CustomFood'>): Reac
     >
       <Card>
         <FormField control={control} name="name" label="Name" placeholder="Almond protein bar" />
+        <PickerField
+          label="Counted by the"
+          options={SERVING_UNIT_OPTIONS}
+          value={unitField.value}
+          onChange={unitField.onChange}
+        />
         <FormField
           control={control}
           name="servingGrams"
-          label="One serving"
+          label={`One ${unitField.value}`}
           unit="g or ml"
           inputMode="decimal"
         />
@@ -81,7 +99,7 @@ export function CustomFoodScreen({ route }: MainScreenProps<'CustomFood'>): Reac
       <Card title="On the label">
         <SegmentedControl
           label="The label’s figures are"
-          options={BASIS_OPTIONS}
+          options={getBasisOptions(unitField.value)}
           value={basisField.value}
           onChange={basisField.onChange}
         />

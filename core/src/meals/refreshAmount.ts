@@ -21,7 +21,7 @@ function getMeasuredGrams(
     return undefined;
   }
   const isStandard = Math.abs(amount.grams - amount.qty * standardUnitGrams) < GRAMS_TOLERANCE;
-  const isOwnServing = food.category === 'user' && unit === 'serving';
+  const isOwnServing = food.category === 'user' && unit === food.portions[0].unit;
   return isStandard || isOwnServing
     ? Math.min(amount.qty * ownUnitGrams, MAX_ITEM_GRAMS)
     : undefined;

@@ -5,11 +5,15 @@ import { foodAmountSchema, foodIdSchema, nameSchema, nutrientsSchema } from './m
 export const MAX_RECIPE_SERVING_COUNT = 100;
 export const MAX_RECIPE_GRAMS = 50_000;
 
+export const servingUnitSchema = z.enum(['serving', 'piece', 'slice', 'scoop', 'packet', 'tbsp']);
+
 /** A food entered from a packet's label. */
 const labelFoodSchema = z.object({
   kind: z.literal('label'),
   name: nameSchema,
   servingGrams: z.number().positive().max(MAX_ITEM_GRAMS),
+  /** What the label calls one serving. Defaults to `serving`. */
+  servingUnit: servingUnitSchema.optional(),
   basis: z.enum(['serving', '100g']),
   nutrients: nutrientsSchema,
 });

@@ -10,10 +10,15 @@ type FoodFigures = Pick<Food, 'per100g' | 'portions' | 'gramsPerMl' | 'source'>;
 
 const DISH_GRAMS_PER_ML = 1;
 
-function getLabelFigures({ nutrients, basis, servingGrams }: LabelFood): FoodFigures {
+function getLabelFigures({
+  nutrients,
+  basis,
+  servingGrams,
+  servingUnit = 'serving',
+}: LabelFood): FoodFigures {
   return {
     per100g: scaleNutrients(nutrients, basis === '100g' ? 1 : 100 / servingGrams),
-    portions: [{ unit: 'serving', grams: servingGrams }],
+    portions: [{ unit: servingUnit, grams: servingGrams }],
     source: 'The label that you entered',
   };
 }

@@ -36,6 +36,15 @@ const curry = {
 } satisfies UserFood;
 
 describe('convertUserFood', () => {
+  it("counts a label food in its label's unit", () => {
+    const food = convertUserFood({ ...bar, servingUnit: 'scoop' });
+    expect(createFoodAmount(food, { qty: 2, unit: 'scoop' })).toMatchObject({
+      unit: 'scoop',
+      grams: 100,
+      kcal: 400,
+    });
+  });
+
   it('gives one serving the figures of a per-serving label', () => {
     expect(createFoodAmount(convertUserFood(bar))).toMatchObject({ grams: 50, ...bar.nutrients });
   });
