@@ -1,4 +1,5 @@
 import { createFoodAmount } from '@katori/core/foods/foodAmount';
+import { COMMON_FOOD_IDS } from '@katori/core/meals/commonFoods';
 import { getRecentFoods } from '@katori/core/meals/mealHistory';
 import type { FoodAmount } from '@katori/core/schemas/meal.schemas';
 import { useMemo } from 'react';
@@ -13,6 +14,8 @@ interface FoodSection {
 }
 
 const MAX_RECENT_FOOD_COUNT = 15;
+/** With fewer recent foods than this, common foods are listed too. */
+const MIN_RECENT_FOOD_COUNT = 8;
 
 /**
  * Lists favourites and recent foods with their last portions. The meal `ignoredMealId` does not
@@ -30,18 +33,24 @@ export function useFrequentFoods(ignoredMealId?: string): FoodSection[] {
       slot,
     );
     const isFavourite = ({ foodId }: FoodAmount) => favouriteIds.includes(foodId ?? '');
-    const unloggedFavourites = favouriteIds
-      .filter(id => !recentAmounts.some(amount => amount.foodId === id))
-      .flatMap(id => findFood(id) ?? [])
-      .map(food => createFoodAmount(food, undefined, portionSizes));
+    const getUnloggedAmounts = (foodIds: string[]) =>
+      foodIds
+        .filter(id => !recentAmounts.some(amount => amount.foodId === id))
+        .flatMap(id => findFood(id) ?? [])
+        .map(food => createFoodAmount(food, undefined, portionSizes));
     const favourites = [
       ...recentAmounts.filter(isFavourite).map(repeatAmount),
-      ...unloggedFavourites,
+      ...getUnloggedAmounts(favouriteIds),
     ];
     const otherAmounts = recentAmounts.filter(amount => !isFavourite(amount));
+    const commonIds =
+      recentAmounts.length < MIN_RECENT_FOOD_COUNT
+        ? COMMON_FOOD_IDS[slot.type].filter(id => !favouriteIds.includes(id))
+        : [];
     return [
       { title: 'Favourites', amounts: favourites },
       { title: 'Recent', amounts: otherAmounts.slice(0, MAX_RECENT_FOOD_COUNT).map(repeatAmount) },
+      { title: 'Common foods', amounts: getUnloggedAmounts(commonIds) },
     ].filter(section => section.amounts.length > 0);
   }, [meals, slot, repeatAmount, portionSizes, favouriteIds, findFood, ignoredMealId]);
 }

@@ -18,7 +18,7 @@ export interface FoodSuggestion {
   /** The food in the amount that was typed before it, or else its usual serving. */
   amount: FoodAmount;
   hasStatedAmount: boolean;
-  /** The phrases before the one that is being typed. */
+  /** The phrases before the one that is being typed, without the last separator. */
   precedingText: string;
   /** The whole text, with the unfinished words replaced by the food's name. */
   completedText: string;
@@ -86,11 +86,14 @@ export function suggestFoods(text: string, options: ParseOptions, limit: number)
         term => !isNameTerm(term) && term.kind !== 'separator',
       );
       const amount = readAmount(amountTerms, text);
+      const precedingTerms = terms
+        .slice(0, terms.indexOf(amountTerms[0] ?? firstTerm))
+        .filter(term => term.kind !== 'separator');
       return sortByUnit(foods, amount)
         .map(food => ({
           amount: measureFood(food, amount, portionSizes).foodAmount,
           hasStatedAmount: amount.count !== undefined || hasMeasure(amount),
-          precedingText: text.slice(0, (amountTerms[0] ?? firstTerm).start),
+          precedingText: text.slice(0, precedingTerms.at(-1)?.end ?? 0),
           completedText: text.slice(0, firstTerm.start) + food.name,
         }))
         .filter(suggestion => !findAmountProblem(suggestion.amount));

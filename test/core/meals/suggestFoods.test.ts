@@ -26,8 +26,15 @@ describe('suggestFoods', () => {
   });
 
   it('counts an earlier food without a separator as preceding text', () => {
-    expect(suggestFoods('2 roti 3 idl', {}, 1)[0]!.precedingText.trim()).toBe('2 roti');
+    expect(suggestFoods('2 roti 3 idl', {}, 1)[0]!.precedingText).toBe('2 roti');
   });
+
+  it.each(['2 roti and dal', '2 roti, 1 katori dal'])(
+    'ends the preceding text of %j at its last food',
+    text => {
+      expect(suggestFoods(text, {}, 1)[0]!.precedingText).toBe('2 roti');
+    },
+  );
 
   it.each(['', '2', '2 roti, ', '2 roti and ', '200 g ', 'a bowl of ', '5 kg rice'])(
     'suggests nothing for %j',

@@ -3,6 +3,7 @@ import type { FoodAmount } from '@katori/core/schemas/meal.schemas';
 import { type ReactElement, useDeferredValue, useMemo } from 'react';
 import { useParseOptions } from '../../hooks/useParseOptions';
 import { Card } from '../Card';
+import { EmptyState } from '../EmptyState';
 import { FoodRow } from '../Foods/FoodRow';
 
 interface FoodSuggestionsProps {
@@ -32,7 +33,13 @@ export function FoodSuggestions({
   }
 
   if (suggestions.length === 0) {
-    return null;
+    return onAddFood ? (
+      <EmptyState
+        icon="magnify"
+        title="No food found yet"
+        hint="End with the name of a food, such as “2 roti”."
+      />
+    ) : null;
   }
   return (
     <Card variant="item" role="group" aria-label="Suggestions">

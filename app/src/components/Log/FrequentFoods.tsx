@@ -5,9 +5,9 @@ import { Keyboard } from 'react-native';
 import { useAmountEditor } from '../../hooks/useAmountEditor';
 import type { AutoSavedMeal } from '../../hooks/useAutoSavedMeal';
 import { useFrequentFoods } from '../../hooks/useFrequentFoods';
+import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Column } from '../Column';
-import { EmptyState } from '../EmptyState';
 import { FieldError } from '../FieldError';
 import { FoodLabel, FoodRow } from '../Foods/FoodRow';
 import { AmountStepper } from '../Meal/AmountStepper';
@@ -62,15 +62,6 @@ export function FrequentFoods({ autoSavedMeal }: FrequentFoodsProps): ReactEleme
     );
   }
 
-  if (sections.length === 0 && items.length === 0) {
-    return (
-      <EmptyState
-        icon="history"
-        title="Your foods will gather here"
-        hint="Type in English or Hindi, in katoris, pieces or grams. Next time, each food is one tap."
-      />
-    );
-  }
   return (
     <>
       {unlistedItems.length > 0 && <Card title="Just added">{unlistedItems.map(renderItem)}</Card>}
@@ -79,6 +70,9 @@ export function FrequentFoods({ autoSavedMeal }: FrequentFoodsProps): ReactEleme
           {amounts.flatMap(renderFood)}
         </Card>
       ))}
+      <AppText variant="caption" color="textMuted" align="center">
+        Type any other food in English or Hindi, in katoris, pieces or grams.
+      </AppText>
     </>
   );
 }
