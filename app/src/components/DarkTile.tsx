@@ -1,13 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors } from '../constants/colors';
 import { radii, spacing } from '../constants/layout';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { AppText } from './AppText';
 import { Column } from './Column';
 import { Row } from './Row';
-
-/** The window width, at a font scale of 1, below which four tiles no longer fit in one row. */
-const MIN_FOUR_COLUMN_WIDTH = 360;
 
 interface DarkTileProps {
   label: string;
@@ -17,8 +15,7 @@ interface DarkTileProps {
 
 /** One of four macro tiles in a wrapping row on the dark card. */
 export function DarkTile({ label, value, children }: DarkTileProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const isTwoColumn = width / fontScale < MIN_FOUR_COLUMN_WIDTH;
+  const isTwoColumn = useIsNarrowScreen();
   const valueText = (
     <AppText variant="caption" color="textOnDark" align="center">
       {value}

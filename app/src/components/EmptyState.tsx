@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors } from '../constants/colors';
-import { radii } from '../constants/layout';
+import { radii, spacing } from '../constants/layout';
 import { AppText } from './AppText';
 import { Column } from './Column';
 import { Icon, type IconName } from './Icon';
 
 interface EmptyStateProps {
-  icon: IconName;
+  icon?: IconName;
   title: string;
   hint: string;
   /** The buttons for the next step. */
@@ -17,7 +17,7 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, hint, children }: EmptyStateProps): ReactElement {
   return (
     <Column gap="sm" align="center" style={styles.frame}>
-      <Icon name={icon} size={32} color="accent" />
+      {icon && <Icon name={icon} size={32} color="accent" />}
       <AppText variant="rowTitle" align="center">
         {title}
       </AppText>
@@ -31,7 +31,7 @@ export function EmptyState({ icon, title, hint, children }: EmptyStateProps): Re
 
 const styles = StyleSheet.create({
   frame: {
-    padding: 20,
+    padding: spacing.lg,
     borderRadius: radii.button,
     borderWidth: 1,
     borderStyle: 'dashed',

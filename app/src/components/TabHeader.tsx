@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../constants/colors';
 import { radii, spacing } from '../constants/layout';
 import { MAX_FIXED_FONT_SCALE } from '../constants/typography';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { useSession } from '../hooks/useSession';
 import { AppText } from './AppText';
 import { Column } from './Column';
@@ -15,19 +16,26 @@ interface TabHeaderProps {
   trailing?: ReactNode;
 }
 
-export function TabHeader({ caption, title, trailing }: TabHeaderProps): ReactElement {
+function Avatar(): ReactElement {
   const initial = useSession().account?.email?.charAt(0).toUpperCase();
   return (
+    <View aria-hidden style={styles.avatar}>
+      {initial ? (
+        <AppText variant="title" color="primary" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
+          {initial}
+        </AppText>
+      ) : (
+        <Icon name="account" size={24} />
+      )}
+    </View>
+  );
+}
+
+export function TabHeader({ caption, title, trailing }: TabHeaderProps): ReactElement {
+  const hasRoomForAvatar = !useIsNarrowScreen();
+  return (
     <Row style={styles.header}>
-      <View aria-hidden style={styles.avatar}>
-        {initial ? (
-          <AppText variant="title" color="primary" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
-            {initial}
-          </AppText>
-        ) : (
-          <Icon name="account" size={24} />
-        )}
-      </View>
+      {hasRoomForAvatar && <Avatar />}
       <Column fill>
         <AppText variant="caption" color="textMuted">
           {caption}
@@ -43,6 +51,7 @@ export function TabHeader({ caption, title, trailing }: TabHeaderProps): ReactEl
 
 const styles = StyleSheet.create({
   header: {
+    minHeight: 62,
     marginHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderBottomWidth: 2,

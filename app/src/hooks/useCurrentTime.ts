@@ -1,22 +1,8 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { millisecondsInMinute } from 'date-fns/constants';
-import { useCallback, useState } from 'react';
-import { AppState } from 'react-native';
+import { useMemo } from 'react';
+import { useAppSelector } from './useAppSelector';
 
-/** Returns the time, updated on focus, on resume and every minute while the screen is focused. */
+/** Returns the time, updated every minute and on resume. */
 export function useCurrentTime(): Date {
-  const [now, setNow] = useState(() => new Date());
-  useFocusEffect(
-    useCallback(() => {
-      const updateTime = () => setNow(new Date());
-      updateTime();
-      const interval = setInterval(updateTime, millisecondsInMinute);
-      const subscription = AppState.addEventListener('change', updateTime);
-      return () => {
-        clearInterval(interval);
-        subscription.remove();
-      };
-    }, []),
-  );
-  return now;
+  const currentTime = useAppSelector(state => state.environment.currentTime);
+  return useMemo(() => new Date(currentTime), [currentTime]);
 }

@@ -45,11 +45,13 @@ export function CameraScreen({ navigation, route }: MainScreenProps<'Camera'>): 
       </Row>
       <View style={styles.viewfinder}>
         {hasCameraFailed ? (
-          <Notice
-            tone="error"
-            message="The camera didn’t start. Choose a photo from your gallery, or try again."
-            action={{ label: 'Try again', onPress: () => setHasCameraFailed(false) }}
-          />
+          <View style={styles.failure}>
+            <Notice
+              tone="error"
+              message="The camera didn’t start. Choose a photo from your gallery, or try again."
+              action={{ label: 'Try again', onPress: () => setHasCameraFailed(false) }}
+            />
+          </View>
         ) : (
           <camera.Viewfinder
             ref={viewfinderRef}
@@ -87,6 +89,7 @@ const styles = StyleSheet.create({
   header: { padding: spacing.sm },
   spacer: { width: MIN_TOUCH_SIZE },
   viewfinder: { flex: 1, justifyContent: 'center', borderRadius: radii.photo, overflow: 'hidden' },
+  failure: { padding: spacing.lg },
   controls: { paddingVertical: spacing.xl },
   galleryButton: { backgroundColor: colors.darkTile },
   shutterRing: {

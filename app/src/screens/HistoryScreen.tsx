@@ -29,22 +29,24 @@ export function HistoryScreen({ navigation }: MainScreenProps<'History'>): React
   const listHeader = (
     <Column gap="md">
       <HistoryCalendar today={today} summaries={history.summaries} onDayPress={openDay} />
-      <Row align="flex-start">
-        <DateField
-          label="From"
-          value={from}
-          maximumDate={today}
-          fill
-          onChange={date => setFilter({ from: date, to: date > to ? date : filter.to })}
-        />
-        <DateField
-          label="To"
-          value={to}
-          maximumDate={today}
-          fill
-          onChange={date => setFilter({ from: date < from ? date : filter.from, to: date })}
-        />
-      </Row>
+      {loggedDates.length > 0 && (
+        <Row align="flex-start">
+          <DateField
+            label="From"
+            value={from}
+            maximumDate={today}
+            fill
+            onChange={date => setFilter({ from: date, to: date > to ? date : filter.to })}
+          />
+          <DateField
+            label="To"
+            value={to}
+            maximumDate={today}
+            fill
+            onChange={date => setFilter({ from: date < from ? date : filter.from, to: date })}
+          />
+        </Row>
+      )}
     </Column>
   );
   return (
@@ -58,7 +60,7 @@ export function HistoryScreen({ navigation }: MainScreenProps<'History'>): React
           ListEmptyComponent={
             <EmptyState
               icon="calendar-blank-outline"
-              title="No meals on these dates"
+              title={loggedDates.length > 0 ? 'No meals on these dates' : 'No meals yet'}
               hint="Tap a day in the calendar to add what you ate."
             />
           }

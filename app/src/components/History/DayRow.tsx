@@ -11,12 +11,19 @@ import { ProgressBar } from '../ProgressBar';
 import { Row } from '../Row';
 import { Touchable } from '../Touchable';
 
-function describeResult({ kcal, goalMet }: DaySummary, calorieGoal: number): string {
+function describeResult(
+  { kcal, goalMet }: DaySummary,
+  calorieGoal: number,
+  isToday: boolean,
+): string {
   if (goalMet) {
     return 'Goal met';
   }
   const difference = Math.round(kcal) - calorieGoal;
-  return `${formatKcal(Math.abs(difference))} ${difference > 0 ? 'over' : 'under'} goal`;
+  if (difference > 0) {
+    return `${formatKcal(difference)} over goal`;
+  }
+  return `${formatKcal(-difference)} ${isToday ? 'left' : 'under goal'}`;
 }
 
 export function DayRow({
@@ -27,8 +34,9 @@ export function DayRow({
   onPress: () => void;
 }): ReactElement {
   const { calorieGoal } = useTargets(summary.date);
-  const dateText = formatRelativeDate(summary.date, useToday());
-  const result = describeResult(summary, calorieGoal);
+  const today = useToday();
+  const dateText = formatRelativeDate(summary.date, today);
+  const result = describeResult(summary, calorieGoal, summary.date === today);
   return (
     <Touchable aria-label={`${dateText}, ${formatKcal(summary.kcal)}, ${result}`} onPress={onPress}>
       <Card variant="item">

@@ -43,7 +43,7 @@ export function AmountStepper({ editor, onRemove }: AmountStepperProps): ReactEl
         aria-label={`${label} of ${amount.name}`}
         maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         {...editor.getInputProps(field)}
-        style={styles.input}
+        style={[styles.input, field === 'grams' && styles.gramsInput]}
       />
       <IconButton
         icon="plus"
@@ -72,4 +72,5 @@ const styles = StyleSheet.create({
     color: colors.text,
     textAlign: 'center',
   },
+  gramsInput: { width: 56 },
 });

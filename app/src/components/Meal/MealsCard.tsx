@@ -50,11 +50,7 @@ function NoMeals({ date }: { date: LocalDate }): ReactElement {
     );
   }
   return (
-    <EmptyState
-      icon="bowl-outline"
-      title="No meals yet today"
-      hint="Take a photo of your plate to log the first."
-    >
+    <EmptyState title="No meals yet today" hint="Take a photo of your plate to log the first.">
       <Button
         label="Scan a meal"
         icon="camera"

@@ -3,7 +3,7 @@ import { getMealType } from '@katori/core/meals/mealType';
 import type { LocalDate } from '@katori/core/schemas/common.schemas';
 import { lightFormat } from 'date-fns';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors } from '../../constants/colors';
 import { radii, spacing } from '../../constants/layout';
 import {
@@ -13,6 +13,7 @@ import {
   parseClockTime,
 } from '../../helpers/date.helper';
 import { useDiaryClock } from '../../hooks/useDiaryClock';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import type { ReviewDraft } from '../../hooks/useReviewDraft';
 import { useToday } from '../../hooks/useToday';
 import { AppText } from '../AppText';
@@ -30,8 +31,6 @@ interface ReviewHeaderProps {
   review: ReviewDraft;
 }
 
-const MIN_WIDTH_FOR_ICON = 360;
-
 /** The title, and a time pill that unfolds the date and time fields. */
 export function ReviewHeader({
   title,
@@ -41,7 +40,7 @@ export function ReviewHeader({
   const readClock = useDiaryClock();
   const [isExpanded, setIsExpanded] = useState(false);
   const [isFutureRefused, setIsFutureRefused] = useState(false);
-  const hasRoomForIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON;
+  const hasRoomForIcon = !useIsNarrowScreen();
   const eatenAt = new Date(draft.eatenAt);
   const dateLabel = formatRelativeDate(draft.date, today);
 

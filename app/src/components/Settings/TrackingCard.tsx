@@ -56,7 +56,7 @@ export function TrackingCard({ waterGoalMl }: { waterGoalMl: number }): ReactEle
       />
       <AppText variant="caption" color="textMuted">
         For late dinners and night shifts: what you log before this hour counts towards the day
-        before.
+        before. Saved meals keep their dates.
       </AppText>
     </Card>
   );
