@@ -91,7 +91,10 @@ export function createMention(parts: NamePart[], index: FoodIndex): Mention {
       confidence: getMatchConfidence(first.cost, first.words.length),
     };
   }
-  if (mention.isFamiliar || !parts.some(isEvidenceOfDish)) {
+  const resemblesDish = parts.some(
+    (part, position) => isEvidenceOfDish(part) && (part.kind === 'food' || position > 0),
+  );
+  if (!resemblesDish || mention.isFamiliar) {
     return mention;
   }
 

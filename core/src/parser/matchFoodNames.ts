@@ -18,7 +18,7 @@ import { PREPARATION_WORDS } from './vocabulary/dishWords';
 /** A word that is a whole name has no neighbour to confirm it, so it must be a closer match. */
 const MAX_SINGLE_WORD_COST = 0.24;
 /** Among thousands of short names, some rare one is a letter away from almost any short word. */
-const MAX_RARE_FOOD_COST = 0.16;
+const MAX_RARE_NAME_COST = 0.15;
 const MAX_NAME_COST = 0.55;
 const REORDERED_COST = 0.06;
 const OMITTED_CONJUNCTION_COST = 0.02;
@@ -79,7 +79,7 @@ function getMaxSingleWordCost(tokens: Token[], position: number, index: FoodInde
   // "Rise" is an ordinary word, except in "1 bowl of rise".
   const previousPosition = tokens[position - 1]?.word === 'of' ? position - 2 : position - 1;
   const followsUnit = findKeyword(tokens[previousPosition]?.word ?? '')?.kind === 'unit';
-  return isFamiliarWord(word) && !followsUnit ? SPELLING_VARIANT_COST - 0.01 : MAX_SINGLE_WORD_COST;
+  return isFamiliarWord(word) && !followsUnit ? 0 : MAX_SINGLE_WORD_COST;
 }
 
 export function createNameTokens(tokens: Token[], index: FoodIndex): NameToken[] {
@@ -180,9 +180,11 @@ function isAcceptable(match: NameMatch, span: NameToken[]): boolean {
     return span.some(({ keyword, word }) => keyword?.kind !== 'number' && !/^\d/.test(word));
   }
   if (first && span.length === 1) {
-    const isEverydayFood = match.food.popularity === 3;
+    const { name, popularity } = match.food;
+    const isMainName = name.toLowerCase().includes(match.words.join(' '));
     const isCloseEnough =
-      match.cost <= MAX_RARE_FOOD_COST || isEverydayFood || first.word.length > 5;
+      match.cost <= MAX_RARE_NAME_COST ||
+      (isMainName && (popularity === 3 || first.word.length > 5));
     return isCloseEnough && match.cost <= first.maxSingleWordCost;
   }
   return match.cost <= MAX_NAME_COST && !span.some(token => token.isNegatedAdditive);

@@ -1,89 +1,114 @@
-import { SPELLING_VARIANT_COST } from '../search/matchWord';
 import { CONFIDENCE, getMatchConfidence, MAX_VARIANT_COST } from './confidence';
-import { hasExplicitCount, hasMeasure } from './mergeAmounts';
-import type { Term } from './term.types';
+import { hasExplicitCount, isMetric } from './mergeAmounts';
+import type { FoodTerm, Term } from './term.types';
 import { findNeighbour, hasRole, splitClauses } from './termQueries';
 import { AMBIGUOUS_WORDS, OCCASIONALLY_AMBIGUOUS_WORDS } from './vocabulary/dishWords';
 
-/** A separator, an article, an adjective and the food. */
-const MAX_LIST_ENTRY_TERM_COUNT = 4;
+/** What a text or a clause has apart from the word in question. */
+interface Evidence {
+  hasCertainFood: boolean;
+  otherWordCount: number;
+  familiarWordCount: number;
+  grammarWordCount: number;
+}
 
-function isNamedIn(term: Term, names: ReadonlySet<string>): boolean {
-  return term.kind === 'food' && names.has(term.words.join(' '));
+/** A misspelling, or a name that is more often an ordinary word. */
+function isUnlikelyFood({ words, cost }: FoodTerm): boolean {
+  return words.length === 1 && (cost > MAX_VARIANT_COST || AMBIGUOUS_WORDS.has(words.join()));
 }
 
 function isCertainFood(term: Term): boolean {
-  return (
-    term.kind === 'food' &&
-    (term.words.length > 1 ||
-      (term.cost < SPELLING_VARIANT_COST &&
-        !isNamedIn(term, AMBIGUOUS_WORDS) &&
-        !isNamedIn(term, OCCASIONALLY_AMBIGUOUS_WORDS)))
-  );
-}
-
-function isAboutEating(term: Term, position: number, terms: Term[]): boolean {
-  if (term.kind === 'amount') {
-    const isBesideFood = (['previous', 'next'] as const).some(
-      side =>
-        findNeighbour(
-          terms,
-          position,
-          side,
-          other =>
-            !hasRole(other, 'grammar', 'context') && ['filler', 'style'].includes(other.kind),
-        )?.kind === 'food',
-    );
-    return isBesideFood && (hasExplicitCount(term.amount) || hasMeasure(term.amount));
+  if (term.kind !== 'food') {
+    return false;
   }
-  return hasRole(term, 'eating') || isCertainFood(term);
+  const isExact = term.cost === 0 && !OCCASIONALLY_AMBIGUOUS_WORDS.has(term.words.join());
+  return term.words.length > 1 || (isExact && !isUnlikelyFood(term));
 }
 
-function isOffTopic(terms: Term[]): boolean {
-  const familiarWordCount = terms.filter(term => term.kind === 'word' && term.isFamiliar).length;
-  const isSentence = terms.filter(term => hasRole(term, 'grammar')).length >= 2;
-  const hasOtherSubject = terms.some(term => isNamedIn(term, OCCASIONALLY_AMBIGUOUS_WORDS))
-    ? familiarWordCount >= 2
-    : familiarWordCount >= 1 ||
-      (isSentence && terms.some(term => isNamedIn(term, AMBIGUOUS_WORDS)));
-  const hasOnlyGuesses =
-    terms.some(term => term.kind === 'word') &&
-    terms.every(term => term.kind !== 'food' || term.cost > MAX_VARIANT_COST);
+function collectEvidence(terms: Term[]): Evidence {
+  return {
+    hasCertainFood: terms.some(isCertainFood),
+    otherWordCount: terms.filter(term => term.kind === 'word').length,
+    familiarWordCount: terms.filter(term => term.kind === 'word' && term.isFamiliar).length,
+    grammarWordCount: terms.filter(term => hasRole(term, 'grammar')).length,
+  };
+}
+
+function isModifier(term: Term): boolean {
   return (
-    (hasOtherSubject || (hasOnlyGuesses && terms.some(term => term.kind === 'filler'))) &&
-    !terms.some(isAboutEating)
+    term.kind === 'style' || hasRole(term, 'descriptor', 'of', 'link', 'punctuation', 'apposition')
   );
 }
 
-/** A distant match where a verb or a place belongs, as in "I usually" or "at the pub". */
-function isMisplacedGuess(clause: Term[], position: number): boolean {
-  const term = clause[position];
+function hasAmountBeside(clause: Term[], position: number): boolean {
+  return (['previous', 'next'] as const).some(side => {
+    const term = findNeighbour(clause, position, side, isModifier);
+    const amount = term?.kind === 'amount' ? term.amount : {};
+    return hasExplicitCount(amount) || isMetric(amount) || Boolean(amount.unit && amount.count);
+  });
+}
+
+function followsEatingVerb(clause: Term[], position: number): boolean {
+  const previous = findNeighbour(
+    clause,
+    position,
+    'previous',
+    term => isModifier(term) || term.kind === 'amount',
+  );
+  // Indian languages put the verb last.
   return (
-    term?.kind === 'food' &&
-    getMatchConfidence(term.cost, term.words.length) === CONFIDENCE.doubtful &&
-    hasRole(
-      findNeighbour(clause, position, 'previous', other => hasRole(other, 'descriptor')),
-      'grammar',
-      'label',
-    )
+    hasRole(previous, 'eating') ||
+    (position === clause.length - 2 && hasRole(clause.at(-1), 'eating'))
   );
 }
 
-function convertToWord(term: Term, text: string): Term {
-  const { start, end } = term;
-  return term.kind === 'food'
-    ? { kind: 'word', word: text.slice(start, end), isFamiliar: true, start, end }
-    : term;
+function isPlausible(
+  term: FoodTerm,
+  clause: Term[],
+  position: number,
+  evidence: Record<'text' | 'clause', Evidence>,
+): boolean {
+  if (isCertainFood(term)) {
+    return true;
+  }
+  const isUnlikely = isUnlikelyFood(term);
+  if (hasAmountBeside(clause, position)) {
+    return !isUnlikely || evidence.text.hasCertainFood || evidence.clause.otherWordCount <= 1;
+  }
+  const isEaten = followsEatingVerb(clause, position);
+  const otherWordCount = Math.max(
+    evidence.clause.otherWordCount,
+    evidence.text.hasCertainFood ? 0 : evidence.text.familiarWordCount,
+  );
+  if (!isUnlikely) {
+    return isEaten || otherWordCount <= 1;
+  }
+  const isInSentence = evidence.clause.grammarWordCount >= 2;
+  const isDistant = getMatchConfidence(term.cost, 1) === CONFIDENCE.doubtful;
+  const isPlace = hasRole(
+    findNeighbour(clause, position, 'previous', isModifier),
+    'grammar',
+    'label',
+  );
+  const maxOtherWordCount = evidence.text.hasCertainFood ? 1 : 0;
+  return (
+    otherWordCount <= maxOtherWordCount && (isEaten || !isInSentence) && !(isDistant && isPlace)
+  );
 }
 
-/** "The date of the exam" names no food, and "played with Ravi" is no misspelling of rava. */
+/**
+ * Turns the food matches that their surroundings do not support back into words: "the date of the
+ * exam" names no food, and the "union" of "a union meeting" is no misspelt onion.
+ */
 export function rejectFalseFoods(terms: Term[], text: string): Term[] {
-  const isTextOffTopic = isOffTopic(terms);
+  const textEvidence = collectEvidence(terms);
   return splitClauses(terms).flatMap(clause => {
-    const isRejected =
-      isTextOffTopic || (clause.length > MAX_LIST_ENTRY_TERM_COUNT && isOffTopic(clause));
-    return clause.map((term, position) =>
-      isRejected || isMisplacedGuess(clause, position) ? convertToWord(term, text) : term,
-    );
+    const evidence = { text: textEvidence, clause: collectEvidence(clause) };
+    return clause.map((term, position): Term => {
+      const { start, end } = term;
+      return term.kind !== 'food' || isPlausible(term, clause, position, evidence)
+        ? term
+        : { kind: 'word', word: text.slice(start, end), isFamiliar: true, start, end };
+    });
   });
 }

@@ -7,6 +7,7 @@ import { getIndicStems } from './wordForms';
 /** Costs run from 0 for the same word; a misspelling costs its edits per letter plus this one. */
 export const SPELLING_VARIANT_COST = 0.04;
 const SYNONYM_COST = 0.03;
+const MAX_COST_BEFORE_SYNONYM = 0.14;
 const MAX_EDIT_COUNT = 2;
 const TRANSPOSITION_EDIT_COUNT = 0.6;
 const MAX_EDITS_PER_LETTER = 0.3;
@@ -98,7 +99,8 @@ export function matchWord(index: FoodIndex, word: string): WordMatches {
     addMisspellings(index, word, matches);
   }
   for (const [matchedWord, cost] of [...matches]) {
-    getSynonyms(matchedWord).forEach(synonym => addMatch(matches, synonym, cost + SYNONYM_COST));
+    const synonyms = cost <= MAX_COST_BEFORE_SYNONYM ? getSynonyms(matchedWord) : [];
+    synonyms.forEach(synonym => addMatch(matches, synonym, cost + SYNONYM_COST));
   }
   return matches;
 }

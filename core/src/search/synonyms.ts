@@ -26,7 +26,7 @@ const SYNONYM_GROUPS = splitList(`
   roast roasted, steam steamed, boil boiled ubla uble, grill grilled, pickle achar,
   shake milkshake, biscuit cookie, roll wrap frankie, pakora pakoda bhajiya bajji fritter,
   kheer payasam payesh, chilla cheela, omelette omelet, chocolate choco, ice iced,
-  paratha parantha, khichdi khichri, biryani briyani, pulao pulav pilaf, laddu ladoo, kadai karahi, pav pao,
+  paratha parantha parontha paronthe, khichdi khichri, biryani briyani, pulao pulav pilaf, laddu ladoo, kadai karahi, pav pao,
   kebab kabab, sukka chukka, vada vadai wada vade, dosa dosai dose
 `).map(group => group.split(' '));
 

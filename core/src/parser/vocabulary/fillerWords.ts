@@ -5,7 +5,7 @@ const DESCRIPTORS = `
   around, approx, approximately, roughly, nearly, almost, exactly, maybe, may be, probably, like, over,
   under, total, ish, very, really, quite, pretty, super, slightly, lightly, too, much, many, both,
   a little over, a little under, a bit over, more than, less than, at least, up to, size, sized, style,
-  type, kind, flavour, flavor, flavoured, flavored, hot, warm, cold, chilled, piping, steaming, fresh,
+  type, kind, kinda, flavour, flavor, flavoured, flavored, hot, warm, cold, chilled, piping, steaming, fresh,
   freshly, leftover, left over, plain, simple, basic, classic, special, spl, traditional, authentic,
   local, organic, natural, pure, healthy, light, heavy, hearty, quick, rich, tasty, yummy, yum,
   delicious, nice, good, great, amazing, awesome, lovely, refreshing, favourite, favorite, fav, spicy,
