@@ -1,5 +1,5 @@
 import { createMeal, createMealItem } from '@katori/core/meals/createMeal';
-import { getMealSlot } from '@katori/core/meals/mealTime';
+import { changeMealType, getMealSlot } from '@katori/core/meals/mealTime';
 import type { LocalDate, MealType } from '@katori/core/schemas/common.schemas';
 import type { FoodAmount, Meal, MealItem } from '@katori/core/schemas/meal.schemas';
 import { useFocusEffect } from '@react-navigation/native';
@@ -61,7 +61,7 @@ export function useAutoSavedMeal(date: LocalDate | undefined): AutoSavedMeal {
     addFood: amount => updateMeal({ items: [...items, createMealItem(amount, createId())] }),
     replaceItem: item => updateMeal({ items: items.map(old => (old.id === item.id ? item : old)) }),
     removeItem: item => updateMeal({ items: items.filter(({ id }) => id !== item.id) }),
-    changeType: type => updateMeal({ type }),
+    changeType: type => meal && updateMeal(changeMealType(meal, type, readClock())),
     deleteMeal: () => updateMeal({ items: [] }),
   };
 }

@@ -17,7 +17,7 @@ import { useToday } from './useToday';
 interface MealActions {
   /**
    * Saves new meals of one date, offers to undo that, and shows their day. Resolves to false when
-   * the write failed or an earlier one is still running, as after a double tap.
+   * the write failed, and for the second call of a double tap.
    */
   addMeals: (meals: Meal[], onUndo?: () => void) => Promise<boolean>;
   /** Adds `amounts` as one meal. The date and type default to those of the current time. */
@@ -27,6 +27,8 @@ interface MealActions {
   ) => Promise<boolean>;
   showDay: (date: LocalDate) => void;
 }
+
+const DOUBLE_TAP_INTERVAL_MS = 400;
 
 export function useMealActions(): MealActions {
   const dispatch = useAppDispatch();
@@ -38,6 +40,9 @@ export function useMealActions(): MealActions {
   function showDay(date: LocalDate): void {
     if (date === today) {
       navigation.popTo('Tabs', { screen: 'Today' });
+    } else if (navigation.getParent()) {
+      // From a tab, `popTo` would replace the tabs with Day and leave nothing to go back to.
+      navigation.navigate('Day', { date });
     } else {
       navigation.popTo('Day', { date });
     }
@@ -50,7 +55,9 @@ export function useMealActions(): MealActions {
     }
     isSavingRef.current = true;
     const isSaved = await dispatch(saveMeals(meals));
-    isSavingRef.current = false;
+    setTimeout(() => {
+      isSavingRef.current = false;
+    }, DOUBLE_TAP_INTERVAL_MS);
     if (!isSaved) {
       return false;
     }
@@ -64,10 +71,8 @@ export function useMealActions(): MealActions {
     return true;
   }
 
-  const logFoods: MealActions['logFoods'] = (amounts, { date, type } = {}) => {
-    const slot = getMealSlot(readClock(), date);
-    return addMeals([createMeal(amounts, { ...slot, type: type ?? slot.type }, createId)]);
-  };
+  const logFoods: MealActions['logFoods'] = (amounts, { date, type } = {}) =>
+    addMeals([createMeal(amounts, getMealSlot(readClock(), date, type), createId)]);
 
   return { addMeals, logFoods, showDay };
 }

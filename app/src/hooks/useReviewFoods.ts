@@ -10,10 +10,8 @@ export function useReviewFoods(date?: LocalDate): (amounts: FoodAmount[], type?:
   const navigation = useMainNavigation();
   const readClock = useDiaryClock();
   return (amounts, type) => {
-    const slot = getMealSlot(readClock(), date);
+    const slot = getMealSlot(readClock(), date, type);
     const items = amounts.map(createDraftItem);
-    navigation.navigate('Review', {
-      draft: createDraft({ ...slot, type: type ?? slot.type, items }),
-    });
+    navigation.navigate('Review', { draft: createDraft({ ...slot, items }) });
   };
 }

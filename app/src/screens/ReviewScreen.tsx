@@ -26,10 +26,10 @@ function findSaveError({ draft, invalidItem }: ReviewDraft): string | undefined 
 
 export function ReviewScreen({ route }: MainScreenProps<'Review'>): ReactElement {
   const { draft: initialDraft, isSavedMeal } = route.params;
-  const review = useReviewDraft(initialDraft);
+  const isNewPhoto = initialDraft.source === 'photo' && !isSavedMeal;
+  const review = useReviewDraft(initialDraft, isNewPhoto);
   const { saveNewMeal, saveEditedMeal } = useSaveDraft();
   const { draft } = review;
-  const isNewPhoto = draft.source === 'photo' && !isSavedMeal;
   const markedItems = draft.items.length > 1 ? draft.items.filter(item => item.region) : [];
 
   function saveMeal(): void {
@@ -63,7 +63,7 @@ export function ReviewScreen({ route }: MainScreenProps<'Review'>): ReactElement
         <ReviewPhoto review={review} markedItems={markedItems} />
       )}
       {draft.source !== 'photo' && draft.note !== '' && <NoteRow review={review} />}
-      <MealTypeChips value={draft.type} onChange={type => review.updateDraft({ type })} />
+      <MealTypeChips value={draft.type} onChange={review.changeType} />
       <ReviewItems review={review} markedItems={markedItems} />
       {isNewPhoto && (
         <>
@@ -73,10 +73,7 @@ export function ReviewScreen({ route }: MainScreenProps<'Review'>): ReactElement
           </AppText>
         </>
       )}
-      <DiscardGuard
-        hasUnsavedChanges={draft !== initialDraft}
-        message={isNewPhoto ? 'The photo will wait on Today, without your changes.' : undefined}
-      />
+      <DiscardGuard hasUnsavedChanges={!isNewPhoto && draft !== initialDraft} />
     </Screen>
   );
 }

@@ -1,9 +1,9 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { min } from 'date-fns/min';
 import { getInstantOnDate, getLocalDate } from '../days/localDate';
-import type { LocalDate } from '../schemas/common.schemas';
+import type { LocalDate, MealType } from '../schemas/common.schemas';
 import type { MealData } from '../schemas/meal.schemas';
-import { getMealType } from './mealType';
+import { getMealType, getUsualClockTime } from './mealType';
 
 type MealTime = Pick<MealData, 'date' | 'eatenAt'>;
 export type MealSlot = MealTime & Pick<MealData, 'type'>;
@@ -23,12 +23,23 @@ export function getMealTimeOnDate(
   return { date: getLocalDate(instant, dayStartHour), eatenAt: instant.toISOString() };
 }
 
-/** Returns the default date, time and type of a meal that is logged now, for today or for `date`. */
-export function getMealSlot(clock: DiaryClock, date?: LocalDate): MealSlot {
-  const { now, dayStartHour } = clock;
+/** Returns the default slot of a new meal: now, or the usual time of its `type` on a past `date`. */
+export function getMealSlot(
+  { now, dayStartHour }: DiaryClock,
+  date?: LocalDate,
+  type: MealType = getMealType(now, dayStartHour),
+): MealSlot {
   const today = getLocalDate(now, dayStartHour);
-  const type = getMealType(now, dayStartHour);
-  return date === undefined || date === today
-    ? { type, date: today, eatenAt: now.toISOString() }
-    : { type, ...getMealTimeOnDate(date, now, clock) };
+  if (date === undefined || date >= today) {
+    return { type, date: today, eatenAt: now.toISOString() };
+  }
+  const instant = getInstantOnDate(date, getUsualClockTime(type, dayStartHour), dayStartHour);
+  return { type, date, eatenAt: instant.toISOString() };
+}
+
+/** A default time follows the new `type`. A time that was captured or chosen is kept. */
+export function changeMealType(slot: MealSlot, type: MealType, clock: DiaryClock): MealSlot {
+  const { date, eatenAt } = slot;
+  const hasDefaultTime = eatenAt === getMealSlot(clock, date, slot.type).eatenAt;
+  return hasDefaultTime ? getMealSlot(clock, date, type) : { type, date, eatenAt };
 }

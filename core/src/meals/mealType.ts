@@ -10,6 +10,20 @@ const MEAL_END_HOURS: [MealType, number][] = [
   ['snack', 19],
 ];
 
+const USUAL_MEAL_HOURS: Record<MealType, number> = {
+  breakfast: 9,
+  lunch: 13,
+  snack: 17,
+  dinner: 21,
+};
+
+/** Returns the clock time (`HH:mm`) at which a meal of `type` is usually eaten. */
+export function getUsualClockTime(type: MealType, dayStartHour: number): string {
+  const shiftHours = Math.max(0, dayStartHour - LATEST_DAYTIME_START_HOUR);
+  const hour = (USUAL_MEAL_HOURS[type] + shiftHours) % 24;
+  return `${String(hour).padStart(2, '0')}:00`;
+}
+
 /** Returns the meal that is usually eaten at `instant`. Meal times move with a shift worker's day. */
 export function getMealType(instant: Date, dayStartHour: number): MealType {
   const clockHour = instant.getHours() + instant.getMinutes() / 60;

@@ -19,7 +19,7 @@ export function getNamedMealSlot(text: string, clock: DiaryClock, date?: LocalDa
     return getMealSlot(clock, date);
   }
   const yesterday = addDaysToDate(getLocalDate(clock.now, clock.dayStartHour), -1);
-  const slot = getMealSlot(clock, date ?? (YESTERDAY_WORDS.test(text) ? yesterday : undefined));
+  const namedDate = YESTERDAY_WORDS.test(text) ? yesterday : undefined;
   const [namedMeal, otherMeal] = MEAL_WORDS.filter(([, words]) => words.test(text));
-  return namedMeal && !otherMeal ? { ...slot, type: namedMeal[0] } : slot;
+  return getMealSlot(clock, date ?? namedDate, otherMeal ? undefined : namedMeal?.[0]);
 }

@@ -94,6 +94,17 @@ describe('repeating', () => {
     await expect(phone.getText('No meals yet today')).toBeVisible();
   });
 
+  test('Done after midnight shows the previous day, with a way back to the tabs', async () => {
+    const { phone, page } = await openSignedIn();
+    await phone.getButton('Type').click();
+    await phone.getButton(/^Add Roti/).click();
+    await page.clock.fastForward('12:00:00');
+    await phone.getButton('Done').click();
+    await page.getByRole('heading', { name: 'Yesterday' }).waitFor();
+    await phone.getButton('Back').click();
+    await expect(phone.getTab('Today')).toBeVisible();
+  });
+
   test('an invalid quantity leaves a recent food at its last portion', async () => {
     const { phone } = await openWithHistory();
     await phone.getButton('Type').click();

@@ -154,7 +154,7 @@ describe('reviewing a plate', () => {
     await expect(getItemCards(phone)).toContainText(['Roti', 'Dal', 'Curd']);
   });
 
-  test('a tap on the photo sends that point and adds its food', async () => {
+  test('a tap on the photo sends that point and lists its food first', async () => {
     const { phone, page } = await openPlateReview();
     const json = { item: createDetectedItem('curd', 0.7, 0.2) };
     await page.route('**/meals/analyse-point', route => route.fulfill({ json }));
@@ -168,7 +168,17 @@ describe('reviewing a plate', () => {
       x: expect.closeTo(0.25, 1),
       y: expect.closeTo(0.6, 1),
     });
-    await expect(getItemCards(phone)).toContainText(['Roti', 'Dal', 'Curd']);
+    await expect(getItemCards(phone)).toContainText(['Curd', 'Roti', 'Dal']);
+  });
+
+  test('a correction survives a restart', async () => {
+    const { phone, page } = await openPlateReview();
+    await phone.getButton('Change to Sambar').click();
+    // Today, underneath Review, lists the draft as it is stored.
+    await page.getByText('Roti, Sambar').first().waitFor({ state: 'attached' });
+    await page.reload();
+    await phone.getButton('Review').click();
+    await expect(getField(phone, 'Quantity of Sambar')).toBeVisible();
   });
 
   test('undoing the save returns the photo to the unlogged list', async () => {

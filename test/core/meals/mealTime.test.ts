@@ -1,4 +1,4 @@
-import { getMealSlot, getMealTimeOnDate } from '@katori/core/meals/mealTime';
+import { changeMealType, getMealSlot, getMealTimeOnDate } from '@katori/core/meals/mealTime';
 import { getMealType } from '@katori/core/meals/mealType';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
@@ -35,11 +35,37 @@ describe('getMealSlot', () => {
     });
   });
 
-  it('uses the current clock time within a past diary day', () => {
-    expect(getMealSlot({ now, dayStartHour: 4 }, '2027-01-02')).toMatchObject({
+  it.each([
+    ['breakfast', 0, '2027-01-02T09:00'],
+    ['dinner', 4, '2027-01-02T21:00'],
+    ['breakfast', 16, '2027-01-02T18:00'],
+    ['dinner', 16, '2027-01-03T06:00'],
+  ] as const)('times a past %s with day start %i at %s', (type, dayStartHour, time) => {
+    expect(getMealSlot({ now, dayStartHour }, '2027-01-02', type)).toEqual({
+      type,
       date: '2027-01-02',
-      eatenAt: new Date('2027-01-03T01:30').toISOString(),
+      eatenAt: new Date(time).toISOString(),
     });
+  });
+});
+
+describe('changeMealType', () => {
+  const clock = { now: new Date('2027-01-07T08:00'), dayStartHour: 0 };
+
+  it('moves a default time to that of the new type', () => {
+    const slot = getMealSlot(clock, '2027-01-02');
+    expect(changeMealType(slot, 'dinner', clock).eatenAt).toBe(
+      new Date('2027-01-02T21:00').toISOString(),
+    );
+  });
+
+  it('keeps a time that the user chose', () => {
+    const slot = {
+      type: 'lunch',
+      date: '2027-01-02',
+      eatenAt: new Date('2027-01-02T14:20').toISOString(),
+    } as const;
+    expect(changeMealType(slot, 'snack', clock)).toEqual({ ...slot, type: 'snack' });
   });
 });
 

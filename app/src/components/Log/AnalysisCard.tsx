@@ -12,10 +12,11 @@ import { Row } from '../Row';
 interface AnalysisCardProps {
   draft: MealDraft;
   onType: () => void;
+  onRetake: () => void;
   onPostpone: () => void;
 }
 
-function AnalysisStatus({ draft, onType, onPostpone }: AnalysisCardProps): ReactElement {
+function AnalysisStatus({ draft, onType, onRetake, onPostpone }: AnalysisCardProps): ReactElement {
   const { retryDraft, discardDraft } = usePhotoDrafts();
   if (draft.status === 'failed') {
     return (
@@ -44,12 +45,22 @@ function AnalysisStatus({ draft, onType, onPostpone }: AnalysisCardProps): React
             fill
             onPress={() => discardDraft(draft.id).then(onType)}
           />
-          <Button label="Try again" icon="camera" fill onPress={() => discardDraft(draft.id)} />
+          <Button
+            label="Try again"
+            icon="camera"
+            fill
+            onPress={() => discardDraft(draft.id).then(onRetake)}
+          />
         </Row>
       </>
     );
   }
-  return <LoadingState message="Analysing your plate…" />;
+  return (
+    <>
+      <LoadingState message="Analysing your plate…" />
+      <Button label="Review it later" variant="link" onPress={onPostpone} />
+    </>
+  );
 }
 
 /** The photo that the user is waiting for. */

@@ -79,7 +79,14 @@ export function ScanPanel({
   }, [activeDraft, isOnline, isFocused, navigation, resetScan]);
 
   if (activeDraft) {
-    return <AnalysisCard draft={activeDraft} onType={onType} onPostpone={resetScan} />;
+    return (
+      <AnalysisCard
+        draft={activeDraft}
+        onType={onType}
+        onRetake={openCamera}
+        onPostpone={resetScan}
+      />
+    );
   }
   const galleryButton = (
     <Button

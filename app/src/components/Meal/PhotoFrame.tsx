@@ -1,3 +1,5 @@
+import { clampNumber } from '@katori/core/numbers/clampNumber';
+import type { NumberRange } from '@katori/core/schemas/limits';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
@@ -11,10 +13,10 @@ import { Row } from '../Row';
 
 interface PhotoFrameProps {
   meal: PhotoOwner;
-  /** Width divided by height. The photo is cropped about its centre; omit this to show all of it. */
+  /** Width divided by height. Omit this to show the whole photo. */
   aspectRatio?: number;
-  /** The frame grows, up to a limit, to show this fraction of the photo's height. */
-  visibleHeightFraction?: number;
+  /** The crop is centred on this part of the photo's height, and grows up to a limit to show it. */
+  visibleRange?: NumberRange;
   kcalLabel?: string;
   /** Laid over the whole photo, including any part that is cropped. */
   children?: ReactNode;
@@ -22,20 +24,27 @@ interface PhotoFrameProps {
 
 const MIN_GROWN_ASPECT_RATIO = 1.25;
 
+/** `heightRatio` is the height of the photo divided by that of the frame. */
+function getPhotoTop({ min, max }: NumberRange, heightRatio: number): `${number}%` {
+  const centre = ((min + max) / 2) * heightRatio;
+  return `${-100 * clampNumber(centre - 0.5, 0, heightRatio - 1)}%`;
+}
+
 export function PhotoFrame({
   meal,
   aspectRatio = 0,
-  visibleHeightFraction = 0,
+  visibleRange = { min: 0.5, max: 0.5 },
   kcalLabel,
   children,
 }: PhotoFrameProps): ReactElement {
   const { uri, hasError } = useMealPhoto(meal);
   const [photoAspectRatio, setPhotoAspectRatio] = useState(1);
   const grownAspectRatio = Math.max(
-    photoAspectRatio / visibleHeightFraction,
+    photoAspectRatio / (visibleRange.max - visibleRange.min),
     MIN_GROWN_ASPECT_RATIO,
   );
   const frameAspectRatio = Math.max(Math.min(aspectRatio, grownAspectRatio), photoAspectRatio);
+  const top = getPhotoTop(visibleRange, frameAspectRatio / photoAspectRatio);
 
   useEffect(() => {
     if (uri !== undefined) {
@@ -46,7 +55,7 @@ export function PhotoFrame({
   return (
     <View style={[styles.frame, { aspectRatio: frameAspectRatio }]}>
       {uri !== undefined && (
-        <View style={[styles.photo, { aspectRatio: photoAspectRatio }]}>
+        <View style={[styles.photo, { top, aspectRatio: photoAspectRatio }]}>
           <Image
             source={{ uri }}
             accessible
@@ -58,7 +67,7 @@ export function PhotoFrame({
         </View>
       )}
       {uri === undefined && !hasError && (
-        <ActivityIndicator color={colors.accent} aria-label="Loading the photo" />
+        <ActivityIndicator color={colors.accent} accessibilityLabel="Loading the photo" />
       )}
       {hasError && (
         <Column gap="xxs" align="center">
@@ -88,7 +97,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.neutralSurface,
   },
-  photo: { width: '100%' },
+  photo: { position: 'absolute', width: '100%' },
   badge: {
     position: 'absolute',
     left: 10,

@@ -1,11 +1,14 @@
 import { swapFood } from '@katori/core/meals/swapFood';
 import type { DetectedItem } from '@katori/core/schemas/analysis.schemas';
+import { CONFIDENCE_THRESHOLD } from '@katori/core/schemas/meal.schemas';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors } from '../../constants/colors';
 import { spacing } from '../../constants/layout';
 import { createDraftItem } from '../../helpers/draft.helper';
+import { formatCount } from '../../helpers/number.helper';
 import type { ReviewDraft } from '../../hooks/useReviewDraft';
+import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { FoodSearchSheet } from '../Foods/FoodSearchSheet';
 import { Notice } from '../Notice';
@@ -23,9 +26,13 @@ interface SearchTarget {
   phrase?: string;
 }
 
+/** From this count on, some items start below the visible part of the screen. */
+const MIN_SUMMARISED_ITEM_COUNT = 3;
+
 export function ReviewItems({ review, markedItems }: ReviewItemsProps): ReactElement {
   const { items, sides, unmatched } = review.draft;
   const [searchTarget, setSearchTarget] = useState<SearchTarget>();
+  const flaggedCount = items.filter(item => item.confidence < CONFIDENCE_THRESHOLD).length;
   const missingSides = sides.filter(side => !items.some(item => item.foodId === side.foodId));
 
   function replaceUnmatched(phrase: string | undefined, newPhrases: string[] = []): void {
@@ -55,6 +62,17 @@ export function ReviewItems({ review, markedItems }: ReviewItemsProps): ReactEle
           onDismiss={() => replaceUnmatched(phrase)}
         />
       ))}
+      {items.length >= MIN_SUMMARISED_ITEM_COUNT && (
+        <AppText role="heading" variant="label" color="textSecondary">
+          {formatCount(items.length, 'item')}
+          {flaggedCount > 0 && (
+            <AppText variant="label" color="warning">
+              {' '}
+              · {flaggedCount} to check
+            </AppText>
+          )}
+        </AppText>
+      )}
       {items.map(item => (
         <ItemCard
           key={item.id}

@@ -1,5 +1,7 @@
+import { findDuplicateItem } from '@katori/core/meals/findDuplicateItem';
 import { clampNumber } from '@katori/core/numbers/clampNumber';
 import type { AnalysePointRequest, DetectedItem } from '@katori/core/schemas/analysis.schemas';
+import type { NumberRange } from '@katori/core/schemas/limits';
 import type { Region } from '@katori/core/schemas/meal.schemas';
 import { type ReactElement, useRef, useState } from 'react';
 import {
@@ -11,7 +13,6 @@ import {
 } from 'react-native';
 import { spacing } from '../../constants/layout';
 import { formatTotalKcal } from '../../helpers/meal.helper';
-import { showToast } from '../../helpers/toast.helper';
 import { useMealRequest } from '../../hooks/useMealRequest';
 import type { ReviewDraft } from '../../hooks/useReviewDraft';
 import { useServices } from '../../hooks/useServices';
@@ -33,12 +34,16 @@ function getMarkerPosition({ x, y, width, height }: Region): ViewStyle {
   return { left: `${(x + width / 2) * 100}%`, top: `${(y + height / 2) * 100}%` };
 }
 
-/** Returns the fraction of the photo's height, about its centre, that contains every marker. */
-function getMarkedHeightFraction(items: DetectedItem[]): number {
-  const offsets = items
-    .flatMap(item => item.region ?? [])
-    .map(({ y, height }) => Math.abs(y + height / 2 - 0.5));
-  return 2 * (Math.max(0, ...offsets) + MARKER_MARGIN_FRACTION);
+/** Returns the part of the photo's height that contains every marker. */
+function getMarkedRange(items: DetectedItem[]): NumberRange | undefined {
+  const centres = items.flatMap(item => item.region ?? []).map(({ y, height }) => y + height / 2);
+  if (centres.length === 0) {
+    return undefined;
+  }
+  return {
+    min: Math.min(...centres) - MARKER_MARGIN_FRACTION,
+    max: Math.max(...centres) + MARKER_MARGIN_FRACTION,
+  };
 }
 
 /** The photo with numbered markers. It unfolds to its full height for tapping a missed food. */
@@ -48,6 +53,7 @@ export function ReviewPhoto({ review, markedItems }: ReviewPhotoProps): ReactEle
     'Recognising a spot needs a connection. You can still add the food by name.',
   );
   const [isExpanded, setIsExpanded] = useState(false);
+  const [addedFoodName, setAddedFoodName] = useState<string>();
   const surfaceRef = useRef<View>(null);
   const { items, photoKey } = review.draft;
   const isPointing = isExpanded && photoKey !== null;
@@ -58,8 +64,13 @@ export function ReviewPhoto({ review, markedItems }: ReviewPhotoProps): ReactEle
       if (!item) {
         return "Couldn't find food there. Tap the middle of it, or add it by name.";
       }
-      review.addItems([item]);
-      showToast({ tone: 'success', message: `${item.name} added` });
+      const listedItem = findDuplicateItem(items, item);
+      if (listedItem) {
+        return `That is already listed as ${listedItem.name}.`;
+      }
+      // The first card is directly under the photo, so a wrong guess is in view.
+      review.insertItem(item, 0);
+      setAddedFoodName(item.name);
     });
   }
 
@@ -75,7 +86,10 @@ export function ReviewPhoto({ review, markedItems }: ReviewPhotoProps): ReactEle
     });
   }
 
-  const hint = isBusy ? 'Looking at that spot…' : 'Tap a food in the photo to add it.';
+  const prompt = addedFoodName
+    ? `${addedFoodName} added. Tap any other food.`
+    : 'Tap a food in the photo to add it.';
+  const hint = isBusy ? 'Looking at that spot…' : prompt;
   return (
     <>
       {isPointing && (
@@ -89,7 +103,7 @@ export function ReviewPhoto({ review, markedItems }: ReviewPhotoProps): ReactEle
         <PhotoFrame
           meal={review.draft}
           aspectRatio={isExpanded ? undefined : COLLAPSED_ASPECT_RATIO}
-          visibleHeightFraction={getMarkedHeightFraction(markedItems)}
+          visibleRange={getMarkedRange(markedItems)}
           kcalLabel={formatTotalKcal(items)}
         >
           {/* Pointing needs sight; screen reader users add a food by name. */}
