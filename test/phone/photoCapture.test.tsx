@@ -39,6 +39,18 @@ describe('gallery', () => {
     expect(photo).toEqual({ uri: 'file:///tmp/a.png', mimeType: 'image/png' });
   });
 
+  describePlatform('ios', () => {
+    afterEach(() => jest.useRealTimers());
+
+    test('withholds the photo while the picker is closing', async () => {
+      jest.useFakeTimers();
+      const onPicked = jest.fn();
+      void pickPhoto({ assets: [{ uri: 'file:///tmp/a.png' }] }).then(onPicked);
+      await jest.advanceTimersByTimeAsync(500);
+      expect(onPicked).not.toHaveBeenCalled();
+    });
+  });
+
   test('returns undefined on cancellation', async () => {
     expect(await pickPhoto({ didCancel: true })).toBeUndefined();
   });
