@@ -1,11 +1,8 @@
 import { getLocalDate, parseLocalDate } from '@katori/core/days/localDate';
 import type { LocalDate } from '@katori/core/schemas/common.schemas';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
-import { useServices } from '../hooks/useServices';
-import { AppText } from './AppText';
-import { Column } from './Column';
-import { SelectedValue } from './SelectedValue';
+import { LabelledDateTimeField } from './LabelledDateTimeField';
 
 interface DateFieldProps {
   label: string;
@@ -22,8 +19,6 @@ export function DateField({
   fill,
   onChange,
 }: DateFieldProps): ReactElement {
-  const { DateTimeField } = useServices().device;
-  const text = format(parseLocalDate(value), 'd MMM yyyy');
   const handleChange = (instant: Date) => {
     const date = getLocalDate(instant, 0);
     if (date <= maximumDate) {
@@ -31,19 +26,14 @@ export function DateField({
     }
   };
   return (
-    <Column gap="xxs" fill={fill}>
-      <AppText variant="label" aria-hidden>
-        {label}
-      </AppText>
-      <DateTimeField
-        mode="date"
-        accessibilityLabel={`${label}, ${text}`}
-        value={parseLocalDate(value)}
-        maximumDate={parseLocalDate(maximumDate)}
-        onChange={handleChange}
-      >
-        <SelectedValue text={text} icon="calendar-outline" />
-      </DateTimeField>
-    </Column>
+    <LabelledDateTimeField
+      mode="date"
+      label={label}
+      value={parseLocalDate(value)}
+      valueText={format(parseLocalDate(value), 'd MMM yyyy')}
+      maximumDate={parseLocalDate(maximumDate)}
+      fill={fill}
+      onChange={handleChange}
+    />
   );
 }

@@ -32,10 +32,10 @@ function Avatar(): ReactElement {
 }
 
 export function TabHeader({ caption, title, trailing }: TabHeaderProps): ReactElement {
-  const hasRoomForAvatar = !useIsNarrowScreen();
+  const isAvatarShown = !useIsNarrowScreen();
   return (
     <Row style={styles.header}>
-      {hasRoomForAvatar && <Avatar />}
+      {isAvatarShown && <Avatar />}
       <Column fill>
         <AppText variant="caption" color="textMuted">
           {caption}

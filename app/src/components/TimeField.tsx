@@ -1,10 +1,7 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { formatClockTime, parseClockTime } from '../helpers/date.helper';
-import { useServices } from '../hooks/useServices';
-import { AppText } from './AppText';
-import { Column } from './Column';
-import { SelectedValue } from './SelectedValue';
+import { LabelledDateTimeField } from './LabelledDateTimeField';
 
 interface TimeFieldProps {
   label: string;
@@ -15,21 +12,14 @@ interface TimeFieldProps {
 }
 
 export function TimeField({ label, value, fill, onChange }: TimeFieldProps): ReactElement {
-  const { DateTimeField } = useServices().device;
-  const text = formatClockTime(value);
   return (
-    <Column gap="xxs" fill={fill}>
-      <AppText variant="label" aria-hidden>
-        {label}
-      </AppText>
-      <DateTimeField
-        mode="time"
-        accessibilityLabel={`${label}, ${text}`}
-        value={parseClockTime(value)}
-        onChange={instant => onChange(format(instant, 'HH:mm'))}
-      >
-        <SelectedValue text={text} icon="clock-outline" />
-      </DateTimeField>
-    </Column>
+    <LabelledDateTimeField
+      mode="time"
+      label={label}
+      value={parseClockTime(value)}
+      valueText={formatClockTime(value)}
+      fill={fill}
+      onChange={instant => onChange(format(instant, 'HH:mm'))}
+    />
   );
 }

@@ -1,7 +1,7 @@
 import type { NutrientTotals } from '@katori/core/schemas/diary.schemas';
 import type { ColorName } from './colors';
 
-export interface Macro {
+interface Macro {
   key: Exclude<keyof NutrientTotals, 'kcal'>;
   label: string;
   color: ColorName;

@@ -4,17 +4,16 @@ import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { Button } from '../components/Button';
 import { Sheet } from '../components/Sheet';
 import { Touchable } from '../components/Touchable';
-import { applyPickedDateTime } from '../helpers/dateTimeField.helper';
 import type { DateTimeFieldProps } from '../types/device.types';
 
 /** Opens Android's picker dialog, or iOS's picker wheels in a sheet. */
 export function DateTimeField(props: DateTimeFieldProps): ReactElement {
-  const { mode, value, minimumDate, maximumDate, accessibilityLabel } = props;
+  const { mode, value, maximumDate, accessibilityLabel } = props;
   const [sheetValue, setSheetValue] = useState<Date>();
 
   function confirmValue(pickedValue: Date): void {
     setSheetValue(undefined);
-    props.onChange(applyPickedDateTime(pickedValue, props));
+    props.onChange(pickedValue);
   }
 
   function openPicker(): void {
@@ -26,7 +25,6 @@ export function DateTimeField(props: DateTimeFieldProps): ReactElement {
     DateTimePickerAndroid.open({
       mode,
       value,
-      minimumDate,
       maximumDate,
       onValueChange: (_event, pickedValue) => confirmValue(pickedValue),
     });
@@ -35,9 +33,8 @@ export function DateTimeField(props: DateTimeFieldProps): ReactElement {
   return (
     <>
       <Touchable
-        accessibilityRole="button"
         aria-label={accessibilityLabel}
-        style={props.style}
+
         onPress={openPicker}
       >
         {props.children}
@@ -53,7 +50,7 @@ export function DateTimeField(props: DateTimeFieldProps): ReactElement {
             mode={mode}
             display="spinner"
             value={sheetValue}
-            minimumDate={minimumDate}
+
             maximumDate={maximumDate}
             style={styles.picker}
             onValueChange={(_event, pickedValue) => setSheetValue(pickedValue)}

@@ -7,7 +7,7 @@ import notifee, {
   RepeatFrequency,
   TriggerType,
 } from '@notifee/react-native';
-import { hoursToMilliseconds } from 'date-fns';
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import { Platform } from 'react-native';
 import { colors } from '../constants/colors';
 import { type NotificationScheduler, WATER_ACTION_ML } from '../notifications/createReminders';

@@ -1,7 +1,7 @@
 import { getYear } from '@katori/core/body/age';
 import { addDaysToDate, parseLocalDate } from '@katori/core/days/localDate';
 import type { LocalDate } from '@katori/core/schemas/common.schemas';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 /** "Thursday, 7 January" */
 export function formatLongDate(date: LocalDate): string {

@@ -17,7 +17,7 @@ import { createNumberFieldSchema, createOptionalNumberFieldSchema } from './numb
 
 // Each schema reads text in the display unit and outputs the metric value that is stored.
 
-export interface HeightText {
+interface HeightText {
   cm: string;
   feet: string;
   inches: string;

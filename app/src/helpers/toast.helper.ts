@@ -43,11 +43,17 @@ export function showToast({ tone, message }: Pick<ToastContent, 'tone' | 'messag
   }
 }
 
-export function showUndoToast(message: string, onUndo: () => void): void {
+/** Returns a function that hides this toast, unless another has replaced it. */
+export function showUndoToast(message: string, onUndo: () => void): () => void {
   const handlePress = () => {
     hideToast();
     onUndo();
   };
   const action = { label: 'Undo', onPress: handlePress };
   replaceToast({ tone: 'success', message, action }, READING_DURATION_MS);
+  return () => {
+    if (activeToast.getValue()?.action === action) {
+      hideToast();
+    }
+  };
 }

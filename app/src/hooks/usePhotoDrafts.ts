@@ -56,7 +56,7 @@ export function usePhotoDrafts(): PhotoDrafts {
 
   async function discardDraft(draftId: string): Promise<void> {
     if (await dispatch(deleteMealDraft(draftId))) {
-      // A file that cannot be deleted only takes up space; its draft is gone.
+      // A failure leaves only an unreferenced file, which the user cannot act on.
       await photoFiles.deleteQueuedPhoto(draftId).catch(() => undefined);
     }
   }

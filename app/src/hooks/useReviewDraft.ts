@@ -1,7 +1,7 @@
 import { changeMealType } from '@katori/core/meals/mealTime';
 import type { DetectedItem } from '@katori/core/schemas/analysis.schemas';
 import type { MealType } from '@katori/core/schemas/common.schemas';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { showUndoToast } from '../helpers/toast.helper';
 import { updateMealDraft } from '../store/draftThunks';
 import type { MealDraft } from '../types/draft.types';
@@ -35,6 +35,10 @@ export function useReviewDraft(initialDraft: MealDraft, isStored: boolean): Revi
     }
   }, [isStored, draft, initialDraft, dispatch]);
 
+  // Undo changes this hook's state, so it cannot work after unmounting.
+  const hideUndoToastRef = useRef<() => void>(undefined);
+  useEffect(() => () => hideUndoToastRef.current?.(), []);
+
   function updateItems(getItems: (items: DetectedItem[]) => DetectedItem[]): void {
     setDraft(current => ({ ...current, items: getItems(current.items) }));
   }
@@ -46,7 +50,7 @@ export function useReviewDraft(initialDraft: MealDraft, isStored: boolean): Revi
   function removeItem(item: DetectedItem): void {
     const index = draft.items.indexOf(item);
     updateItems(items => items.filter(({ id }) => id !== item.id));
-    showUndoToast(`${item.name} removed`, () => insertItem(item, index));
+    hideUndoToastRef.current = showUndoToast(`${item.name} removed`, () => insertItem(item, index));
   }
 
   return {

@@ -153,15 +153,14 @@ export interface TokenStore {
 
 /** A pressable that shows `children`, such as the formatted value, and opens the system picker. */
 export interface DateTimeFieldProps {
-  /** `date` keeps the time of `value`; `time` keeps its calendar date. */
+  /** The part of the picked value that is meaningful. */
   mode: 'date' | 'time';
   value: Date;
-  minimumDate?: Date;
+  /** Applies to the `date` mode. */
   maximumDate?: Date;
   onChange(value: Date): void;
   /** Replaces `children` for screen readers, so it must include the value. */
   accessibilityLabel: string;
-  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 

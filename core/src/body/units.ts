@@ -5,7 +5,7 @@ const ML_PER_VOLUME_UNIT = { ml: 1, floz: 29.5735295625 };
 const CM_PER_INCH = 2.54;
 const INCHES_PER_FOOT = 12;
 
-export interface FeetAndInches {
+interface FeetAndInches {
   feet: number;
   inches: number;
 }

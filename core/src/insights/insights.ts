@@ -8,7 +8,7 @@ import { getTargetsForDate } from '../targets/targetHistory';
 export const INSIGHT_WINDOW_DAYS = 7;
 const MAX_WARNING_COUNT = 3;
 
-export interface Insight {
+interface Insight {
   tone: 'success' | 'warning';
   finding: string;
   /** One realistic change. */

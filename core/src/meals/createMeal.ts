@@ -7,7 +7,7 @@ import {
 } from '../schemas/meal.schemas';
 import { type DiaryClock, getMealTimeOnDate, type MealSlot } from './mealTime';
 
-/** Creates an item for a food that the user chose. Fields of an earlier item are left behind. */
+/** Creates an item for a food that the user chose. Fields of an earlier item are dropped. */
 export function createMealItem(amount: FoodAmount, id: string): MealItem {
   return { ...foodAmountSchema.parse(amount), id, confidence: 1, edited: false };
 }

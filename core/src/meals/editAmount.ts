@@ -21,7 +21,7 @@ export function isWeighed(amount: FoodAmount): amount is FoodAmount & { grams: n
 
 export function changeQuantity<Amount extends FoodAmount>(amount: Amount, qty: number): Amount {
   const factor = qty / amount.qty;
-  // Dropping the floating-point noise keeps a weight of exactly MAX_ITEM_GRAMS within the limit.
+  // Removing the floating-point error keeps a weight of exactly MAX_ITEM_GRAMS within the limit.
   const grams = amount.grams === null ? null : Number((amount.grams * factor).toPrecision(15));
   return { ...amount, ...scaleNutrients(amount, factor), qty, grams };
 }

@@ -31,7 +31,7 @@ export const regionSchema = z.object({
 });
 export type Region = z.infer<typeof regionSchema>;
 
-export const oilLevelSchema = z.enum(['light', 'usual', 'restaurant']);
+const oilLevelSchema = z.enum(['light', 'usual', 'restaurant']);
 export type OilLevel = z.infer<typeof oilLevelSchema>;
 
 /** An amount of one food. `grams` and the nutrients cover the whole `qty`. */

@@ -5,7 +5,7 @@ import { createRangeSchema, RANGES } from './limits';
 export const sexSchema = z.enum(['male', 'female']);
 export type Sex = z.infer<typeof sexSchema>;
 
-export const activitySchema = z.enum(['sedentary', 'light', 'moderate', 'active', 'very_active']);
+const activitySchema = z.enum(['sedentary', 'light', 'moderate', 'active', 'very_active']);
 export type Activity = z.infer<typeof activitySchema>;
 
 export const goalSchema = z.enum(['lose', 'maintain', 'gain', 'muscle']);

@@ -18,7 +18,7 @@ import { predictExpenditure } from './energyExpenditure';
 export const REVIEW_WINDOW_DAYS = 28;
 export const MIN_LOGGED_DAY_COUNT = 10;
 export const MIN_WEIGH_IN_COUNT = 3;
-export const MIN_WEIGH_IN_SPAN_DAYS = 12;
+const MIN_WEIGH_IN_SPAN_DAYS = 12;
 const MIN_LOGGED_SHARE = 0.7;
 /** A day under this share of the calorie goal is treated as partly logged. */
 const COMPLETE_DAY_SHARE = 0.5;

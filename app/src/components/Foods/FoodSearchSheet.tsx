@@ -27,7 +27,7 @@ import { FoodRow } from './FoodRow';
 interface FoodSearchSheetProps {
   title: string;
   initialText?: string;
-  /** Lends its weight or quantity to results for which none was typed. */
+  /** Its weight or quantity is applied to results for which none was typed. */
   replacedAmount?: FoodAmount;
   /** `unmatched` holds the typed phrases that match no food. */
   onSelect: (items: DetectedItem[], unmatched: string[]) => void;

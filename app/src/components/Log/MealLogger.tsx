@@ -35,7 +35,7 @@ export function MealLogger({
   isStartRequested = false,
   onModeChange,
 }: MealLoggerProps): ReactElement {
-  // These outlive the panels, so that changing the mode loses no text.
+  // This state stays mounted when `mode` changes, so no typed text is lost.
   const [photoNote, setPhotoNote] = useState('');
   const typedMeal = useMealText('text', date);
   const spokenMeal = useMealText('voice', date);

@@ -12,7 +12,7 @@ import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 
 const MAX_MEAL_COUNT = 3;
-/** How much of the next meal shows, as the cue that the row scrolls. */
+/** The visible width of the next card, which indicates that the row scrolls. */
 const NEXT_MEAL_VISIBLE_WIDTH = 48;
 
 /** One row of the meals that the user usually eats at this time. A tap saves one without Review. */

@@ -1,7 +1,7 @@
 import { parseLocalDate } from '@katori/core/days/localDate';
 import type { CalculatedTargets, TargetInputs } from '@katori/core/targets/calculateTargets';
 import { MIN_LOGGED_DAY_COUNT, MIN_WEIGH_IN_COUNT } from '@katori/core/targets/weeklyReview';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { formatWeightChange } from '../../helpers/measurement.helper';
 import { formatCount, formatKcal, formatNumber } from '../../helpers/number.helper';

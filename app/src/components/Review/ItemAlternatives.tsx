@@ -1,5 +1,6 @@
 import { createFoodAmount } from '@katori/core/foods/foodAmount';
 import { findFood, getFood } from '@katori/core/foods/foodTable';
+import { isWeighed } from '@katori/core/meals/editAmount';
 import { keepAmount, swapFood } from '@katori/core/meals/swapFood';
 import type { DetectedItem } from '@katori/core/schemas/analysis.schemas';
 import type { ReactElement } from 'react';
@@ -24,7 +25,10 @@ export function ItemAlternatives({
   onSearch,
 }: ItemAlternativesProps): ReactElement {
   const { portionSizes } = useProfile();
-  const variants = Object.values(findFood(item.foodId ?? '')?.variantIds ?? {})
+  const variantIds = findFood(item.foodId ?? '')?.variantIds ?? {};
+  const variants = Object.values(variantIds)
+    // Only a weight can have been measured before cooking.
+    .filter(id => id !== variantIds.raw || isWeighed(item))
     .filter(id => ![item, ...item.alternatives].some(({ foodId }) => foodId === id))
     .map(id => createFoodAmount(getFood(id), undefined, portionSizes));
   const amounts = [...item.alternatives, ...variants];

@@ -50,7 +50,7 @@ export function ItemOptions({ editor }: { editor: AmountEditor }): ReactElement 
         Amount
       </AppText>
       <Row gap="xs">
-        {/* Without a share of the row, Yoga stretches the growing chips over all of it. */}
+        {/* Without `fill`, Yoga stretches the chips over the whole row and hides the field. */}
         <Column fill>
           <ChipGroup
             label="Amount"

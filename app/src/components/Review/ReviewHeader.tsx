@@ -1,7 +1,7 @@
 import { getMealTimeOnDate } from '@katori/core/meals/mealTime';
 import { getMealType } from '@katori/core/meals/mealType';
 import type { LocalDate } from '@katori/core/schemas/common.schemas';
-import { lightFormat } from 'date-fns';
+import { lightFormat } from 'date-fns/lightFormat';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors } from '../../constants/colors';
@@ -31,7 +31,7 @@ interface ReviewHeaderProps {
   review: ReviewDraft;
 }
 
-/** The title, and a time pill that unfolds the date and time fields. */
+/** The title, and a time pill that toggles the date and time fields. */
 export function ReviewHeader({
   title,
   review: { draft, updateDraft },
@@ -40,7 +40,7 @@ export function ReviewHeader({
   const readClock = useDiaryClock();
   const [isExpanded, setIsExpanded] = useState(false);
   const [isFutureRefused, setIsFutureRefused] = useState(false);
-  const hasRoomForIcon = !useIsNarrowScreen();
+  const isIconShown = !useIsNarrowScreen();
   const eatenAt = new Date(draft.eatenAt);
   const dateLabel = formatRelativeDate(draft.date, today);
 
@@ -63,7 +63,7 @@ export function ReviewHeader({
       onPress={() => setIsExpanded(!isExpanded)}
       style={styles.pill}
     >
-      {hasRoomForIcon && (
+      {isIconShown && (
         <Icon name={draft.date === today ? 'clock-outline' : 'calendar-outline'} size={16} />
       )}
       <AppText variant="label">

@@ -46,7 +46,7 @@ function getMarkedRange(items: DetectedItem[]): NumberRange | undefined {
   };
 }
 
-/** The photo with numbered markers. It unfolds to its full height for tapping a missed food. */
+/** The photo with numbered markers. It expands to its full height for tapping a missed food. */
 export function ReviewPhoto({ review, markedItems }: ReviewPhotoProps): ReactElement {
   const { api } = useServices();
   const { isBusy, errorMessage, sendRequest } = useMealRequest(

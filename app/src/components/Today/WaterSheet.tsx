@@ -15,9 +15,8 @@ import { Button } from '../Button';
 import { FormField } from '../FormField';
 import { IconButton } from '../IconButton';
 import { ListRow } from '../ListRow';
+import { SYNC_MARKS } from '../Meal/SyncMark';
 import { Sheet } from '../Sheet';
-
-const SYNC_STATE_LABELS = { pending: 'Waiting to sync', synced: 'Synced', error: 'Not synced' };
 
 function WaterLogRow({ log }: { log: WaterLog }): ReactElement {
   const dispatch = useAppDispatch();
@@ -28,7 +27,7 @@ function WaterLogRow({ log }: { log: WaterLog }): ReactElement {
     <ListRow
       icon="cup-water"
       title={volume}
-      description={`${time} · ${SYNC_STATE_LABELS[syncState]}`}
+      description={`${time} · ${SYNC_MARKS[syncState].label}`}
       trailing={
         <IconButton
           icon="trash-can-outline"
