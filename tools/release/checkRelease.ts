@@ -22,7 +22,10 @@ const sourceMapSchema = z.object({ sources: z.array(z.string()).min(1) });
 const autolinkingSchema = z.object({
   project: z.object({
     android: z.object({ applicationId: z.literal('app.katori') }),
-    ios: z.object({ xcodeProject: z.object({ name: z.string().startsWith('Katori.') }) }),
+    ios: z.object({
+      xcodeProject: z.object({ name: z.string().startsWith('Katori.') }),
+      automaticPodsInstallation: z.literal(true),
+    }),
   }),
   dependencies: z.record(z.string(), z.object({ platforms: z.record(z.string(), z.unknown()) })),
 });
