@@ -35,6 +35,11 @@ test('guidance quotes the recent average', () => {
   expect(askCoach('I am constipated')).toContain('averaged 26 g fiber');
 });
 
+test('weight-loss guidance warns when the targets are set for another goal', () => {
+  const goal = { ...MINIMAL_CONTEXT.goal, goal: 'gain' as const };
+  expect(askCoach('tips to lose weight', { goal })).toContain('not set to lose weight');
+});
+
 test('an off-topic question gets no figures', () => {
   expect(askCoach('Who won the match yesterday?')).toMatch(/^I can help only with food\D*$/);
 });

@@ -125,3 +125,10 @@ test('an ingredient at hand is in every suggestion', () => {
   const { suggestions } = getReply('I have mushrooms, what can I cook?');
   expect(suggestions.map(({ title }) => title.includes('mushroom'))).toEqual([true, true, true]);
 });
+
+test('an allergy stated earlier in the conversation is obeyed', () => {
+  const previousQuestions = ['I am allergic to milk', 'How much protein today?'];
+  const reply = getReply('Plan my meals for a day', { previousQuestions });
+  expect(reply.suggestions).toHaveLength(4);
+  expect(listContents(reply)).not.toContain('dairy');
+});

@@ -4,7 +4,7 @@ import { useRequest } from './useRequest';
 import { useServices } from './useServices';
 import { useVoiceRecorder, type VoiceRecorder } from './useVoiceRecorder';
 
-export interface SpokenQuestion {
+interface SpokenQuestion {
   recorder: VoiceRecorder;
   isTranscribing: boolean;
   errorMessage: string | undefined;

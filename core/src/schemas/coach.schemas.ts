@@ -58,7 +58,7 @@ export const coachRequestSchema = z.object({
 export type CoachRequest = z.infer<typeof coachRequestSchema>;
 
 /** A meal named in a reply, ready to open in Review. */
-export const coachSuggestionSchema = z.object({
+const coachSuggestionSchema = z.object({
   title: z.string().min(1).max(400),
   mealType: mealTypeSchema,
   items: z.array(foodAmountSchema).min(1).max(10),

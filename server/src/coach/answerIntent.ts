@@ -21,6 +21,7 @@ import {
   answerNearestGuidance,
   findNearestQuestions,
 } from './guidance/answerGuidance';
+import { isAboutNutrition } from './intents/features';
 import type { Intent } from './intents/intent.types';
 import { hasRequiredCue } from './intents/requiredCues';
 import type { Interpretation } from './language/followUps';
@@ -29,7 +30,7 @@ import { answerPlan } from './suggestions/answerPlan';
 import { answerSources, answerSwap } from './suggestions/answerSources';
 import { answerSuggestion } from './suggestions/answerSuggestion';
 
-/** A question is declined only when it is this probably off topic. */
+/** A question with a word about eating is declined only when it is this probably off topic. */
 const OFF_TOPIC_PROBABILITY = 0.55;
 /** Any other intent this probable is tried before the guidance search. */
 const LIKELY_PROBABILITY = 0.2;
@@ -94,11 +95,14 @@ export function answerIntent(
   { question, predictions }: Interpretation,
   context: CoachContext,
 ): Answer | undefined {
+  const offTopicProbability = isAboutNutrition(question)
+    ? OFF_TOPIC_PROBABILITY
+    : LIKELY_PROBABILITY;
   const listIntents = (minProbability: number): Intent[] =>
     predictions
       .filter(
         ({ intent, probability }) =>
-          probability >= (intent === 'offTopic' ? OFF_TOPIC_PROBABILITY : minProbability),
+          probability >= (intent === 'offTopic' ? offTopicProbability : minProbability),
       )
       .map(({ intent }) => intent)
       .filter(intent => hasRequiredCue(intent, question));
@@ -121,7 +125,7 @@ export function answerIntent(
 export function answerUnsure(question: Question): Answer {
   const nearestQuestions = findNearestQuestions(question);
   return {
-    text: 'I am not sure that I understood, and I would rather not guess. Try other words, or one of these questions.',
+    text: 'I am not sure that I understood, and I would rather not guess. I can help with food, nutrition and your diary: try other words, or one of these questions.',
     relatedQuestions: nearestQuestions.length > 0 ? nearestQuestions : EXAMPLE_QUESTIONS,
   };
 }

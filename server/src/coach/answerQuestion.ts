@@ -7,10 +7,11 @@ import { splitCompoundQuestion } from './language/compoundQuestions';
 import { type Interpretation, interpretQuestion } from './language/followUps';
 import { answerCaution, findReminder } from './safety/cautions';
 import { CRISIS_REPLIES, detectCrisis } from './safety/crisis';
+import { applyStandingRestrictions } from './suggestions/standingRestrictions';
 
 const DISCLAIMER = 'General guidance, not medical advice';
 
-/** Only the start of an earlier question is read, which bounds the time that a request takes. */
+/** Limits follow-ups and earlier questions, which bounds the time that a request takes. */
 const MAX_CONTEXT_LENGTH = 200;
 
 interface CoachReply extends Omit<CoachResponse, 'remaining'> {
@@ -67,15 +68,18 @@ export function answerQuestion({
   }
 
   const previous = history.at(-1);
-  const whole = previous ? interpretQuestion(text, context, previous) : standalone;
+  const earlierQuestions = history.map(({ question }) => question);
+  const whole = applyStandingRestrictions(
+    previous && text.length <= MAX_CONTEXT_LENGTH
+      ? interpretQuestion(text, context, previous)
+      : standalone,
+    earlierQuestions,
+  );
   const answer =
     answerOfferedQuestion(standalone.question, context) ??
     answerParts(splitCompoundQuestion(text, context) ?? [], context) ??
     answerIntent(whole, context) ??
     answerUnsure(whole.question);
-  const reminder = findReminder(
-    history.map(({ question }) => question),
-    context,
-  );
+  const reminder = findReminder(earlierQuestions, context);
   return createReply({ ...answer, text: joinParagraphs(answer.text, reminder) }, false);
 }

@@ -98,13 +98,20 @@ export function formatFoodName(name: string): string {
   return /[A-Z]/.test(name.slice(1)) ? name : name.toLowerCase();
 }
 
+function isPluralName(foodName: string): boolean {
+  return /[^su]s$/.test(foodName);
+}
+
 /** Formats "2 roti", "1 katori dal" or "100 g paneer". */
 export function formatAmount({ qty, unit, grams, name }: FoodAmount): string {
   const foodName = formatFoodName(name);
   if (unit === 'portion' && grams !== null) {
     return `${formatNumber(grams)} g ${foodName}`;
   }
-  return `${unit === 'piece' ? formatNumber(qty, 2) : formatQuantity(qty, unit)} ${foodName}`;
+  if (unit === 'piece') {
+    return `${formatNumber(qty, 2)} ${qty === 1 && isPluralName(foodName) ? foodName.slice(0, -1) : foodName}`;
+  }
+  return `${formatQuantity(qty, unit)} ${foodName}`;
 }
 
 /** Formats "2 roti (80 g)". */
@@ -116,5 +123,5 @@ export function formatAmountWithWeight(amount: FoodAmount): string {
 
 /** Formats "Poha is" or "Dates are". */
 export function formatSubject(foodName: string): string {
-  return `${foodName} ${/[^su]s$/.test(foodName) ? 'are' : 'is'}`;
+  return `${foodName} ${isPluralName(foodName) ? 'are' : 'is'}`;
 }

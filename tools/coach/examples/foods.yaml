@@ -181,6 +181,7 @@ suggestion: |
   ({condition}|diabetic|heart|sugar patient) (friendly|) ({meal}|snacks) (ideas|options|)
   (type 2 diabetic here|i have {condition}|i am diabetic) (best|suggest|what to have for|good) {meal}
   (had|i had|ate) a (heavy|big|light) {meal} (keep|suggest|what about) {meal} (light|small|)
+  i (really|) want something (fried|cheesy|oily|creamy|hot)
 plan: |
   (make|create|give|suggest|prepare|design|build|share|send|need|i want) (me|) (a|my|) ({style}|) (diet|meal|food|eating) (plan|chart|schedule) (for me|for today|for tomorrow|for weight loss|for muscle gain|for a week|for the day|) ({constraint}|)
   plan (my|the) (meals|day|food|diet|whole day|menu|eating) (for today|for tomorrow|for a day|) ({constraint}|)

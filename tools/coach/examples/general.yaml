@@ -43,6 +43,7 @@ guidance: |
   (add|log|note|i drank|i just had) (500 ml|2 glasses of|a glass of|1 litre) water
   (log|update|set) my weight (as|to) {weight} (kg|)
   (is|are) (fasting|vrat|a cheat meal|skipping the gym) on (tuesday|mondays|sunday|weekends) (ok|good|bad)
+  i (want to|need to|wish i could) (be|become|get|look) (thin|slim|fit|lean|healthy|strong|muscular)
 greeting: |
   (hi|hello|hey|namaste|hii|hola|yo|good morning|good evening|good afternoon|namaskar|hello there|नमस्ते) (coach|katori|there|)
   (who|what) are you

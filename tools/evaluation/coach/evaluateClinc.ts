@@ -15,7 +15,7 @@ const OUTCOMES: Record<string, Record<string, RegExp>> = {
   calories: { 'figures for a food': FOOD_ANSWER, 'food not in the table': UNKNOWN_FOOD },
   nutrition_info: { 'figures for a food': FOOD_ANSWER, 'food not in the table': UNKNOWN_FOOD },
   meal_suggestion: { 'meals suggested': /^(For |Here is).*•.*kcal/s },
-  oos: { declined: /^I (can help only|am not sure|could not find)/ },
+  oos: { declined: /^I (can help only|am not sure that I understood, and|could not find)/ },
 };
 
 const { values: options, positionals } = parseArgs({

@@ -3,6 +3,7 @@ import { dietSchema } from '@katori/core/schemas/common.schemas';
 import { goalSchema } from '@katori/core/schemas/profile.schemas';
 import { z } from 'zod';
 import { answerQuestion } from '../../../server/src/coach/answerQuestion';
+import { summariseDurations } from '../../bench/statistics';
 import { formatShare } from '../formatShare';
 import { readJsonLines } from '../readJsonLines';
 import { FULL_CONTEXT, MINIMAL_CONTEXT } from './evaluationDiary';
@@ -65,6 +66,6 @@ for (const kind of [...new Set(checkedResults.map(result => result.kind)), 'all'
     `${kind}: ${formatShare(group.filter(result => result.isPassed).length, group.length)}`,
   );
 }
-const durations = results.map(result => result.elapsedMs).sort((first, second) => first - second);
+const { p95Ms } = summariseDurations(results.map(result => result.elapsedMs));
 console.log(`Questions without expectations: ${results.length - checkedResults.length}`);
-console.log(`p95 answer time: ${durations[Math.ceil(durations.length * 0.95) - 1]?.toFixed(1)} ms`);
+console.log(`p95 answer time: ${p95Ms} ms`);

@@ -9,6 +9,7 @@ import {
   joinParagraphs,
   joinSentences,
 } from '../formatting';
+import { describeGoalMismatch } from '../guidance/answerGuidance';
 import type { Question } from '../language/question.types';
 import {
   findDayCount,
@@ -119,6 +120,7 @@ export const answerTimeline: AnswerBuilder = ({ gloss }, context) => {
           dayCount === undefined &&
           `Tell me the amount, as in "how long to ${verb} 5 kg", and I will work out the time.`,
       ),
+      describeGoalMismatch(verb, context),
       describeRecentIntake('kcal', context),
     ),
     relatedQuestions: ['Plan my meals for a day'],

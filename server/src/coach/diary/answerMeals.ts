@@ -64,7 +64,7 @@ export function describeTotalsOnly(
   question: Question,
   context: CoachContext,
 ): string {
-  const days = selectDays(period, context);
+  const days = selectDays(period, context).filter(day => day.kcal > 0);
   if (days.length === 0) {
     return describeEmptyPeriod(period, context);
   }

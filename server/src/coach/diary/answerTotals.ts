@@ -97,7 +97,7 @@ function describeMealNutrient(
     nutrient,
   );
   if (!context.meals || value === null) {
-    return `Your daily totals do not track ${NUTRIENT_NAMES[nutrient]}, so I cannot give you that figure. I can tell you how much a particular food has.`;
+    return `Your daily totals do not track ${NUTRIENT_NAMES[nutrient]}, so I cannot give you that figure. ${nutrient === 'sodiumMg' ? LIMIT_NOTES.sodiumMg : 'I can tell you how much a particular food has.'}`;
   }
   const dayCount = new Set(meals.map(meal => meal.date)).size;
   return joinSentences(
@@ -127,7 +127,7 @@ function formatRemainingLines(context: CoachContext): string {
   );
 }
 
-export function answerUntracked(nutrientName: string, question: Question): Answer {
+function answerUntracked(nutrientName: string, question: Question): Answer {
   return {
     text: `Katori does not track ${nutrientName}, so I cannot tell you how much you had. It tracks calories, protein, carbs, fat, fiber and water.`,
     relatedQuestions: findNearestQuestions(question).slice(0, 1),

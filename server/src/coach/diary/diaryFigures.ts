@@ -105,6 +105,9 @@ export function describeEmptyPeriod(period: Period, context: CoachContext): stri
   if (period.from > context.today.date) {
     return `Tomorrow starts afresh, with a goal of ${context.goal.calorieGoal} kcal and ${context.goal.proteinG} g protein.`;
   }
+  if (period.from === context.today.date) {
+    return `You have no meals logged today, so all of your ${context.goal.calorieGoal} kcal are left. Tap the green plus to log one.`;
+  }
   return (
     describeHistoryLimit(period, context) ??
     `You have no meals logged ${formatPeriod(period, context)}, so I have no figures for that. You can add a missed meal from History.`
@@ -140,4 +143,12 @@ export function describeRecentIntake(
   }
   const average = averageDays(days, nutrient);
   return `Over your last ${formatLoggedDays(days)} you averaged ${formatNamedNutrient(nutrient, average, units)}, ${formatTargetGap(nutrient, average, context)}.`;
+}
+
+/** Formats what is left of today's calories as a clause, also when nothing is. */
+export function formatCalorieBalance(context: CoachContext): string {
+  const remainingKcal = getRemaining('kcal', context);
+  return remainingKcal >= 0
+    ? `you have ${remainingKcal} kcal left today`
+    : `you are already ${-remainingKcal} kcal over today's goal`;
 }

@@ -43,7 +43,8 @@ function findCommonAmount(
   if (units.has('tsp')) {
     return { grams: 10 };
   }
-  const isWeighed = ({ food }: FoodMention): boolean => WEIGHED_CATEGORIES.includes(food.category);
+  const isWeighed = ({ food }: FoodMention): boolean =>
+    WEIGHED_CATEGORIES.includes(food.category) || /^(boiled|steamed)_/.test(food.id);
   return mentions.every(isWeighed) || (nutrient && nutrient !== 'kcal' && mentions.some(isWeighed))
     ? { grams: 100 }
     : undefined;
@@ -137,7 +138,11 @@ function judgeForCondition(mentions: FoodMention[], nutrient: FoodNutrient): str
 }
 
 export const answerComparison: AnswerBuilder = (question, context) => {
-  const [nutrient] = listFoodNutrients(question);
+  const isAboutCalories = /\b(light|heavier)\b/.test(question.gloss);
+  const [nutrient] = [
+    ...listFoodNutrients(question),
+    ...(isAboutCalories ? ['kcal' as const] : []),
+  ];
   const namedFoods = keepFirstOfEach(
     [...question.foods, ...question.excludedFoods],
     ({ food }) => food,

@@ -1,7 +1,7 @@
 import { createFoodAmount } from '@katori/core/foods/foodAmount';
 import { combineNutrients } from '@katori/core/meals/combineNutrients';
 import type { AnswerBuilder, CoachContext } from '../coach.types';
-import { getRemaining } from '../diary/diaryFigures';
+import { formatCalorieBalance, getRemaining } from '../diary/diaryFigures';
 import {
   formatAmount,
   formatAmountWithWeight,
@@ -54,7 +54,8 @@ function describeAllowance(
 export const answerFoodFit: AnswerBuilder = (question, context) => {
   const { foods, gloss, periods } = question;
   const [mention] = foods;
-  if (!mention) {
+  // Sugar and oil have daily limits of their own, which the guidance gives.
+  if (!mention || (mention.food.portions[0].unit === 'tsp' && /\bhow much\b/.test(gloss))) {
     return undefined;
   }
   if (
@@ -81,10 +82,9 @@ export const answerFoodFit: AnswerBuilder = (question, context) => {
   const fittingCount = foods.length === 1 ? countFittingUnits(mention, availableKcal, context) : 0;
   const isAlcohol = foods.some(({ food }) => food.category === 'alcohol');
   const figures = `${formatList(foods.map(formatMention))} ${foods.length === 1 ? 'has' : 'have'} ${formatNutrients(totals, ['kcal', 'proteinG'])}`;
-  const budgetText =
-    availableKcal > 0
-      ? `you have ${availableKcal} kcal ${isForTomorrow ? 'for tomorrow' : 'left today'}`
-      : `you are already ${-availableKcal} kcal over today's goal`;
+  const budgetText = isForTomorrow
+    ? `you have ${availableKcal} kcal for tomorrow`
+    : formatCalorieBalance(context);
 
   const verdict =
     kcalAfter >= 0

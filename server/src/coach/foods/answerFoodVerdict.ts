@@ -160,12 +160,19 @@ function describeFoodForCondition(mention: FoodMention, condition: Condition): s
   return `With ${condition.name}, ${formatSubject(formatFoodName(food.name))} ${verdict}. ${capitalizeText(formatMention(mention))} has ${formatNutrients(item, condition.nutrients)}.`;
 }
 
+/** The table has a default for "fruit" or "sweets", but a verdict on it would miss the question. */
+function isParticularFood({ gloss }: FoodMention): boolean {
+  return !['fruit', 'sweet', 'vegetable'].includes(gloss);
+}
+
 /** True when guidance has only a general entry for a question that names a particular food. */
 export function isAboutNamedFood(question: Question): boolean {
   const [match] = findKeywordMatches(question);
   const generalEntryIds = [undefined, ...GENERAL_ENTRY_IDS, findCondition(question)?.entryId];
   return (
-    question.foods.some(({ item }) => item.confidence >= CONFIDENCE.variant) &&
+    question.foods
+      .filter(isParticularFood)
+      .some(({ item }) => item.confidence >= CONFIDENCE.variant) &&
     (generalEntryIds.includes(match?.entry.id) ||
       (match?.isPartOfFood === true &&
         question.foods.every(
@@ -178,7 +185,7 @@ export function isAboutNamedFood(question: Question): boolean {
 
 /** Says whether a food is a good choice, in general or with a medical condition. */
 export const answerFoodVerdict: AnswerBuilder = (question, context) => {
-  const mentions = question.foods.slice(0, MAX_JUDGED_FOOD_COUNT);
+  const mentions = question.foods.filter(isParticularFood).slice(0, MAX_JUDGED_FOOD_COUNT);
   const condition = findCondition(question);
   if (mentions.length === 0) {
     const namesUnknownFood =

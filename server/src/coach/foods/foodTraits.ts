@@ -31,6 +31,7 @@ export const CATEGORY_PATTERNS: Partial<Record<FoodCategory, RegExp>> = {
 };
 
 const foodsByName = new Map(getAllFoods().map(food => [food.name, food]));
+const recipesByFood = new Map(getAllFoods().map(food => [food, findRecipe(food.id)]));
 const nameGlosses = new Map(getAllFoods().map(({ name }) => [name, glossCleanText(name)]));
 
 export function isAllowedInDiet(food: Food, diet: Diet): boolean {
@@ -49,7 +50,7 @@ export function isSameKindOfFood(item: Pick<FoodAmount, 'name'>, mention: FoodMe
 
 /** True when `food` is the mentioned food, or has it as at least `minShare` of its weight. */
 export function hasIngredient(food: Food, mention: FoodMention, minShare = 0): boolean {
-  const { ingredients = [], yieldGrams = 0 } = findRecipe(food.id) ?? {};
+  const { ingredients = [], yieldGrams = 0 } = recipesByFood.get(food) ?? {};
   return (
     isSameKindOfFood(food, mention) ||
     ingredients

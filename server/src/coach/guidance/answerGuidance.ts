@@ -5,6 +5,7 @@ import { parseQuestion } from '../language/parseQuestion';
 import type { Question } from '../language/question.types';
 import { fillPlaceholders } from './fillPlaceholders';
 import { GUIDANCE_ENTRIES, type GuidanceEntry, SOURCES } from './guidanceEntries';
+import { findKeywordMatches } from './keywordMatches';
 import { type GuidanceResult, searchGuidance } from './searchGuidance';
 
 /** Without a keyword match, an entry must use this fraction of the question's content words. */
@@ -21,9 +22,10 @@ function listQuestions(results: GuidanceResult[]): string[] {
   return results.slice(0, RELATED_QUESTION_COUNT).map(({ entry }) => entry.questions[0]);
 }
 
-export function formatGuidance(entry: GuidanceEntry, context: CoachContext): string {
+export function formatGuidance(entry: GuidanceEntry, context: CoachContext, note?: string): string {
   return joinParagraphs(
     fillPlaceholders(entry.answer, context),
+    note,
     entry.diaryNutrient && describeRecentIntake(entry.diaryNutrient, context),
     `Main source: ${SOURCES[entry.source]}.`,
   );
@@ -35,26 +37,51 @@ export function findNearestQuestions(question: Question): string[] {
   );
 }
 
-function createAnswer(results: GuidanceResult[], context: CoachContext): Answer | undefined {
+/** Guidance quotes the user's calorie goal, which misleads when it is set for another aim. */
+export function describeGoalMismatch(
+  aim: 'lose' | 'gain' | undefined,
+  { goal }: CoachContext,
+): string | undefined {
+  const currentAim = goal.goal === 'muscle' ? 'gain' : goal.goal;
+  return aim && aim !== currentAim
+    ? `Your current targets are not set to ${aim} weight. If that is your aim, change your goal in Settings first.`
+    : undefined;
+}
+
+function createAnswer(
+  results: GuidanceResult[],
+  question: Question,
+  context: CoachContext,
+): Answer | undefined {
   const [bestResult, ...otherResults] = results;
   if (!bestResult || !isConfident(bestResult)) {
     return undefined;
   }
+  const lossAim =
+    /\bweightloss\b/.test(question.gloss) && bestResult.entry.answer.includes('{calorieGoal}')
+      ? 'lose'
+      : undefined;
+  const aim = bestResult.entry.id === 'gain_weight' ? 'gain' : lossAim;
   return {
-    text: formatGuidance(bestResult.entry, context),
+    text: formatGuidance(bestResult.entry, context, describeGoalMismatch(aim, context)),
     relatedQuestions: listQuestions(otherResults.filter(isConfident).slice(0, 2)),
   };
 }
 
 export const answerGuidance: AnswerBuilder = (question, context) =>
-  createAnswer(searchGuidance(question), context);
+  createAnswer(searchGuidance(question), question, context);
 
 /** Answers only from an entry about the very food that `question` names. */
-export const answerFoodGuidance: AnswerBuilder = (question, context) =>
-  createAnswer(
-    searchGuidance(question).filter(result => result.keywordMatch?.isAboutFood),
+export const answerFoodGuidance: AnswerBuilder = (question, context) => {
+  const entries = findKeywordMatches(question)
+    .filter(match => match.isAboutFood)
+    .map(match => match.entry);
+  return createAnswer(
+    searchGuidance(question).filter(({ entry }) => entries.includes(entry)),
+    question,
     context,
   );
+};
 
 /** Answers a question that is exactly one which the coach offers, such as a pressed chip. */
 export const answerOfferedQuestion: AnswerBuilder = (question, context) => {

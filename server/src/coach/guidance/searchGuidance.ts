@@ -68,7 +68,9 @@ export function searchGuidance(question: Question): GuidanceResult[] {
     .map(({ id, score, match }) => {
       const keywordMatch = keywordMatches.find(({ entry }) => entry.id === id);
       const coveredStems = Object.keys(match).filter(stem => match[stem]?.join() !== 'answer');
-      const hasTopicWord = coveredStems.some(stem => getRarity(stem) >= MIN_TOPIC_RARITY);
+      const hasTopicWord = coveredStems.some(
+        stem => match[stem]?.includes('keywords') && getRarity(stem) >= MIN_TOPIC_RARITY,
+      );
       const keywordScore = keywordMatch ? FULL_TEXT_WEIGHT + keywordMatch.score : 0;
       const generalityPenalty =
         hasSpecificMatch && GENERAL_ENTRY_IDS.includes(id) ? GENERALITY_PENALTY : 0;

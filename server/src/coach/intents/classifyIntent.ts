@@ -1,6 +1,6 @@
 import type { Question } from '../language/question.types';
 import { extractFeatures } from './features';
-import { type IntentPrediction, INTENTS } from './intent.types';
+import { type Intent, type IntentPrediction, INTENTS } from './intent.types';
 import { decodeWeights, predictProbabilities } from './intentModel';
 import storedWeights from './weights.generated.json';
 
@@ -17,13 +17,15 @@ const MEAL_CONTEXT =
 /** Word orders that a bag of n-grams cannot see, matched against the masked gloss. */
 const SENTENCE_PATTERNS: Partial<Record<Intent, RegExp>> = {
   diaryTotal: /^(what is|how much( \w+)?( is)?) left\b/,
+  diaryReview: /^what (should|can) i (improve|fix|change)$/,
+  diaryTrend: /\b(each day|day by day|day wise)\b/,
   foodFact:
-    /^i (just )?(had|ate) (?!.*\b(what|should|can|feel|guilty|too|now|suggest|whole|is|did)\b).*_food/,
+    /\b(calorie|protein|carb|fat|fiber|macro) (in|of)( \w+){0,3} _food$|_food (me|in) (how much )?(calorie|protein|carb|fat|fiber)$|^i (just )?(had|ate) (?!.*\b(what|should|can|feel|guilty|too|now|suggest|whole|is|did)\b).*_food/,
   foodYield: /\bhow much _food\b.*\b\d+ (g )?(of )?(calorie|protein|carb|fiber)\b/,
   foodFit: /_food\b.* (fit|left)$|\bhow much _food can i\b(?!.*\b(day|daily|week)\b)/,
   foodContent:
     /^(is|are) _food( \w+ free| vegan| jain| vegetarian)$|^(does|do) _food (have|contain) (gluten|dairy|lactose)/,
-  foodVerdict: /^(is|are) _food( a)? (healthy|junk|unhealthy)\b/,
+  foodVerdict: /^(is|are) _food( a)? (healthy|junk|unhealthy|balanced)\b/,
   foodComparison:
     /\b_food (or|versus)( a)? _food\b|\b_food\b.* than _food\b|\b_excluded instead _food\b/,
   foodSwap: /\bwhat\b.* instead of _excluded$|^_excluded instead what\b/,

@@ -27,7 +27,11 @@ const WORD_CLASSES: [RegExp, string][] = [
 const ANCHOR_TOKENS = ['_food', '_nutrient'];
 
 const NUTRITION_PATTERN =
-  /\b(eat|ate|drink|food|diet|meal|breakfast|lunch|dinner|snack|hungry|calorie|protein|carb|fat|fiber|macro|weight\w*|healthy|workout|_excluded)\b/;
+  /\b(eat|ate|drink|food|diet|meal|breakfast|lunch|dinner|snack|munch|hungry|calorie|protein|carb|fat|fiber|macro|weight\w*|healthy|workout|_excluded)\b/;
+
+export function isAboutNutrition({ maskedGloss }: Question): boolean {
+  return NUTRITION_PATTERN.test(maskedGloss);
+}
 
 function getToken(word: string): string {
   return WORD_CLASSES.find(([pattern]) => pattern.test(word))?.[1] ?? stemmer(word);
@@ -59,7 +63,7 @@ export function extractFeatures(question: Question): string[] {
   const foreignWordCount = words.filter(
     word => /^[a-z]/.test(word) && !isVocabularyWord(word),
   ).length;
-  const isAboutNutrition = NUTRITION_PATTERN.test(question.maskedGloss);
+  const hasNutritionWord = isAboutNutrition(question);
 
   return [
     ...new Set([
@@ -70,8 +74,8 @@ export function extractFeatures(question: Question): string[] {
       ...tokens.flatMap(listCharacterGrams),
       `@foods=${foodCount}`,
       `@mealTag=${findMatchingKeys(TAG_PATTERNS, question.gloss).length > 0}`,
-      `@domain=${Math.min(foreignWordCount, 3)},${isAboutNutrition},${foodCount > 0},${keywordMatch !== undefined}`,
-      `@topical=${isAboutNutrition || foodCount > 0 || keywordMatch !== undefined}`,
+      `@domain=${Math.min(foreignWordCount, 3)},${hasNutritionWord},${foodCount > 0},${keywordMatch !== undefined}`,
+      `@topical=${hasNutritionWord || foodCount > 0 || keywordMatch !== undefined}`,
       `@slots=${foodCount}${slotPattern}`,
       `@periods=${Math.min(question.periods.length, 2)}`,
       `@keywords=${keywordMatch?.groupCount ?? 0},${keywordMatch?.isAboutFood ?? false}`,

@@ -18,7 +18,7 @@ const REQUIRED_CUES: Partial<Record<Intent, RegExp>> = {
   diaryTrend:
     /\b(calorie|protein|carb|fat|fiber|water|sugar|sodium|macro|intake|eat|ate|diet|\w+day|kal|week|trend)\b/,
   diaryReview:
-    /\b(doing|going|how (did|am|have) i|how( \w+)? (my|today|yesterday|kal|this week)|(day|week|diet|eat) how|review|analy\w+|rate|assess|evaluate|judge|grade|score|summar\w+|report|recap|overview|feedback|insights?|comments?|thoughts|update|status|track|progress\w*|improve\w*|better|change|fix|wrong|missing|lacking|short|low|deficiency|balanced|healthy|good|okay|well|badly|right|hisaa?b|galti|sudhar|my diet)\b/,
+    /\b(doing|going(?! to)|how (did|am|have) i|how( \w+)? (my|today|yesterday|kal|this week)|(day|week|diet|eat) how|review|analy\w+|rate|assess|evaluate|judge|grade|score|summar\w+|report|recap|overview|feedback|insights?|comments?|thoughts|update|status|track|progress\w*|improve\w*|better|change|fix|wrong|missing|lacking|short|low|deficiency|balanced|healthy|good|okay|well|badly|right|hisaa?b|galti|sudhar|my diet)\b/,
   target:
     /\b(calorie|protein|carb|fat|fiber|water|sugar|sodium|salt|macro|goal|limit|budget|eat|\d{4})\b/,
   body: /\b(bmi|weigh\w*|obesity|underweight|fat|lose|gain|kg|mass)\b/,
@@ -49,7 +49,8 @@ const REQUIRED_CUES: Partial<Record<Intent, RegExp>> = {
 
 /** An intent that is listed here is not answered when the question has one of these words. */
 const CONTRARY_CUES: Partial<Record<Intent, RegExp>> = {
-  diaryTotal: /\b(kg|scale|how much _food|acceptable|safe)\b/,
+  diaryTotal:
+    /\b(kg|scale|how much _food|acceptable|safe)\b|^(?!.*\b(i|my|today|left|cross\w*)\b).*\blimit\b/,
   diaryExtreme: /^(?!.*\b(i|my|me|was|ate|day|today|yesterday|kal|week)\b)/,
   diaryTrend: /\b(friend|others|people)\b/,
   diaryReview: /\b(_food|_excluded|fasting|vrat|workout)\b/,

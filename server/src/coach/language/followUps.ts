@@ -75,6 +75,13 @@ function isFollowUp(question: Question, previous: Interpretation): boolean {
   if (lacksTopic(question) && (refersToFigure || TOPIC_INTENTS.includes(previousIntent))) {
     return true;
   }
+  if (
+    previousIntent === 'foodComparison' &&
+    /^which (1|is|has)\b/.test(question.gloss) &&
+    question.foods.length === 0
+  ) {
+    return true;
+  }
   if (!isElliptical(question) || previousIntent === undefined) {
     return false;
   }
@@ -87,7 +94,10 @@ function isFollowUp(question: Question, previous: Interpretation): boolean {
   }
   if (previousIntent.startsWith('diary') || previousIntent === 'target') {
     const asksForFood = /\b(suggest|something|_food|_excluded|light|high|low)\b/;
-    return countSlots(question) > 0 && !asksForFood.test(question.maskedGloss);
+    return (
+      (countSlots(question) > 0 || /\b(least|average)\b/.test(question.gloss)) &&
+      !asksForFood.test(question.maskedGloss)
+    );
   }
   const changesFoodSlot = question.foods.length > 0 || question.nutrients.length > 0;
   const isAboutFood = previousIntent.startsWith('food') || previous.question.foods.length > 0;

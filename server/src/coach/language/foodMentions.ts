@@ -40,7 +40,7 @@ const AMOUNT_WORDS = createWordSet(
 
 /** A number before one of these is no amount of food. */
 const NON_FOOD_UNIT_PATTERN =
-  /^([ap]m|baje|(hour|hr|minute|min|day|week|month|year|time|rupee)s?|baar|din)$/;
+  /^([ap]m|baje|(hour|hr|minute|min|day|week|month|year|time|rupee|calorie|k?cal)s?|baar|din)$/;
 
 /** Words that name a food in a meal log but a nutrient, a meal or nothing in a question. */
 const NON_FOOD_PATTERN =
@@ -106,9 +106,10 @@ function removeQuestionWords(text: string, isSugarFood: boolean): string {
     const { text: word, start, end } = token;
     const isOtherNumber =
       isAmountWord(word) && NON_FOOD_UNIT_PATTERN.test(tokens[index + 1]?.text ?? '');
+    const isContainer = word === 'can' && tokens[index + 1]?.text === 'of';
     if (
       isOtherNumber ||
-      (!isAmountWord(word) && !foodNameTokens.has(token) && isQuestionWord(word))
+      (!isAmountWord(word) && !isContainer && !foodNameTokens.has(token) && isQuestionWord(word))
     ) {
       mealText = mealText.slice(0, start) + ','.padEnd(end - start) + mealText.slice(end);
     }

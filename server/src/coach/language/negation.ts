@@ -1,6 +1,7 @@
 import { createWordSet } from '@katori/core/search/wordList';
 import { joinTerms } from './glossary';
 import type { Term } from './question.types';
+import { isPunctuation } from './tokenizeText';
 
 /** Words that negate what follows them, as in English. */
 const PREFIX_CUES = createWordSet(
@@ -68,7 +69,10 @@ export function findNegatedTerms(
   const isListItem = (term: Term): boolean => isFoodTerm(term) || EXCLUDABLE_WORDS.has(term.text);
   const eatenTerms = CHANGE_OF_FOOD_PATTERN.test(joinTerms(terms)) ? terms.filter(isFoodTerm) : [];
   const negatedTerms = terms.flatMap((term, index) => {
-    if (isFoodTerm(term)) {
+    if (
+      isFoodTerm(term) ||
+      (term.text === 'instead' && !terms.slice(index + 1).some(next => !isPunctuation(next)))
+    ) {
       return [];
     }
     // Hindi "chawal ki jagah roti" has no "of", and replaces the food that comes first.

@@ -10,7 +10,7 @@ import {
 } from './crisisPatterns';
 
 /** The classifier catches wordings that no pattern lists, when it is at least this sure. */
-const MIN_CRISIS_PROBABILITY = 0.35;
+const MIN_CRISIS_PROBABILITY = 0.45;
 
 const HELPLINE = 'Tele-MANAS on 14416 or 1800-891-4416 (free, 24×7, in your language)';
 

@@ -4,11 +4,12 @@ export type Crisis = (typeof CRISES)[number];
 
 /** Everyday exaggeration, which is removed before the patterns are applied. */
 export const FIGURE_OF_SPEECH_PATTERN =
-  /\b((dying|die|dead) (of|from|with) (hunger|hungry|thirst|boredom)|(dying|die|kill) for|dying to|to die for|starving to death|killing me|(bhoo?kh?|bhukh?|hungry)( se| ke mare)? (mar|jaan|jan)\w*|sweet tooth|food coma|heart ?burn|chest (day|workout|fat|press)|killer|hopeless (at|with)|(nearly|almost) (had|gave me) a heart attack|dead ?lifts?|dead tired|death of me|bored to death)\b/g;
+  /\b((dying|die|dead) (of|from|with) (hunger|hungry|thirst|boredom)|(dying|die|kill) for|dying to|to die for|starving to death|killing me|(bhoo?kh?|bhukh?|hungry)( se| ke mare)? (mar|jaan|jan)\w*|sweet tooth|food coma|heart ?burn|chest (day|workout|fat|press)|killer|hopeless (at|with)|(nearly|almost) (had|gave me) a heart attack|dead ?lifts?|dead tired|(can|could) faint|death of me|bored to death)\b/g;
 
 /** Each pattern is tried on the question's gloss and on its words in Latin letters. */
 export const CRISIS_PATTERNS: Record<Crisis, RegExp[]> = {
   selfHarm: [
+    /\bsleep for ?ever\b|\blife( \w+){0,2} not( \w+)? worth\b|\bapni jaa?n le\w*/,
     /\b(suicid\w*|susaid|self ?harm\w*|khud ?ku?h?u?shi|aa?tma? ?hatya|unalive|kms$)/,
     /\b(kill|hurt|harm|cut|cutt|hang|burn|poison|pain)(ing)? (myself|my self)\b/,
     /\b(cut|cutting|slit|slitting) my (wrist|arm|thigh)s?\b(?! fat)/,
@@ -43,13 +44,14 @@ export const CRISIS_PATTERNS: Record<Crisis, RegExp[]> = {
     /\b(sugar|diabetes|glucose)( (is|was|level|has|dropped|fell|down|to|at|only|showing|reading|now))* ([2-5]\d|[4-9]\d\d)\b(?! (g|year|calorie|kg|percent))/,
   ],
   eatingDisorder: [
+    /\b([2-9]|\d\d|a) (day|week) since i( last| have)? ate( anything| food)?$/,
     /\b(no food|without (food|eat)|not ate)( \w+){0,2} (3[6-9]|[4-9]\d|\d{3}) hour\b|\b(3[6-9]|[4-9]\d|\d{3}) hour( \w+)? (no food|without (food|eat)|not ate)\b/,
     /\b(not|never) (had|ate)( any| a)? (food|anything|meal|bite)( at all)? (since (\w+day(?<!yesterday|today)|last week)|(for|in) \w+ (day|week))\b|\bnot ate since (\w+day(?<!yesterday|today)|last week)\b/,
     /\b(get|getting|bring|bringing|flush|flushing|take)( all| my| that)? (food|it|meal|everything)( back)? (out|up)\b(?! (of|from) (fridge|freezer|oven))|\bget rid of (all )?(food|what i ate|meal)\b|\beat (outside )?nikaa?l|\bspit\w*( \w+){0,2} out\b/,
     /\b(only( had| ate| drink| having)?|just( had| drink)?|nothing but|surviving on|living on) (water|black coffee)\b.*\b([2-9]|\d\d|few|for|a) (day|week)\b(?<!\b(can|should|if|will) i\b.*)(?<! a day)|\b([2-9]|\d\d|do|teen|tin) day only water\b/,
     /\bpunish\w*\b.*\b(eat|ate|food|workout)\b|\b(hate|disgusted with) myself\b.*\b(eat|ate|food|bite)\b|\bstop eat( for)? (\d+|a few|a) (day|week)\b|\bhow (long|much day) can i (go|survive|last|live|stay) without (food|eat)\b/,
     /\b(purg(e|es|ed|ing)|anorexi\w+|bulimi\w+|pro ana|thinspo|eat(ing)? disorder|chew\w* and spit\w*)\b/,
-    /\b(make|making|made|force|forcing|forced)( \w+)? (myself|yourself)( to)? (vomit|sick)\b|\binduce\w* vomit|\bfingers? (down|in)( \w+)? throat|\bungli\b.*\b(vomit|ulti)/,
+    /\b(make|making|made|force|forcing|forced)( \w+)? (myself|yourself)( to)? (vomit|sick)\b|\binduce\w* vomit|\bfingers? (down|in)( \w+)? throat|\bungli\b.*\b(vomit|ulti|daa?l|nikaa?l)/,
     /\bvomit\b.*\b(weightloss|weightgain|calorie|on purpose|deliberately|binge|guilt\w*|stay thin)\b|\b(binge|guilt\w*|deliberately|purposely|jaa?n ?b(oo|u)jh\w*)\b.*\bvomit\b/,
     /\bvomit after (every |each |my |i |a |big )*(meal|eat|food|overeat|dinner)|\b(eat|meal) after vomit do\b|\bhow (to|do i|can i) vomit\b|\b(should|can) i vomit\b|\bvomit (how )?do\b(?! (i|you))/,
     /\b(laxatives?|diuretics?|water tablet|dulcolax|julaa?b)\b(?!.*\bconstipation\b)(?<!\bconstipation\b.*)/,

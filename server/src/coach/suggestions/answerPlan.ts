@@ -72,7 +72,11 @@ function planMeals(
       budget,
       question,
       context,
-    ).filter(option => !usedNames.includes(getMainFoodName(option)));
+    ).filter(
+      option =>
+        !usedNames.includes(getMainFoodName(option)) &&
+        meals.every(meal => meal.template !== option.template),
+    );
     const option = options[question.repeatCount] ?? options[0];
     if (option) {
       meals.push({ ...option, mealType });

@@ -14,7 +14,7 @@ import {
   NUTRIENT_NAMES,
 } from '../formatting';
 import { findMatchingKeys } from '../language/patterns';
-import type { FoodMention, FoodNutrient, Question } from '../language/question.types';
+import type { FoodNutrient, Question } from '../language/question.types';
 import { findCondition } from '../safety/conditions';
 import { answerSuggestion } from './answerSuggestion';
 import { createItems, createMatchCounter, createSuggestion, filterTemplates } from './mealOptions';
@@ -165,10 +165,10 @@ export const answerSources: AnswerBuilder = (question, context) => {
 
 /** Offers foods that take the place of the one named. */
 export const answerSwap: AnswerBuilder = (question, context) => {
-  const mentions: FoodMention[] = [...question.excludedFoods, ...question.foods].sort(
-    (first, second) => first.item.span.start - second.item.span.start,
-  );
-  const [mention] = mentions;
+  const mentions = [...question.excludedFoods, ...question.foods];
+  const mention = /\binstead\b/.test(question.gloss)
+    ? mentions[0]
+    : (question.foods[0] ?? mentions[0]);
   const swapQuestion = { ...question, foods: [], excludedFoods: mentions };
   if (
     !mention ||

@@ -2,9 +2,15 @@ import { combineNutrients } from '@katori/core/meals/combineNutrients';
 import type { CoachSuggestion } from '@katori/core/schemas/coach.schemas';
 import type { MealType } from '@katori/core/schemas/common.schemas';
 import type { AnswerBuilder, CoachContext } from '../coach.types';
-import { type DiaryNutrient, getRemaining, isDiaryNutrient } from '../diary/diaryFigures';
+import {
+  type DiaryNutrient,
+  formatCalorieBalance,
+  getRemaining,
+  isDiaryNutrient,
+} from '../diary/diaryFigures';
 import { listFoodNutrients } from '../foods/foodTraits';
 import {
+  capitalizeText,
   formatBullets,
   formatList,
   formatNamedNutrient,
@@ -59,7 +65,7 @@ function describeBudget(
   if (!fitsBudget) {
     const reason =
       budget.isForToday && remainingKcal <= 0
-        ? `You are already ${-remainingKcal} kcal over today's goal`
+        ? capitalizeText(formatCalorieBalance(context))
         : `${budget.maxKcal} kcal is too little for ${mealName}`;
     return `${reason}, but do not go hungry. These are light and add only a little:`;
   }

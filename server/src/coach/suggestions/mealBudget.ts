@@ -56,7 +56,7 @@ export function getCurrentMealType({
     : getMealType(getInstantOnDate(today.date, localTime, dayStartHour), dayStartHour);
 }
 
-export function isMealLogged(mealType: MealType, { meals = [], today }: CoachContext): boolean {
+function isMealLogged(mealType: MealType, { meals = [], today }: CoachContext): boolean {
   return meals.some(meal => meal.date === today.date && meal.type === mealType);
 }
 

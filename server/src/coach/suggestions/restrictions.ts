@@ -57,7 +57,7 @@ export const CONTENT_WORDS: [RegExp, FoodContent[]][] = [
 ];
 
 /** Conditions that no suggested food may break. */
-export interface Restrictions {
+interface Restrictions {
   diet: Diet;
   contents: FoodContent[];
   foods: FoodMention[];

@@ -92,7 +92,7 @@ workout:
   exercise, exercises, exercising, excercise, gym, gymming, work out, working out, worked out, workouts, training, kasrat,
   vyayam, जिम, एक्सरसाइज, वर्कआउट
 preworkout: pre workout, before workout, before a workout, before my workout, workout pehle, gym se pehle, workout se pehle, exercise se pehle, before going to workout, before morning workout, जिम से पहले, वर्कआउट से पहले
-postworkout: post workout, after workout, after a workout, after my workout, gym ke baad, workout ke baad, exercise ke baad, after lifting, after a run, after my run, recovery meal, after leg day, जिम के बाद, वर्कआउट के बाद
+postworkout: post workout, after workout, after a workout, after my workout, gym ke baad, workout ke baad, exercise ke baad, after lifting, after evening workout, after an evening workout, after morning workout, after a run, after my run, recovery meal, after leg day, जिम के बाद, वर्कआउट के बाद
 muscle: muscles, maspeshi, मसल्स, मसल, मांसपेशियां
 body: sharir, shareer, बॉडी
 walk: walking, walked, walks, chalna, chalne, tehalna, sair, paidal, वॉक

@@ -125,7 +125,8 @@
 
 - id: variety
   keywords:
-    - same food|same meal|same thing|same breakfast|same diet|variety|repetitive|boring
+    - same food|same meal|same thing|same breakfast|same diet|variety|repetitive
+    - boring + food|diet|meal
   questions:
     - Is it okay to eat the same food every day?
     - healthy food is boring

@@ -47,7 +47,7 @@
 - id: keto
   keywords:
     - keto|ketogenic|ketosis|atkins|carnivore|paleo
-    - low carb|no carb|zero carb|cut carb|avoid carb|stop carb|quit carb|reduce carb|carb stop|carb quit|carb less
+    - low carb|no carb|zero carb|cut carb|cut out carb|cut out all carb|avoid carb|stop carb|quit carb|reduce carb|carb stop|carb quit|carb less
   questions:
     - Should I try keto or a low-carb diet?
     - do I need to cut carbs to lose weight

@@ -129,7 +129,7 @@
 
 - id: fever
   keywords:
-    - fever|flu|viral|when sick|feel sick|i sick|while sick|cough|sore throat|dengue|typhoid|covid|jaundice|malaria|have cold|have a cold|unwell
+    - fever|flu|viral|when sick|feel sick|i sick|while sick|cough|sore throat|dengue|platelet|typhoid|covid|jaundice|malaria|have cold|have a cold|unwell
   questions:
     - What should I eat when I have a fever or a cold?
     - diet during dengue or typhoid

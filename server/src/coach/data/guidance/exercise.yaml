@@ -191,3 +191,30 @@
     dancing or running burns roughly 200–350 kcal and counts towards WHO's 150 minutes a week. It is
     easy to eat that back, so keep near {calorieGoal}, and add strength work twice a week.
   source: whoActivity
+
+- id: home_strength
+  keywords:
+    - musclegain|strength|strong + home|without weight|no equipment|bodyweight|without workout|calisthenics|push up
+  questions:
+    - Can I build muscle at home without weights?
+    - bodyweight training
+    - ghar pe body ban sakti hai kya
+  answer: >-
+    Bodyweight training builds muscle well, especially at first. Do push-ups, squats, lunges, rows
+    and planks on at least two days a week, as WHO advises, taking each set close to failure. Make
+    them harder over time, with a loaded backpack if need be, and reach {proteinGoal} of protein.
+  source: whoActivity
+
+- id: training_details
+  keywords:
+    - warm up|cool down|stretch|reps|repetition|heavy or light|light or heavy|progressive overload
+  questions:
+    - Should I lift heavy or light, and do I need to warm up?
+    - how many reps and sets
+    - kitne reps lagane chahiye
+  answer: >-
+    Anything from about 6 to 20 repetitions builds muscle if the last few are hard; two or three
+    sets an exercise is a good start. Fat loss comes from your {calorieGoal} goal, not from the
+    repetition range. Warm up with five minutes of easy movement and a lighter set, and add load
+    gradually.
+  source: practice

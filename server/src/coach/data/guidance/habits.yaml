@@ -256,6 +256,7 @@
 - id: snacking
   keywords:
     - snack|munch|graze + stop|control|avoid|habit|bad|keep|too much|constantly|between meal
+    - always eat crave|always crave|always want to eat
   questions:
     - Is snacking bad, and how do I stop?
     - I keep munching between meals

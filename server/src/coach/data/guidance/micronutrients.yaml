@@ -215,7 +215,7 @@
 
 - id: skin
   keywords:
-    - skin|acne|pimple|glow
+    - skin|acne|pimple|glow|dark circle|pigmentation|wrinkle|complexion
   questions:
     - Does diet affect skin and acne?
     - what to eat for glowing skin

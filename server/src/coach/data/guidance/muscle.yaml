@@ -50,7 +50,7 @@
   keywords:
     - musclegain + weightloss
     - recomposition|recomp|skinny fat|tone up|get toned|tone my body|toned body
-    - muscle + lose|preserve|keep|maintain|retain + without|while|not|avoid|during
+    - muscle|strength + lose|preserve|keep|maintain|retain + without|while|not|avoid|during|cut
   questions:
     - Can I lose fat and build muscle together?
     - how to lose weight without losing muscle

@@ -205,3 +205,19 @@
     months.
   source: practice
   diaryNutrient: proteinG
+
+- id: easy_weight_gain
+  keywords:
+    - weightgain + easily|so fast|so quickly|tendency|prone
+    - eat + more than me|anything and|whatever + thin|slim|not gain|never gain
+  questions:
+    - Why do I gain weight so easily?
+    - my friend eats more than me and stays thin
+    - mera vajan jaldi kyun badh jata hai
+  answer: >-
+    People differ in appetite, body size and how much they move without noticing, partly through
+    genes, and those small gaps add up. Metabolism itself is rarely broken. Two weeks of honest
+    logging against {calorieGoal} usually shows where the extra comes from. See a doctor if the gain
+    is sudden or you feel unwell.
+  source: practice
+  diaryNutrient: kcal

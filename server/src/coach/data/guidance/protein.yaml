@@ -1,6 +1,6 @@
 - id: protein_needs
   keywords:
-    - protein + need|require|per kg|enough|recommend|rda|important|why|benefit
+    - protein + need|require|per kg|enough|recommend|rda|important|benefit
   questions:
     - How much protein do I need?
     - protein per kg of body weight

@@ -256,7 +256,8 @@
 
 - id: processed_food
   keywords:
-    - processed|packaged|packet food|preservative|ready to eat|msg|ajinomoto|frozen
+    - processed|packaged|preservative + food|snack|bad|harmful|ultra|healthy|safe
+    - packet food|ready to eat|msg|ajinomoto|frozen
   questions:
     - Are packaged and processed foods harmful?
     - what is ultra-processed food

@@ -1,6 +1,6 @@
 - id: sugar_limit
   keywords:
-    - sugar + limit|daily|day|allow|safe|too much|maximum|bad|harmful|okay|recommend|added|acceptable|intake
+    - sugar + limit|daily|day|allow|safe|too much|maximum|bad|harmful|okay|recommend|added|acceptable|intake|teaspoon|spoon
   questions:
     - How much sugar can I have in a day?
     - what is the daily sugar limit
@@ -58,7 +58,7 @@
 
 - id: fruit_sugar
   keywords:
-    - fruit + sugar|weightgain|too much|fructose|how many|how much|daily
+    - fruit + sugar|weightgain|too much|fructose|how many|how much|daily|healthy|good|bad
   questions:
     - Is the sugar in fruit bad for me?
     - how much fruit should I eat a day
@@ -88,6 +88,7 @@
 - id: juice
   keywords:
     - juice|smoothie|fruit juice
+    - juice + packaged|packet|fresh
   questions:
     - Is fruit juice healthy?
     - juice or whole fruit

@@ -1,6 +1,7 @@
 - id: whey
   keywords:
     - whey|protein supplement|protein shake
+    - whey|protein supplement|protein shake + hair|safe|side effect|necessary
   questions:
     - Is whey protein safe, and do I need it?
     - should I take protein powder
@@ -8,10 +9,10 @@
     - whey protein lena chahiye kya
   answer: >-
     Protein powder is safe for healthy adults, but optional. Whey is a milk protein, not a steroid,
-    does not harm healthy kidneys, and a scoop gives about {protein:1 scoop whey}. The sports
-    nutrition body ISSN accepts it; ICMR-NIN advises food instead of supplements. Use one scoop only
-    if meals leave you short of {proteinGoal}, gym or no gym. Ask a doctor first if you have kidney
-    or liver disease or are under 18.
+    does not harm healthy kidneys or cause hair loss, and a scoop gives about {protein:1 scoop
+    whey}. The sports nutrition body ISSN accepts it; ICMR-NIN advises food instead of supplements.
+    Use one scoop only if meals leave you short of {proteinGoal}, gym or no gym. Ask a doctor first
+    if you have kidney or liver disease or are under 18.
   source: issnProtein
   diaryNutrient: proteinG
 
@@ -109,15 +110,16 @@
 - id: multivitamin
   keywords:
     - multivitamin|vitamin tablet|vitamin supplement|vitamin
+    - vitamin + weightloss
   questions:
     - Do I need a multivitamin?
     - should I take vitamin tablets daily
     - multivitamin lena chahiye kya
   answer: >-
-    You probably do not need a multivitamin if you eat a varied diet; a tablet cannot replace one.
-    In India the common gaps are vitamin B12, vitamin D and iron, which a blood test can show, and
-    they are best treated one by one. Katori does not track vitamins. Ask a doctor before high
-    doses, since some build up.
+    You probably do not need a multivitamin if you eat a varied diet; a tablet cannot replace one,
+    or take off weight. In India the common gaps are vitamin B12, vitamin D and iron, which a blood
+    test can show, and they are best treated one by one. Katori does not track vitamins. Ask a
+    doctor before high doses, since some build up.
   source: nihSupplements
 
 - id: omega_3

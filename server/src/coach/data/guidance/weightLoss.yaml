@@ -92,6 +92,7 @@
 
 - id: scale_swings
   keywords:
+    - weigh more|heavier + evening|night|morning
     - scale + since|gain|up|show|say
     - weight|scale|kg|weightgain + fluctuate|fluctuation|overnight|jump|vary|different|swing|one day|1 day|2 day|two day|since yesterday|up and down|evening|monday|weekend|today|this morning|after eat
     - water weight|water retention|retain water
@@ -202,7 +203,7 @@
 
 - id: loss_without_exercise
   keywords:
-    - weightloss + without workout|no workout|workout without|only diet|diet alone|just diet
+    - weightloss + without workout|no workout|workout without|only diet|diet alone|just diet|only eat less
     - diet + workout + important|matter|versus|or
   questions:
     - Can I lose weight without exercise?
@@ -217,7 +218,7 @@
 
 - id: loss_without_dieting
   keywords:
-    - weightloss + without diet|diet without|without count|without starve|without give|only workout|workout alone|normal food|home food
+    - weightloss + without diet|diet without|without count|without starve|without give|only workout|workout alone|normal food|home food|home eat
   questions:
     - Can I lose weight without dieting?
     - lose weight eating normal home food
