@@ -40,7 +40,7 @@ import { registerSpeechRoutes } from './speech/speech.routes';
 import type { Models } from './startModels';
 
 /** The time allowed to receive a request, including a photo on a slow mobile connection. */
-const REQUEST_TIMEOUT_MS = 60_000;
+const REQUEST_TIMEOUT_MS = 180_000;
 
 interface ServerDependencies {
   config: Config;

@@ -8,6 +8,7 @@ import { favouriteSchema, userFoodSchema } from './userFood.schemas';
 
 export const PROFILE_ROW_ID = 'profile';
 export const MAX_PUSH_ROW_COUNT = 200;
+export const MAX_PULL_ROW_COUNT = 1000;
 
 function createRowSchema<Name extends string, Data extends z.ZodType>(
   collection: Name,
@@ -46,11 +47,14 @@ export const syncRequestSchema = z.object({
   cursor: z.int().min(0).default(0),
   /** Each row is validated separately against `syncRowSchema`, so an invalid row blocks no other. */
   rows: z.array(z.unknown()).max(MAX_PUSH_ROW_COUNT).default([]),
+  /** The most rows to pull. A phone on a slow connection asks for fewer. */
+  pageSize: z.int().min(1).max(MAX_PULL_ROW_COUNT).default(MAX_PULL_ROW_COUNT),
 });
 
 export interface SyncRequest {
   cursor: number;
   rows: SyncRow[];
+  pageSize?: number;
 }
 
 const pushResultSchema = z.discriminatedUnion('status', [

@@ -11,7 +11,6 @@ import { compilePlainSerializer } from '../http/validation';
 import type { DiaryRepository } from './DiaryRepository';
 import { pushRows } from './pushRows';
 
-const PULL_PAGE_SIZE = 1000;
 /** Holds a full push of the largest valid meals. */
 const MAX_BODY_BYTES = 8 * 1024 * 1024;
 
@@ -56,12 +55,12 @@ export function registerSyncRoutes(app: App, { diary, onMealsChanged }: SyncDepe
         });
       }
 
-      const page = await diary.findChangedRows(accountId, body.cursor, PULL_PAGE_SIZE);
+      const page = await diary.findChangedRows(accountId, body.cursor, body.pageSize);
       return {
         results,
         rows: page.map(stored => stored.row),
         cursor: page.at(-1)?.version ?? body.cursor,
-        hasMore: page.length === PULL_PAGE_SIZE,
+        hasMore: page.length === body.pageSize,
       };
     },
   );

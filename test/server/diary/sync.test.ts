@@ -143,6 +143,12 @@ describe('pull', () => {
     expect([secondPage.rows.length, secondPage.hasMore]).toEqual([200, false]);
   });
 
+  test('returns a smaller page on request', async () => {
+    const rows = [buildWaterRow(), buildWaterRow(), buildWaterRow()];
+    const { body } = await user.post('/sync', { rows, pageSize: 2 });
+    expect(body).toMatchObject({ rows: rows.slice(0, 2), hasMore: true });
+  });
+
   test('does not skip a write that started first and commits last', async () => {
     await server.queryRows(`
       create function delay_commit() returns trigger language plpgsql
