@@ -35,8 +35,16 @@ function listAlternatives(
   options: ItemOptions,
 ): FoodAmount[] {
   const variants = Object.values(food.variantIds).map(getFood);
-  const similarFoods = findSimilarFoods(words, options.index).slice(0, MAX_ALTERNATIVE_COUNT + 1);
-  return [...new Set([...variants, ...similarFoods])]
+  const similarFoods = findSimilarFoods(
+    food.category === 'user' ? words.slice(-1) : words,
+    options.index,
+  ).slice(0, MAX_ALTERNATIVE_COUNT + 1);
+  const namesakes = options.index.namesByWord.get(words.at(-1) ?? '') ?? [];
+  const userFoods = namesakes
+    .map(name => name.food)
+    .filter(({ category }) => category === 'user')
+    .slice(0, 2);
+  return [...new Set([...userFoods, ...variants, ...similarFoods])]
     .filter(alternative => alternative !== food)
     .map(alternative => measureFood(alternative, amount, options.portionSizes).foodAmount)
     .filter(foodAmount => !findAmountProblem(foodAmount))

@@ -100,7 +100,7 @@ function isNamePart(clause: Term[], position: number): boolean {
   if (
     previous?.kind === 'amount' &&
     hasExplicitCount(previous.amount) &&
-    (!next || next.kind === 'amount')
+    (!next || (next.kind === 'amount' && next.amount.count !== undefined))
   ) {
     return clause[position - 2]?.kind !== 'food';
   }

@@ -3,7 +3,6 @@ import {
   type FoodIndex,
   type FoodName,
   getNameKey,
-  getNameWords,
   LINKING_WORDS,
 } from '../search/foodIndex';
 import { matchWord, SPELLING_VARIANT_COST, type WordMatches } from '../search/matchWord';

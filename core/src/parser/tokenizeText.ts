@@ -4,7 +4,7 @@ import { splitWords } from '../search/normalizeText';
 import type { Token } from './term.types';
 import { WORDS_BY_EMOJI } from './vocabulary/emoji';
 
-const LETTER = String.raw`a-z\u00ad\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u0963\u0970-\u1fff\u200c\u200d\u3041-\ud7ff\uff21-\uff5a`;
+const LETTER = String.raw`a-z\u00ad\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u0963\u0970-\u1fff\u200c-\u200d\u3041-\ud7ff\uff21-\uff5a`;
 const VULGAR_FRACTION = '[¼-¾⅐-⅞]';
 
 /** Clock times, dates, ordinals, prices, percentages and inches. */

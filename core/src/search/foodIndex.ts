@@ -121,18 +121,29 @@ function mergeMaps<Value>(
   return merged;
 }
 
+/** Lets "Amul protein lassi 200 ml" be called "protein lassi", unless the table has that name. */
+function addShortNames(food: Food, table: FoodIndex): Food {
+  const words = splitWords(food.name.replace(/\(.*|\s\d.*/, ''));
+  const aliases = words
+    .slice(0, -1)
+    .map((_, start) => words.slice(start))
+    .filter(aliasWords => !table.namesByKey.has(getNameKey(getNameWords(aliasWords))))
+    .map(aliasWords => aliasWords.join(' '));
+  return { ...food, aliases };
+}
+
 let tableIndex: FoodIndex | undefined;
 
 /** Returns the index of the food table, which is built on first use, extended with `userFoods`. */
 export function getFoodIndex(userFoods: readonly Food[] = []): FoodIndex {
-  tableIndex ??= createIndex(getAllFoods());
+  const table = (tableIndex ??= createIndex(getAllFoods()));
   if (userFoods.length === 0) {
-    return tableIndex;
+    return table;
   }
-  const userIndex = createIndex(userFoods);
+  const userIndex = createIndex(userFoods.map(food => addShortNames(food, table)));
   return {
-    namesByWord: mergeMaps(userIndex.namesByWord, tableIndex.namesByWord),
-    namesByKey: mergeMaps(userIndex.namesByKey, tableIndex.namesByKey),
-    wordsByInitial: mergeMaps(userIndex.wordsByInitial, tableIndex.wordsByInitial),
+    namesByWord: mergeMaps(userIndex.namesByWord, table.namesByWord),
+    namesByKey: mergeMaps(userIndex.namesByKey, table.namesByKey),
+    wordsByInitial: mergeMaps(userIndex.wordsByInitial, table.wordsByInitial),
   };
 }

@@ -87,14 +87,12 @@ export class MoonshineModel {
   ) {}
 
   static async load(modelDirectory: string): Promise<MoonshineModel> {
-    const [encoder, decoder, tokenizer] = await Promise.all([
-      InferenceSession.create(path.join(modelDirectory, 'encoder_model.ort'), SESSION_OPTIONS),
-      InferenceSession.create(
-        path.join(modelDirectory, 'decoder_model_merged.ort'),
-        SESSION_OPTIONS,
-      ),
-      readFile(path.join(modelDirectory, 'tokenizer.bin')),
-    ]);
+    const createSession = (fileName: string): Promise<InferenceSession> =>
+      InferenceSession.create(path.join(modelDirectory, fileName), SESSION_OPTIONS);
+    // Loading the two at once raises the process's peak memory.
+    const encoder = await createSession('encoder_model.ort');
+    const decoder = await createSession('decoder_model_merged.ort');
+    const tokenizer = await readFile(path.join(modelDirectory, 'tokenizer.bin'));
     return new MoonshineModel(encoder, decoder, readTokens(tokenizer));
   }
 

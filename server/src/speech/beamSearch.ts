@@ -155,7 +155,7 @@ export async function searchBeams(samples: Float32Array, decoder: Decoder): Prom
   }
 
   return (finished.length > 0 ? finished : beam).map(({ text, cost, score, bias, isGreedy }) => {
-    const { englishBonus, wordCosts } = finishWord(bias, lexicon);
-    return { text, cost, score, englishBonus, wordCosts, isUnbiased: isGreedy };
+    const { nonEnglishBonus, wordCosts } = finishWord(bias, lexicon);
+    return { text, cost, score, nonEnglishBonus, wordCosts, isUnbiased: isGreedy };
   });
 }

@@ -61,6 +61,10 @@ function mixChannels(channels: Float32Array[]): Float32Array {
 }
 
 async function resampleAudio(samples: Float32Array, sampleRate: number): Promise<Float32Array> {
+  // The app records at SAMPLE_RATE, and creating a resampler compiles a WebAssembly module.
+  if (sampleRate === SAMPLE_RATE) {
+    return samples;
+  }
   const resampler = await libsamplerate.create(1, sampleRate, SAMPLE_RATE, {
     converterType: libsamplerate.ConverterType.SRC_SINC_FASTEST,
   });

@@ -32,8 +32,8 @@ export interface BiasState {
   /** The negative log probability that the model gave to each finished word. */
   wordCosts: number[];
   finishedBonus: number;
-  /** The part of `finishedBonus` that English words earned. */
-  englishBonus: number;
+  /** The part of `finishedBonus` that non-English words earned. */
+  nonEnglishBonus: number;
   followsAmount: boolean;
   word: UnfinishedWord;
 }
@@ -46,7 +46,7 @@ export function createBiasState(lexicon: LexiconNode): BiasState {
   return {
     wordCosts: [],
     finishedBonus: 0,
-    englishBonus: 0,
+    nonEnglishBonus: 0,
     followsAmount: true,
     word: startWord(lexicon),
   };
@@ -84,7 +84,7 @@ export function finishWord(state: BiasState, lexicon: LexiconNode): BiasState {
   return {
     wordCosts: [...state.wordCosts, word.cost],
     finishedBonus: state.finishedBonus + bonus,
-    englishBonus: state.englishBonus + (entry?.isEnglish ? bonus : 0),
+    nonEnglishBonus: state.nonEnglishBonus + (entry?.isEnglish ? 0 : bonus),
     followsAmount: entry !== undefined && !entry.isName,
     word: startWord(lexicon, entry?.successors),
   };

@@ -20,8 +20,8 @@ export interface Transcript {
   cost: number;
   /** The lexicon's bonus less `cost`. */
   score: number;
-  /** The part of `score` that is a bonus for English words. */
-  englishBonus: number;
+  /** The part of `score` that is a bonus for non-English words. */
+  nonEnglishBonus: number;
   /** The negative log probability that the model gave to each word. */
   wordCosts: number[];
   isUnbiased: boolean;

@@ -37,7 +37,8 @@ export async function createTaskHandler(options: {
     return {
       transcript: candidatesBySegment
         .map(candidates => correctTranscript(candidates, tries))
-        .join(' '),
+        .join(' ')
+        .trim(),
       unbiasedTranscript: unbiasedCandidates.map(({ text }) => text).join(' '),
     };
   };

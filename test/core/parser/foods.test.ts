@@ -56,6 +56,8 @@ describe('dishes and lists', () => {
     ['1 plate idli sambar', ['1 plate idli_sambar']],
     ['4 idli sambar', ['4 piece idli', '1 katori sambar']],
     ['2 aloo and 1 gobi paratha', ['2 piece aloo_paratha', '1 piece gobi_paratha']],
+    ['gobhi ke teen parathe', ['3 piece gobi_paratha']],
+    ['2 roti and a half bowl of dal', ['2 piece roti', '0.5 bowl dal']],
     ['omelette of 3 eggs', ['3 piece omelette']],
   ])('"%s" gives %j', (text, expected) => {
     expect(describeItems(text)).toEqual(expected);
@@ -63,6 +65,9 @@ describe('dishes and lists', () => {
 
   test.each([
     ['roti bhindi salad', ['roti', 'bhindi_masala', 'salad']],
+    ['roti dal sabzi', ['roti', 'dal', 'mixed_veg']],
+    ['pav bhaji with 4 pav', ['bhaji_for_pav', 'pav']],
+    ['sabzi (bhindi)', ['bhindi_masala']],
     ['khichdi with ghee', ['khichdi', 'ghee']],
     ['tea with milk and sugar', ['chai']],
     ['tea with 2 tsp sugar', ['chai_without_sugar', 'sugar']],
@@ -153,6 +158,13 @@ describe('unknown words', () => {
     expect(item.confidence).toBeLessThan(0.5);
   });
 
+  test.each(['aloo tikka', 'kaju biryani', 'paneer tikka kebab'])(
+    '"%s" never resembles a meat dish',
+    text => {
+      expect(getFood(parseOnlyItem(text).foodId).diet).toBe('veg');
+    },
+  );
+
   test('an unknown food is reported as typed, with its amount', () => {
     expect(parseMeal('2 roti and 1 bowl Zibzab')).toMatchObject({
       items: [{ foodId: 'roti' }],
@@ -176,6 +188,7 @@ describe('unknown words', () => {
     '...',
     '42',
     'good morning',
+    'we have a strong union in our state',
     'I paid the price in the park',
     'the date of the meeting is not fixed',
     'constructor __proto__',
@@ -202,6 +215,16 @@ describe("the user's own foods", () => {
     expect(describeItems(`2 katori ${name}`, { index: createIndex(name) })).toEqual([
       '2 katori own',
     ]);
+  });
+
+  test('are found without their brand and pack size', () => {
+    const index = createIndex('ON Gold Standard whey 2 kg');
+    expect(describeItems('2 katori gold standard whey', { index })).toEqual(['2 katori own']);
+  });
+
+  test('are the first alternative to a table food that shares their name', () => {
+    const index = createIndex('ON Gold Standard whey');
+    expect(parseOnlyItem('1 scoop whey', { index }).alternatives[0].foodId).toBe('own');
   });
 
   test('do not reach the shared index', () => {

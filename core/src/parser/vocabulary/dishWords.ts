@@ -92,13 +92,13 @@ export const MENU_CATEGORIES: FoodCategory[] = [
 
 /** Foods whose names are more often ordinary words, as in "what is the date". */
 export const AMBIGUOUS_WORDS = createWordSet(`
-  date, roll, wrap, chip, jam, mint, ham, chat, pan, dim, dose, sweet, mixture, puff, shake, boost,
+  date, roll, wrap, jam, mint, ham, chat, pan, dim, dose, sweet, mixture, puff, shake, boost,
   slice, perk, gem, pulse, sub, pal, bar, goat, port, cone, chop, duck, batata
 `);
 
 /** Foods whose names also turn up in other talk, as in "water the plants in the garden". */
 export const OCCASIONALLY_AMBIGUOUS_WORDS = createWordSet(
-  'apple, orange, water, oil, salt, cream, fish, nut, toast, lime, kiwi',
+  'apple, orange, water, oil, salt, cream, fish, nut, toast, lime, kiwi, chip',
 );
 
 /** Everyday English words that name something edible, so they are reported when the table lacks them. */
