@@ -4,18 +4,16 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { resumeApp, setCurrentTime, setIsOnline } from '../store/environmentSlice';
 import { useAppDispatch } from './useAppDispatch';
+import { useServices } from './useServices';
 
 /** Reports connectivity, resumes and the time to the store. */
 export function useEnvironmentEvents(): void {
   const dispatch = useAppDispatch();
+  const services = useServices();
 
   useEffect(
-    () =>
-      // Both fields are `null` while unknown, which counts as online.
-      NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-        dispatch(setIsOnline(isConnected !== false && isInternetReachable !== false));
-      }),
-    [dispatch],
+    () => services.subscribeToConnectivity(isOnline => dispatch(setIsOnline(isOnline))),
+    [dispatch, services],
   );
 
   useEffect(() => {

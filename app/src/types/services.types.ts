@@ -13,4 +13,6 @@ export interface Services {
   api: Api;
   device: Device;
   storage: KeyValueStorage;
+  /** Returns the unsubscribe function. */
+  subscribeToConnectivity(listener: (isOnline: boolean) => void): () => void;
 }
