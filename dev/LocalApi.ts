@@ -101,7 +101,7 @@ export class LocalApi implements Api {
   readonly requestEmailCode = this.requestCode;
 
   async signOut(): Promise<void> {
-    this.authenticateUser();
+    this.throwConfiguredFailure();
   }
 
   async getAccount(): Promise<Account> {

@@ -1,6 +1,7 @@
 import type { Account } from '@katori/core/schemas/account.schemas';
 import { EXPORT_FORMAT, EXPORT_VERSION } from '@katori/core/schemas/export.schemas';
 import {
+  MAX_PULL_ROW_COUNT,
   type PushResult,
   type SyncRequest,
   type SyncResponse,
@@ -9,18 +10,16 @@ import {
 } from '@katori/core/schemas/sync.schemas';
 import { compareRowVersions } from '@katori/core/sync/mergeRule';
 
-const PAGE_SIZE = 1000;
-
 /** The server's side of sync for one account of `LocalApi`. */
 export class LocalDiary {
   /** Iterates in ascending `sequence`, because a replaced row is deleted before it is set. */
   private readonly entriesByKey = new Map<string, { row: SyncRow; sequence: number }>();
   private lastSequence = 0;
 
-  syncRows({ cursor, rows }: SyncRequest): SyncResponse {
+  syncRows({ cursor, rows, pageSize = MAX_PULL_ROW_COUNT }: SyncRequest): SyncResponse {
     const results = rows.map(row => this.pushRow(row));
     const changes = [...this.entriesByKey.values()].filter(entry => entry.sequence > cursor);
-    const page = changes.slice(0, PAGE_SIZE);
+    const page = changes.slice(0, pageSize);
     return {
       results,
       rows: page.map(entry => entry.row),

@@ -32,6 +32,8 @@ function createResponder(status: number, body: object | string): RequestListener
     response.writeHead(status).end(typeof body === 'string' ? body : JSON.stringify(body));
 }
 
+const refuseSession = createResponder(401, { code: 'invalid_session', message: 'Sign in again.' });
+
 it.each([
   [400, 'invalid_code', 'rejected'],
   [401, 'invalid_credentials', 'rejected'],
@@ -82,17 +84,50 @@ it('reports an aborted request as cancelled', async () => {
   await expect(request).rejects.toMatchObject({ kind: 'cancelled' });
 });
 
+it("cancels a session's requests when the session ends", async () => {
+  const { api } = await startStubServer(() => api.setAuthorisation(undefined));
+
+  await expect(api.exportDiary()).rejects.toMatchObject({ kind: 'cancelled' });
+});
+
+it('receives the confirmation of a deletion although the session ended first', async () => {
+  const { api } = await startStubServer((_request, response) => {
+    api.setAuthorisation(undefined);
+    response.writeHead(204).end();
+  });
+
+  await expect(api.deleteAccount()).resolves.toBeUndefined();
+});
+
 it('does not end a new session for a 401 to the previous one', async () => {
-  const { api } = await startStubServer(
-    createResponder(401, { code: 'invalid_session', message: 'Sign in again.' }),
-  );
+  const { api } = await startStubServer(refuseSession);
   const onNewSessionUnauthorised = vi.fn();
 
-  const request = api.getAccount();
+  const request = api.deleteAccount();
   api.setAuthorisation({ token: 'new secret', onUnauthorised: onNewSessionUnauthorised });
 
   await expect(request).rejects.toMatchObject({ kind: 'unauthorised' });
   expect(onNewSessionUnauthorised).not.toHaveBeenCalled();
+});
+
+it("signs out with the given token, not the current session's", async () => {
+  let authorization: string | undefined;
+  const { api } = await startStubServer((request, response) => {
+    authorization = request.headers.authorization;
+    response.writeHead(204).end();
+  });
+
+  await api.signOut('previous');
+
+  expect(authorization).toBe('Bearer previous');
+});
+
+it('keeps the current session when a signed-out token gets a 401', async () => {
+  const { api, onUnauthorised } = await startStubServer(refuseSession);
+
+  await api.signOut('previous');
+
+  expect(onUnauthorised).not.toHaveBeenCalled();
 });
 
 it('uploads a photo as multipart with the bearer token, and omits an empty note', async () => {

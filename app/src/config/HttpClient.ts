@@ -4,6 +4,8 @@ import { ApiError, type ApiErrorKind } from '../services/ApiError';
 import type { Authorisation } from '../types/api.types';
 
 const REQUEST_TIMEOUT_MS = 30_000;
+/** A 300 kB photo takes 80 s at 2G's 30 kbit/s. */
+const UPLOAD_TIMEOUT_MS = 120_000;
 
 const errorBodySchema = z.object({ code: z.string(), message: z.string() });
 
@@ -33,6 +35,7 @@ function convertAxiosError(error: AxiosError): ApiError {
 /** The axios instance. Adds the bearer token, validates responses and throws `ApiError`. */
 export class HttpClient {
   authorisation: Authorisation | undefined;
+  private abortController = new AbortController();
   private readonly instance: AxiosInstance;
 
   constructor(baseUrl: string) {
@@ -43,6 +46,13 @@ export class HttpClient {
     });
   }
 
+  setAuthorisation(authorisation: Authorisation | undefined): void {
+    // A late response would otherwise be shown to, or saved for, the next account.
+    this.abortController.abort();
+    this.abortController = new AbortController();
+    this.authorisation = authorisation;
+  }
+
   getUrl(path: string): string {
     return this.instance.getUri({ url: path });
   }
@@ -51,10 +61,12 @@ export class HttpClient {
     // Read once, so that a late 401 is reported to the session that sent the request.
     const { authorisation } = this;
     const headers = {
-      ...config.headers,
       Authorization: authorisation && `Bearer ${authorisation.token}`,
+      ...config.headers,
     };
-    const response = await this.instance.request({ ...config, headers }).catch((error: unknown) => {
+    const signal = config.signal ?? this.abortController.signal;
+    const request = this.instance.request({ ...config, headers, signal });
+    const response = await request.catch((error: unknown) => {
       if (!axios.isAxiosError(error)) {
         throw error;
       }
@@ -86,8 +98,7 @@ export class HttpClient {
     data: FormData,
     signal?: AbortSignal,
   ): Promise<Body> {
-    // Android rejects a FormData body under axios's default type. The platform adds the boundary.
-    const headers = { 'Content-Type': 'multipart/form-data' };
-    return this.sendRequest(schema, { method: 'POST', url, data, headers, signal });
+    const config = { method: 'POST', url, data, signal, timeout: UPLOAD_TIMEOUT_MS };
+    return this.sendRequest(schema, config);
   }
 }

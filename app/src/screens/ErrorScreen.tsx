@@ -18,7 +18,7 @@ export function ErrorScreen({ error, resetErrorBoundary }: FallbackProps): React
     <MessagePage
       icon="alert-circle-outline"
       title="Something went wrong"
-      message="Everything you saved is still there. If this keeps happening, close Katori and open it again."
+      message="Everything you saved is still there. If this keeps happening, check that this phone has free storage, then close Katori and open it again."
     >
       <Button label="Try again" onPress={() => resetErrorBoundary()} />
     </MessagePage>

@@ -10,7 +10,9 @@ export function createAccountService(client: HttpClient): AccountApi {
       client.postJson(codeDeliverySchema, '/account/email/code', { email }),
     verifyEmail: request => client.postJson(accountSchema, '/account/email/verify', request),
     async deleteAccount() {
-      await client.sendRequest(z.unknown(), { method: 'DELETE', url: '/account' });
+      // Never aborted: another request's 401 can end the session before the confirmation arrives.
+      const { signal } = new AbortController();
+      await client.sendRequest(z.unknown(), { method: 'DELETE', url: '/account', signal });
     },
   };
 }

@@ -6,6 +6,7 @@ import {
 import { z } from 'zod';
 import type { HttpClient } from '../config/HttpClient';
 import type { AuthApi } from '../types/api.types';
+import { ApiError } from './ApiError';
 
 export function createAuthService(client: HttpClient): AuthApi {
   return {
@@ -15,8 +16,16 @@ export function createAuthService(client: HttpClient): AuthApi {
     requestCode: recipient => client.postJson(codeDeliverySchema, '/auth/code', recipient),
     signInWithCode: request => client.postJson(sessionSchema, '/auth/code/sign-in', request),
     resetPassword: request => client.postJson(sessionSchema, '/auth/password-reset', request),
-    async signOut() {
-      await client.postJson(z.unknown(), '/auth/sign-out', {});
+    async signOut(token) {
+      const headers = { Authorization: `Bearer ${token}` };
+      const config = { method: 'POST', url: '/auth/sign-out', data: {}, headers };
+      try {
+        await client.sendRequest(z.unknown(), config);
+      } catch (error) {
+        if (!(error instanceof ApiError && error.kind === 'unauthorised')) {
+          throw error;
+        }
+      }
     },
   };
 }

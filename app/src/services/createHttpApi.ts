@@ -9,13 +9,12 @@ import { createMealService, type FileAccess } from './meal.service';
 export function createHttpApi(baseUrl: string, fileAccess: FileAccess): Api {
   const client = new HttpClient(baseUrl);
   return {
-    ...createAuthService(client),
+    // These requests belong to no session, so their client has no authorisation.
+    ...createAuthService(new HttpClient(baseUrl)),
     ...createAccountService(client),
     ...createMealService(client, fileAccess),
     ...createCoachService(client),
     ...createDiaryService(client),
-    setAuthorisation(authorisation) {
-      client.authorisation = authorisation;
-    },
+    setAuthorisation: authorisation => client.setAuthorisation(authorisation),
   };
 }

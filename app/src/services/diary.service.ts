@@ -12,12 +12,11 @@ const exportBodySchema = z.looseObject({ format: z.literal(EXPORT_FORMAT) });
 
 export function createDiaryService(client: HttpClient): DiaryApi {
   return {
-    syncRows: (data, signal) =>
+    syncRows: data =>
       client.sendRequest(syncResponseSchema, {
         method: 'POST',
         url: '/sync',
         data,
-        signal,
         timeout: SYNC_TIMEOUT_MS,
       }),
 

@@ -9,6 +9,11 @@ export async function loadStoredAccount(storage: KeyValueStorage): Promise<Accou
   return (await readRecords(storage, ACCOUNT_KEY, accountSchema)).records[0];
 }
 
+/** True for a corrupt value too. */
+export async function hasStoredAccount(storage: KeyValueStorage): Promise<boolean> {
+  return (await storage.getItem(ACCOUNT_KEY)) !== null;
+}
+
 export function saveStoredAccount(storage: KeyValueStorage, account: Account): Promise<void> {
   return storage.setMany(serialiseRecords(ACCOUNT_KEY, [account]));
 }

@@ -1,9 +1,8 @@
-import {
-  MAX_PUSH_ROW_COUNT,
-  type PushResult,
-  type SyncRequest,
-  type SyncResponse,
-  type SyncRow,
+import type {
+  PushResult,
+  SyncRequest,
+  SyncResponse,
+  SyncRow,
 } from '@katori/core/schemas/sync.schemas';
 import { compareRowVersions } from '@katori/core/sync/mergeRule';
 import { dequeueRow, enqueueRow, findRow, openRowTables, putRow } from './rowOperations';
@@ -15,16 +14,19 @@ export interface SyncExchange {
   response: SyncResponse;
 }
 
-export async function createSyncRequest(transaction: Transaction): Promise<SyncRequest> {
+export async function createSyncRequest(
+  transaction: Transaction,
+  maxRowCount: number,
+): Promise<SyncRequest> {
   const rows: SyncRow[] = [];
   for (const { partition, pendingCount } of await transaction.getRecords(INDEX_TABLE)) {
-    if (pendingCount && rows.length < MAX_PUSH_ROW_COUNT) {
+    if (pendingCount && rows.length < maxRowCount) {
       const queue = await transaction.getRecords(defineQueueTable(partition));
       rows.push(...queue.filter(entry => entry.error === null).map(entry => entry.row));
     }
   }
   const [pullState] = await transaction.getRecords(PULL_STATE_TABLE);
-  return { cursor: pullState?.cursor ?? 0, rows: rows.slice(0, MAX_PUSH_ROW_COUNT) };
+  return { cursor: pullState?.cursor ?? 0, rows: rows.slice(0, maxRowCount) };
 }
 
 /** Makes every rejected row pending again. */

@@ -14,11 +14,13 @@ import {
   INDEX_TABLE,
   PULL_STATE_TABLE,
 } from '../storage/tableDefinitions';
+import { resumeApp } from './environmentSlice';
 import { selectMealDrafts, selectToday } from './selectors';
 import { closeSession, openSession } from './sessionSlice';
 import type { ActiveSession, AppThunk, ThunkContext } from './store.types';
 import { schedulePush } from './syncSlice';
 import { clearTables, setTables } from './tablesSlice';
+import { findSignedOutToken, revokeSignedOutToken } from './tokenRevocation';
 
 const REPAIR_MESSAGE =
   'Some data on this phone was damaged. Katori is restoring it from your account.';
@@ -34,20 +36,25 @@ const START_UP_TABLES = [
 
 /** Attempts every removal, also when one fails. Pending rows and drafts stay. */
 async function removeSessionData({ device, storage, showError }: ThunkContext): Promise<void> {
-  const results = await Promise.allSettled([
-    device.tokenStore.deleteToken(),
-    deleteStoredAccount(storage),
+  // Either removal ends the session. It goes first, so that a kill cannot leave half a diary open.
+  const sessionResults = await Promise.allSettled([
+    deleteStoredAccount(storage).catch(() => device.tokenStore.deleteToken()),
+  ]);
+  const dataResults = await Promise.allSettled([
     removeSyncedData(storage),
     device.reminders.clearReminders(),
     device.photoFiles.clearCache(),
   ]);
-  if (results.some(result => result.status === 'rejected')) {
+  if ([...sessionResults, ...dataResults].some(result => result.status === 'rejected')) {
     showError(CLEAN_UP_MESSAGE);
   }
 }
 
 /** Does nothing if `session` has already ended. */
-function endSession(session: ActiveSession | undefined, reason: { isExpired: boolean }): AppThunk {
+function endSession(
+  session: ActiveSession | undefined,
+  cause: 'signOut' | 'expiry' | 'accountDeletion',
+): AppThunk {
   return (dispatch, _getState, context) =>
     context.sessionMutex.runExclusive(async () => {
       if (!session || session !== context.session) {
@@ -57,8 +64,12 @@ function endSession(session: ActiveSession | undefined, reason: { isExpired: boo
       session.abortController.abort();
       context.api.setAuthorisation(undefined);
       await session.database.closeDatabase();
-      dispatch(closeSession(reason));
+      dispatch(closeSession({ isExpired: cause === 'expiry' }));
       await removeSessionData(context);
+      if (cause !== 'signOut') {
+        // The server has already revoked the token, so a failure to delete it is harmless.
+        await context.device.tokenStore.deleteToken().catch(() => undefined);
+      }
     });
 }
 
@@ -85,30 +96,46 @@ function activateSession(account: Account, token: string, isNewAccount = false):
     const todayPartitions = [getPartition('meals', today), getPartition('waterLogs', today)];
     await database.observeTables(todayPartitions.map(defineRowTable)).catch(() => undefined);
 
-    const session = { database, syncMutex: new Mutex(), abortController: new AbortController() };
+    const session: ActiveSession = {
+      database,
+      syncMutex: new Mutex(),
+      abortController: new AbortController(),
+      isConnectionSlow: false,
+    };
     context.session = session;
     context.api.setAuthorisation({
       token,
-      onUnauthorised: () => void dispatch(endSession(session, { isExpired: true })),
+      onUnauthorised: () => void dispatch(endSession(session, 'expiry')),
     });
     dispatch(openSession(account));
   };
 }
 
-/** Opens the stored session, if there is one. Rejects when storage or the keychain is unreadable. */
+/** Opens the stored session, if there is one. Rejects when storage is unreadable. */
 export function restoreSession(): AppThunk {
   return (dispatch, _getState, context) =>
     context.sessionMutex.runExclusive(async () => {
-      const [account, token] = await Promise.all([
-        loadStoredAccount(context.storage),
-        context.device.tokenStore.loadToken(),
-      ]);
-      // The iOS keychain outlives an uninstall, so a token alone is not a session.
-      if (!account || context.session) {
+      // The session outlives an Android activity.
+      if (context.session) {
+        dispatch(resumeApp());
         return;
       }
-      // The token is missing after an interrupted sign-out or a restore from a phone backup.
-      await (token ? dispatch(activateSession(account, token)) : removeSessionData(context));
+      const [account, token] = await Promise.all([
+        loadStoredAccount(context.storage),
+        context.device.tokenStore.loadToken().catch(() => null),
+      ]);
+      // The keychain failed, as it does once Android has copied the app's files to a new phone
+      // without their key. Signing in again replaces the token and reopens the account's tables.
+      if (token === null) {
+        return;
+      }
+      if (account && token) {
+        await dispatch(activateSession(account, token));
+      } else if (account || (await findSignedOutToken(context))) {
+        // Completes a sign-out that was interrupted or offline.
+        await removeSessionData(context);
+        void dispatch(revokeSignedOutToken());
+      }
     });
 }
 
@@ -116,24 +143,29 @@ export function restoreSession(): AppThunk {
 export function startSession({ account, token, isNewAccount }: Session): AppThunk {
   return (dispatch, _getState, context) =>
     context.sessionMutex.runExclusive(async () => {
-      const { device, storage } = context;
+      const { api, device, storage } = context;
       if (context.session) {
         return;
       }
       // In this order, a kill at any point cannot pair one account with another's token.
       await deleteStoredAccount(storage);
       await removeSyncedData(storage, account.id);
+      const previousToken = await findSignedOutToken(context);
+      if (previousToken !== undefined) {
+        // The last attempt: the keychain holds one token.
+        api.signOut(previousToken).catch(() => undefined);
+      }
       await device.tokenStore.saveToken(token);
       await saveStoredAccount(storage, account);
       await dispatch(activateSession(account, token, isNewAccount));
     });
 }
 
+/** Works offline: the token is then revoked once the server is reachable. */
 export function signOut(): AppThunk {
-  return async (dispatch, _getState, { api, session }) => {
-    // Signing out works offline. The token is deleted from the phone even if it is not revoked.
-    api.signOut().catch(() => undefined);
-    await dispatch(endSession(session, { isExpired: false }));
+  return async (dispatch, _getState, { session }) => {
+    await dispatch(endSession(session, 'signOut'));
+    await dispatch(revokeSignedOutToken());
   };
 }
 
@@ -146,7 +178,7 @@ export function deleteAccount(): AppThunk {
       return;
     }
     await api.deleteAccount();
-    await dispatch(endSession(session, { isExpired: false }));
+    await dispatch(endSession(session, 'accountDeletion'));
     await Promise.all([
       removeAccountData(storage, account.id),
       ...drafts.map(draft => device.photoFiles.deleteQueuedPhoto(draft.id)),

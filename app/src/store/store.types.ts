@@ -30,6 +30,8 @@ export interface ActiveSession {
   syncMutex: Mutex;
   /** Aborted when the session ends. */
   abortController: AbortController;
+  /** True from a failed sync request until a fast response. Requests are smaller meanwhile. */
+  isConnectionSlow: boolean;
 }
 
 export interface ThunkContext extends StoreDependencies {

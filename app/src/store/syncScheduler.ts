@@ -5,6 +5,7 @@ import { openSession } from './sessionSlice';
 import type { AppDispatch, RootState } from './store.types';
 import { schedulePush } from './syncSlice';
 import { syncDiary } from './syncThunks';
+import { revokeSignedOutToken } from './tokenRevocation';
 
 const PUSH_DEBOUNCE_MS = 300;
 const FIRST_RETRY_DELAY_MS = 2000;
@@ -35,6 +36,8 @@ export function createSyncScheduler(): Middleware<object, RootState> {
         await delay(PUSH_DEBOUNCE_MS);
       } else if (canSync()) {
         void dispatch(refreshAccount());
+      } else if (getState().environment.isOnline) {
+        void dispatch(revokeSignedOutToken());
       }
       for (let retryIndex = 0; canSync(); retryIndex += 1) {
         if (await dispatch(syncDiary({ retryRejectedRows: !isPush }))) {

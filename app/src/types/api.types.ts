@@ -28,7 +28,8 @@ export interface AuthApi {
   requestCode(recipient: CodeRecipient): Promise<CodeDelivery>;
   signInWithCode(request: CodeSignInRequest): Promise<Session>;
   resetPassword(request: PasswordResetRequest): Promise<Session>;
-  signOut(): Promise<void>;
+  /** Revokes `token`. Also resolves if it was revoked before. */
+  signOut(token: string): Promise<void>;
 }
 
 export interface AccountApi {
@@ -61,7 +62,7 @@ export interface CoachApi {
 }
 
 export interface DiaryApi {
-  syncRows(request: SyncRequest, signal?: AbortSignal): Promise<SyncResponse>;
+  syncRows(request: SyncRequest): Promise<SyncResponse>;
   /** Returns the export as JSON text. */
   exportDiary(): Promise<string>;
 }
@@ -74,5 +75,6 @@ export interface Authorisation {
 
 /** Every call to the backend. A failed request rejects with an `ApiError`. */
 export interface Api extends AuthApi, AccountApi, MealApi, CoachApi, DiaryApi {
+  /** Cancels the previous session's requests, except those whose caller passed a `signal`. */
   setAuthorisation(authorisation: Authorisation | undefined): void;
 }

@@ -18,7 +18,8 @@ export interface DiaryImport {
   rows: SyncRow[];
 }
 
-const ENTRY_LABELS: Record<Collection, string> = {
+/** What users call a row of each collection. */
+export const ENTRY_LABELS: Record<Collection, string> = {
   profile: 'Profile',
   targets: 'Target',
   meals: 'Meal',

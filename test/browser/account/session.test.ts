@@ -1,4 +1,5 @@
 import { addDaysToDate, getInstantOnDate } from '@katori/core/days/localDate';
+import type { Page } from '@playwright/test';
 import { test } from 'vitest';
 import { createMealRow, createOnboardingRows } from '../../../dev/sample/rows';
 import type { TestUser } from '../../support/apiClient';
@@ -22,14 +23,18 @@ async function openWithPendingWater() {
   return opened;
 }
 
+async function getSessionHeaders(page: Page) {
+  const token = await page.evaluate(() => localStorage.getItem('sessionToken'));
+  return { authorization: `Bearer ${token}` };
+}
+
 async function getServerWaterLogs(user: TestUser) {
   return (await user.get('/export')).body.waterLogs;
 }
 
 test('a 401 returns to Sign in, and the pending row syncs after signing in again', async () => {
   const { phone, page, user } = await openWithPendingWater();
-  const token = await page.evaluate(() => localStorage.getItem('sessionToken'));
-  await user.sendRequest('POST', '/auth/sign-out', undefined, { authorization: `Bearer ${token}` });
+  await user.sendRequest('POST', '/auth/sign-out', undefined, await getSessionHeaders(page));
 
   await phone.setOffline(false);
   await expect(phone.getText('Your session has ended.')).toBeVisible();
@@ -51,6 +56,22 @@ test('signing out warns about pending rows, then clears the synced diary', async
 
   await expect(phone.getButton('Create account')).toBeVisible();
   await expect.poll(() => readStoredText(page)).not.toContain('Samosa');
+});
+
+test('the token of an offline sign-out is revoked on reconnect', async () => {
+  const { phone, page, user } = await openWithPendingWater();
+  const headers = await getSessionHeaders(page);
+  const getStatus = async () =>
+    (await user.sendRequest('GET', '/account', undefined, headers)).status;
+  await phone.getTab('Settings').click();
+  await phone.getButton('Sign out').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(phone.getButton('Create account')).toBeVisible();
+  expect(await getStatus()).toBe(200);
+
+  await phone.setOffline(false);
+
+  await expect.poll(getStatus).toBe(401);
 });
 
 test('deleting the account erases it on the server and on the phone', async () => {

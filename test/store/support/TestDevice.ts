@@ -24,6 +24,8 @@ export class TestDevice {
   storage = new MemoryStorage();
   store: AppStore;
   token: string | undefined;
+  /** Cleared by saving a token, as on a phone whose keystore lost its key. */
+  isTokenUnreadable = false;
   clockOffsetMs = 0;
   readonly errorMessages: string[] = [];
   /** The calls to the device's reminders and photo files. */
@@ -94,8 +96,16 @@ export class TestDevice {
       storage: this.storage,
       device: {
         tokenStore: {
-          loadToken: async () => this.token,
-          saveToken: async token => void (this.token = token),
+          loadToken: async () => {
+            if (this.isTokenUnreadable) {
+              throw new Error('Simulated decryption failure.');
+            }
+            return this.token;
+          },
+          saveToken: async token => {
+            this.token = token;
+            this.isTokenUnreadable = false;
+          },
           deleteToken: async () => void (this.token = undefined),
         },
         reminders: { clearReminders: () => recordCall('clearReminders') },

@@ -1,7 +1,10 @@
+import { ENTRY_LABELS } from '@katori/core/export/diaryImport';
 import { type ReactElement, useMemo } from 'react';
+import { formatRelativeDate } from '../../helpers/date.helper';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { useTables } from '../../hooks/useTables';
+import { useToday } from '../../hooks/useToday';
 import { defineQueueTable } from '../../storage/tableDefinitions';
 import { selectIndex } from '../../store/selectors';
 import { Notice } from '../Notice';
@@ -9,6 +12,7 @@ import { Notice } from '../Notice';
 /** Shows why the last sync failed, or why the server refused the first rejected row. */
 export function SyncErrorDetails(): ReactElement | null {
   const { errorMessage } = useSyncStatus();
+  const today = useToday();
   const partition = useAppSelector(
     state => selectIndex(state).find(entry => entry.errorCount)?.partition,
   );
@@ -21,13 +25,13 @@ export function SyncErrorDetails(): ReactElement | null {
   if (!rejectedEntry) {
     return null;
   }
-  const { data } = rejectedEntry.row;
-  const subject = data && 'date' in data ? `An entry dated ${data.date}` : 'A change';
+  const { collection, data } = rejectedEntry.row;
+  const dateSuffix = data && 'date' in data ? ` (${formatRelativeDate(data.date, today)})` : '';
   return (
     <Notice
       tone="warning"
-      title={`${subject} was refused`}
-      message={`${rejectedEntry.error} Edit or delete it, or sync again later.`}
+      title={`${ENTRY_LABELS[collection]} not accepted${dateSuffix}`}
+      message={`Edit or delete it, or sync again later.\nReason: ${rejectedEntry.error}`}
     />
   );
 }
