@@ -4,7 +4,6 @@ import { Dialog } from './Dialog';
 
 interface DiscardGuardProps {
   hasUnsavedChanges: boolean;
-  message?: string;
 }
 
 /** The header button and Android's back button dispatch GO_BACK; the iOS gesture dispatches POP. */
@@ -14,10 +13,7 @@ const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
  * Asks before going back from a screen with unsaved changes. After saving, leave with `popTo` or
  * `popToTop`, which are not intercepted.
  */
-export function DiscardGuard({
-  hasUnsavedChanges,
-  message = 'What you changed here has not been saved.',
-}: DiscardGuardProps): ReactElement | null {
+export function DiscardGuard({ hasUnsavedChanges }: DiscardGuardProps): ReactElement | null {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
 
@@ -35,7 +31,7 @@ export function DiscardGuard({
   return (
     <Dialog
       title="Discard changes?"
-      message={message}
+      message="What you changed here has not been saved."
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       isDestructive

@@ -37,5 +37,5 @@ export function ChipGroup<Value>({
 }
 
 const styles = StyleSheet.create({
-  chip: { flexGrow: 1, paddingHorizontal: spacing.xs },
+  chip: { flexGrow: 1, maxWidth: '60%', paddingHorizontal: spacing.xs },
 });

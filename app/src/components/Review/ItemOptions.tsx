@@ -50,8 +50,8 @@ export function ItemOptions({ editor }: { editor: AmountEditor }): ReactElement 
         Amount
       </AppText>
       <Row gap="xs">
-        {/* Without `fill`, Yoga stretches the chips over the whole row and hides the field. */}
-        <Column fill>
+        {/* Without `flex`, Yoga stretches the chips over the whole row and hides the field. */}
+        <Column style={styles.quantities}>
           <ChipGroup
             label="Amount"
             options={QUANTITY_OPTIONS.filter(({ value }) => value <= getMaxQuantity(amount))}
@@ -97,4 +97,5 @@ export function ItemOptions({ editor }: { editor: AmountEditor }): ReactElement 
 
 const styles = StyleSheet.create({
   label: { marginTop: spacing.xs },
+  quantities: { flex: 1.3 },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { colors } from '../../constants/colors';
 import { radii, spacing } from '../../constants/layout';
 import {
@@ -8,6 +8,7 @@ import {
   GOAL_OPTIONS,
   SEX_OPTIONS,
 } from '../../constants/profileOptions';
+import { MAX_FONT_SCALE } from '../../constants/typography';
 import { formatHeight } from '../../helpers/measurement.helper';
 import { getOptionLabel } from '../../helpers/option.helper';
 import { useProfile } from '../../hooks/useProfile';
@@ -18,6 +19,9 @@ import { Column } from '../Column';
 import { Icon, type IconName } from '../Icon';
 import { Row } from '../Row';
 
+/** At a font scale of 1. A narrower tile would break "Vegetarian" across lines. */
+const MIN_TILE_WIDTH = 110;
+
 function FactTile({
   icon,
   label,
@@ -27,8 +31,9 @@ function FactTile({
   label: string;
   value: string;
 }): ReactElement {
+  const minWidth = MIN_TILE_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   return (
-    <Column accessible style={styles.tile}>
+    <Column accessible style={[styles.tile, { minWidth }]}>
       <Row gap="xxs">
         <Icon name={icon} size={14} />
         <AppText variant="caption" color="textMuted">
