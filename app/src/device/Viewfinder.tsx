@@ -1,9 +1,10 @@
 import { type ReactElement, useImperativeHandle } from 'react';
+import { StyleSheet } from 'react-native';
 import { Camera, CommonResolutions, usePhotoOutput } from 'react-native-vision-camera';
 import type { ViewfinderProps } from '../types/device.types';
 import { createJpegFile } from './files';
 
-export function Viewfinder({ ref, isActive, style, onError }: ViewfinderProps): ReactElement {
+export function Viewfinder({ ref, isActive, onError }: ViewfinderProps): ReactElement {
   const photoOutput = usePhotoOutput({
     // iOS defaults to HEIC.
     containerFormat: 'jpeg',
@@ -30,7 +31,7 @@ export function Viewfinder({ ref, isActive, style, onError }: ViewfinderProps): 
       orientationSource="interface"
       enableNativeTapToFocusGesture
       isActive={isActive}
-      style={style}
+      style={StyleSheet.absoluteFill}
       onError={onError}
     />
   );

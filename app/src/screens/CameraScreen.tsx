@@ -53,12 +53,7 @@ export function CameraScreen({ navigation, route }: MainScreenProps<'Camera'>): 
             />
           </View>
         ) : (
-          <camera.Viewfinder
-            ref={viewfinderRef}
-            isActive={isFocused}
-            onError={handleCameraError}
-            style={StyleSheet.absoluteFill}
-          />
+          <camera.Viewfinder ref={viewfinderRef} isActive={isFocused} onError={handleCameraError} />
         )}
       </View>
       <Row justify="space-around" style={styles.controls}>

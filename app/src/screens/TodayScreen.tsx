@@ -15,6 +15,7 @@ import { WaterTracker } from '../components/Today/WaterTracker';
 import { formatLongDate } from '../helpers/date.helper';
 import { useCurrentTime } from '../hooks/useCurrentTime';
 import { useDay } from '../hooks/useDay';
+import { useSyncSummary } from '../hooks/useSyncSummary';
 import { useTargets } from '../hooks/useTargets';
 import { useToday } from '../hooks/useToday';
 import type { TabScreenProps } from '../navigation/navigation.types';
@@ -26,12 +27,30 @@ function getGreeting(hour: number): string {
   return hour >= 12 && hour < 17 ? 'Good afternoon' : 'Good evening';
 }
 
-export function TodayScreen({ navigation }: TabScreenProps<'Today'>): ReactElement {
+/** These replace the greeting, because `SyncNotice` is below the visible area of a small phone. */
+const SYNC_CAPTIONS: Partial<Record<string, string>> = {
+  offline: 'No connection',
+  error: 'Sync problem: see below',
+};
+
+function TodayHeader({ onStreakPress }: { onStreakPress: () => void }): ReactElement {
   const today = useToday();
   const greeting = getGreeting(useCurrentTime().getHours());
+  const { state } = useSyncSummary();
+  return (
+    <TabHeader
+      caption={SYNC_CAPTIONS[state] ?? greeting}
+      title={formatLongDate(today)}
+      trailing={<StreakButton onPress={onStreakPress} />}
+    />
+  );
+}
+
+export function TodayScreen({ navigation }: TabScreenProps<'Today'>): ReactElement {
+  const today = useToday();
   const day = useDay(today);
   const targets = useTargets(today);
-  const streakButton = <StreakButton onPress={() => navigation.navigate('Progress')} />;
+
   const historyButton = (
     <DarkPill
       label="History"
@@ -40,11 +59,7 @@ export function TodayScreen({ navigation }: TabScreenProps<'Today'>): ReactEleme
     />
   );
   return (
-    <Screen
-      header={
-        <TabHeader caption={greeting} title={formatLongDate(today)} trailing={streakButton} />
-      }
-    >
+    <Screen header={<TodayHeader onStreakPress={() => navigation.navigate('Progress')} />}>
       <LoadBoundary loadStates={[day]}>
         <CalorieCard
           title="Your day so far"

@@ -1,6 +1,5 @@
 import type { ReminderSettings, WaterProgress } from '@katori/core/reminders/reminder.types';
 import type { ComponentType, ReactNode, Ref } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
 
 /** `undetermined`: not granted, and `requestPermission` may still show the system prompt. */
 export type PermissionStatus = 'granted' | 'undetermined' | 'denied';
@@ -22,11 +21,11 @@ export interface ViewfinderHandle {
   capturePhoto(): Promise<LocalFile>;
 }
 
+/** The viewfinder fills its parent. */
 export interface ViewfinderProps {
   ref: Ref<ViewfinderHandle>;
   /** False while the screen is not focused, which releases the camera. */
   isActive: boolean;
-  style?: StyleProp<ViewStyle>;
   /** Called when the phone has no back camera or the camera fails to start. */
   onError(error: Error): void;
 }

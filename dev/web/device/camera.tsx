@@ -37,7 +37,7 @@ export const cropper: Cropper = {
   },
 };
 
-function FakeViewfinder({ ref, style }: ViewfinderProps): ReactElement {
+function FakeViewfinder({ ref }: ViewfinderProps): ReactElement {
   useImperativeHandle(ref, () => ({
     async capturePhoto() {
       const photo = await gallery.pickPhoto();
@@ -48,7 +48,7 @@ function FakeViewfinder({ ref, style }: ViewfinderProps): ReactElement {
     },
   }));
   return (
-    <View style={[styles.viewfinder, style]}>
+    <View style={[StyleSheet.absoluteFill, styles.viewfinder]}>
       <Text style={styles.hint}>Preview camera: the shutter asks for an image file.</Text>
     </View>
   );
