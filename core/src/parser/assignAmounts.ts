@@ -143,7 +143,9 @@ export function assignAmounts(terms: Term[]): void {
         firstMention.amounts = pendingAmounts.filter(({ amount }) => !isBareCount(amount));
       }
       pendingAmounts = [];
-      previousMention = mentions.filter(({ isFamiliar }) => !isFamiliar).at(-1) ?? previousMention;
+      const dishes = mentions.filter(({ isFamiliar }) => !isFamiliar);
+      previousMention =
+        dishes.filter(({ food }) => food).at(-1) ?? dishes.at(-1) ?? previousMention;
     } else {
       (previousMention?.amounts ?? pendingAmounts).push(...getDetachedAmounts(clause));
     }

@@ -64,7 +64,7 @@ function getMaxSingleWordCost(tokens: Token[], position: number, index: FoodInde
   const word = tokens[position]?.word ?? '';
   const keyword = findKeyword(word);
   if (keyword) {
-    return (keyword.kind === 'unit' || hasRole(keyword, 'descriptor', 'eating')) &&
+    return (keyword.kind === 'unit' || hasRole(keyword, 'descriptor', 'eating', 'context')) &&
       standsAlone(tokens, position)
       ? 0
       : -1;
@@ -73,7 +73,7 @@ function getMaxSingleWordCost(tokens: Token[], position: number, index: FoodInde
     return 0;
   }
   if (index.namesByWord.has(word) && !isFamiliarWord(word)) {
-    return MAX_VARIANT_COST;
+    return word.length > 5 ? MAX_RARE_NAME_COST : MAX_VARIANT_COST;
   }
   // "Rise" is an ordinary word, except in "1 bowl of rise".
   const previousPosition = tokens[position - 1]?.word === 'of' ? position - 2 : position - 1;
@@ -175,7 +175,7 @@ function matchRespacedNames(tokens: NameToken[], start: number, index: FoodIndex
 
 function isAcceptable(match: NameMatch, span: NameToken[]): boolean {
   const [first] = span;
-  if (match.food.category === 'user' && match.cost === 0) {
+  if (match.food.category === 'user' && match.cost === 0 && span.length > 1) {
     return span.some(({ keyword, word }) => keyword?.kind !== 'number' && !/^\d/.test(word));
   }
   if (first && span.length === 1) {

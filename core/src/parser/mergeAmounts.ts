@@ -136,9 +136,18 @@ function resolveTarget(terms: Term[], position: number, term: AmountTerm): Amoun
   return hasRole(previous, 'apposition') || endsPhrase ? [{ ...term, target: 'previous' }] : [term];
 }
 
+/** True for the "steel" of "2 steel glasses". */
+function describesUnit(terms: Term[], position: number): boolean {
+  const term = terms[position];
+  const isBetween =
+    terms[position - 1]?.kind === 'number' &&
+    findNeighbour(terms, position, 'next', isAdjective)?.kind === 'unit';
+  return isBetween && term?.kind === 'word' && term.isFamiliar;
+}
+
 /** Replaces the numbers, sizes and units of `terms` with amounts, and drops times and prices. */
 export function mergeAmounts(terms: Term[]): Term[] {
-  const joined = joinAmountTerms(terms);
+  const joined = joinAmountTerms(terms.filter((_, position) => !describesUnit(terms, position)));
   return joined.flatMap((term, position): Term[] =>
     term.kind === 'amount' ? resolveTarget(joined, position, term) : [term],
   );

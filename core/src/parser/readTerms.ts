@@ -70,13 +70,11 @@ function listReadings(
     : matchFoodNames(nameTokens, position, index)
         .filter(match => !shouldSplitName(match, { tokens, nameTokens, position, index }))
         .map(readFood);
-  if (
-    keywordMatch &&
-    foodReadings.some(
-      ({ tokenCount, cost }) =>
-        tokenCount === keywordMatch.tokenCount && cost <= TERM_COST + FOOD_COST,
-    )
-  ) {
+  const isKeywordAnExactName = foodReadings.some(
+    ({ term, tokenCount }) =>
+      tokenCount === keywordMatch?.tokenCount && term.kind === 'food' && term.cost === 0,
+  );
+  if (isKeywordAnExactName) {
     return foodReadings;
   }
   const wordReading: Reading = keywordMatch

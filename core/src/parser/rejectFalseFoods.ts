@@ -4,6 +4,9 @@ import type { FoodTerm, Term } from './term.types';
 import { findNeighbour, hasRole, splitClauses } from './termQueries';
 import { AMBIGUOUS_WORDS, OCCASIONALLY_AMBIGUOUS_WORDS } from './vocabulary/dishWords';
 
+/** A long word is seldom a near miss by chance. */
+const MIN_LONG_WORD_LENGTH = 6;
+
 /** What a text or a clause has apart from the word in question. */
 interface Evidence {
   hasCertainFood: boolean;
@@ -82,6 +85,16 @@ function isPlausible(
   );
   if (!isUnlikely) {
     return isEaten || otherWordCount <= 1;
+  }
+  const isLongWord = term.end - term.start >= MIN_LONG_WORD_LENGTH;
+  const isListEntry =
+    clause.length <= 2 &&
+    evidence.clause.otherWordCount === 0 &&
+    evidence.text.familiarWordCount <= 1;
+  const isServed =
+    (isEaten || clause[position - 1]?.kind === 'style') && evidence.clause.otherWordCount === 0;
+  if (isLongWord && (isListEntry || isServed)) {
+    return true;
   }
   const isInSentence = evidence.clause.grammarWordCount >= 2;
   const isDistant = getMatchConfidence(term.cost, 1) === CONFIDENCE.doubtful;

@@ -14,7 +14,7 @@ const FIGURE = [
   String.raw`\d{1,4}[/-]\d{1,2}[/-]\d{2,4}`,
   String.raw`\d{1,2}(?:st|nd|rd|th)\b`,
   String.raw`[₹$@#] ?\d{1,6}(?:[.:]\d\d)?`,
-  String.raw`\d{1,6}(?:\.\d{1,2})? ?(?:%|/-|₹)`,
+  String.raw`\d{1,6}(?:\.\d{1,2})? ?(?:%|/-|₹(?! ?\d))`,
   String.raw`2(?:day|nite)\b`,
 ].join('|');
 const FRACTION = String.raw`\d{1,2} ?[/⁄] ?\d{1,2}(?!\d)(?:th|rd)?|${VULGAR_FRACTION}`;
@@ -44,7 +44,9 @@ const EXPANSIONS = new Map([
 
 const ABBREVIATION_PERIOD_PATTERN = /\b(tbsp|tsp|pcs?|nos|approx|rs|oz|pkt)\./gi;
 const UNIT_PERIOD_PATTERN = /(\d ?(?:gms?|g|ml|kg|no))\.(?= [a-z])/g;
-const PARTICIPLE_COMMA_PATTERN = /,(?= [a-z]{3,12}ed ?(?:[,.\n]|$))/gi;
+/** The comma of "eggs, boiled" or "coffee, black". */
+const ADJECTIVE_COMMA_PATTERN =
+  /,(?= (?:[a-z]{3,12}ed|black|green|brown|white|raw|plain) ?(?:[-,.:(\n]|$))/gi;
 
 /** Blanks list numbering and punctuation that ends nothing. Offsets do not change. */
 function blankLayout(text: string): string {
@@ -55,7 +57,7 @@ function blankLayout(text: string): string {
     .replace(listMarkerPattern, marker => ','.padEnd(marker.length))
     .replace(ABBREVIATION_PERIOD_PATTERN, '$1 ')
     .replace(UNIT_PERIOD_PATTERN, '$1 ')
-    .replace(PARTICIPLE_COMMA_PATTERN, ' ');
+    .replace(ADJECTIVE_COMMA_PATTERN, ' ');
 }
 
 function parseFraction(text: string): number | undefined {

@@ -16,7 +16,7 @@ const SYNONYM_GROUPS = splitList(`
   almond badam, cashew kaju, pistachio pista, peanut groundnut moongphali palli,
   sesame til, date khajur, fig anjeer, saffron kesar, jaggery gur gud, corn makki makai,
   chicken murg murgh murgi kozhi kodi koli chkn, mutton gosht goat lamb mangsho,
-  fish machli macher machh meen chepa, prawn shrimp jhinga chingri chemmeen royyala,
+  fish machli macher machh mach maach meen chepa, prawn shrimp jhinga chingri chemmeen royyala,
   egg anda ande mutta muttai dim dimer guddu, curd dahi yogurt yoghurt thayir perugu mosaru,
   milk doodh, water pani paani, butter makhan, rice chawal bhat bhaat sadam annam, tea chai, coffee kaapi,
   roti chapati phulka, dal lentil pappu paruppu, toor arhar tur tuvar, moong mung,

@@ -34,6 +34,9 @@ const SCRIPT_LETTERS = new Map([
 /** Marks an inherent vowel until `deleteSilentVowels` decides whether it is pronounced. */
 const INHERENT_VOWEL = 'A';
 
+/** Read as "m" at the end of a word and before p, b or m, and otherwise as "n". */
+const SOUTHERN_ANUSVARA = 'M';
+
 /** Applies Hindi schwa deletion: राजमा is "rajma", not "rajama". */
 function deleteSilentVowels(word: string): string {
   return word
@@ -44,7 +47,7 @@ function deleteSilentVowels(word: string): string {
 function getSignLetter(codePoint: number): string {
   const offset = codePoint % BLOCK_SIZE;
   if (offset <= ANUSVARA_OFFSET) {
-    return codePoint >= TELUGU_CODE_POINT ? 'm' : 'n';
+    return codePoint >= TELUGU_CODE_POINT ? SOUTHERN_ANUSVARA : 'n';
   }
   return SCRIPT_LETTERS.get(codePoint) ?? VOWELS.get(offset) ?? '';
 }
@@ -68,5 +71,9 @@ export function transliterateWord(word: string): string {
       latin += getSignLetter(codePoint);
     }
   }
-  return (word.charCodeAt(0) < ODIA_CODE_POINT ? deleteSilentVowels(latin) : latin).toLowerCase();
+  return (
+    word.charCodeAt(0) < ODIA_CODE_POINT
+      ? deleteSilentVowels(latin)
+      : latin.replace(/M(?=[^pbm])/g, 'n')
+  ).toLowerCase();
 }

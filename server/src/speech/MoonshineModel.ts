@@ -22,7 +22,7 @@ const ENCODER_CACHE_NAMES = getCacheNames('encoder');
 const DECODER_CACHE_NAMES = getCacheNames('decoder');
 
 /** The decoder's inputs other than the tokens: the encoded audio and the attention caches. */
-export type DecoderState = Record<string, Tensor>;
+type DecoderState = Record<string, Tensor>;
 
 export interface DecoderInput {
   tokenId: number;

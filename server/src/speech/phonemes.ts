@@ -96,6 +96,9 @@ export function isDictionaryWord(word: string): boolean {
 }
 
 export function getPronunciation(word: string): string {
+  if (word === 'ml') {
+    return 'emel';
+  }
   const arpabet = isDictionaryWord(word) ? dictionary[word] : undefined;
   return (
     arpabet

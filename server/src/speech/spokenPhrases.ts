@@ -39,7 +39,7 @@ function listUnitForms(units: string): string {
 
 const GRAMMAR_PHRASES: [PhraseClass, number, string][] = [
   ['opening', COMMON_WEIGHT, 'i had, i ate'],
-  ['opening', RARE_WEIGHT, 'had, ate, i drank, i have, i just had, i am having, we had'],
+  ['opening', RARE_WEIGHT, 'had, ate, i drank, i have, i just had, i am having, we had, no'],
   ['number', COMMON_WEIGHT, 'a, one, two, three, four, half'],
   [
     'number',
@@ -47,14 +47,27 @@ const GRAMMAR_PHRASES: [PhraseClass, number, string][] = [
     `an, some, a little, a few, five, six, seven, eight, ten, twelve, twenty, fifty, half a, one and a half,
      hundred, one hundred, two hundred, a small, a large, a big, one small, one large, ek, teen, aadha`,
   ],
+  [
+    'number',
+    2,
+    `nine, eleven, fifteen, twenty five, thirty, forty, sixty, seventy, eighty, ninety, quarter, one fifty,
+     two fifty, one hundred and fifty, two hundred and fifty, three hundred, four hundred, five hundred`,
+  ],
   ['unit', COMMON_WEIGHT, listUnitForms('bowl, plate, cup, glass, piece, katori')],
   [
     'unit',
     RARE_WEIGHT,
-    listUnitForms('slice, spoon, tablespoon, teaspoon, scoop, packet, handful, bottle, gram'),
+    listUnitForms(
+      'slice, spoon, tablespoon, teaspoon, scoop, packet, handful, bottle, gram, milliliter, liter',
+    ),
   ],
+  ['unit', RARE_WEIGHT, 'ml, ml of'],
   ['connector', COMMON_WEIGHT, 'and, with'],
-  ['connector', 1, 'without, then, and then, along with, plus, with extra'],
+  [
+    'connector',
+    1,
+    'without, no, with no, but no, only, just, then, and then, along with, plus, with extra',
+  ],
   ['occasion', COMMON_WEIGHT, 'for breakfast, for lunch, for dinner'],
   [
     'occasion',

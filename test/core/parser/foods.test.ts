@@ -227,6 +227,11 @@ describe("the user's own foods", () => {
     expect(parseOnlyItem('1 scoop whey', { index }).alternatives[0].foodId).toBe('own');
   });
 
+  test('named like a filler word are found only where that word stands alone', () => {
+    const options = { index: createIndex('Lunch') };
+    expect(parseFoodIds('lunch, 2 roti for lunch', options)).toEqual(['own', 'roti']);
+  });
+
   test('do not reach the shared index', () => {
     createIndex('Zibzab');
     expect(parseFoodIds('zibzab')).toEqual([]);

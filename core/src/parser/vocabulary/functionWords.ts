@@ -19,7 +19,7 @@ export const FUNCTION_WORDS: KeywordEntries = [
     { kind: 'negation', target: 'next' },
     `no, not, without, with out, wo, witout, withot, sans, minus, except, excluding, neither, never, didnt,
      dint, dont, havent, hadnt, couldnt, skip, skipped, skipping, avoid, avoided, avoiding, resisted,
-     refused, said no to, left out, left the, left my, ran out of, forgot, gave away, passed on, hold the, instead of, rather than, in place of, bina, bin, bagair, baghair`,
+     refused, said no to, left out, left the, left my, ran out of, forgot, gave away, passed on, replaced, swapped, wanted, wanted to, was going to, planned to, hold the, instead of, rather than, in place of, bina, bin, bagair, baghair`,
   ],
   [
     { kind: 'negation', target: 'previous' },

@@ -74,7 +74,7 @@ const WORDS_BY_MEASURE: [Measure, string, string][] = [
   [{ grams: 1 }, '', 'g, gm, gms, gr, grm, grms, gram, grams, gramme, grammes, கிராம், గ్రాములు'],
   [{ grams: 0.001 }, '', 'mg'],
   [{ grams: 1000 }, 'kilo, kilogram', 'kg, kgs, kilos, kilograms'],
-  [{ grams: 250 }, 'pav kilo, paav kilo, pao kilo', ''],
+  [{ grams: 250 }, 'pav kilo, paav kilo, pao kilo, pav bhar, paav bhar', ''],
   [{ grams: 200 }, 'bunch, gaddi', 'bunches'],
   [{ inches: 1 }, '', 'inch, inches'],
   [{ grams: 28.35 }, 'ounce', 'oz, ounces'],

@@ -11,7 +11,7 @@
       yield: 100
     biscuits:
       name: Biscuit
-      aliases: biscuits, biskut, tea biscuit, बिस्कुट, बिस्किट
+      aliases: biscuits, biskut, बिस्कुट, बिस्किट
       popularity: 3
       portions: piece 8, packet 75
       serving: 3

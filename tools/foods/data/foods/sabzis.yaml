@@ -114,7 +114,7 @@
       portions: katori 100
       recipe: french_beans 95, coconut 8, tempering 2, oil 3
     cabbage_sabzi:
-      aliases: patta gobhi sabzi, cabbage curry, cabbage fry, kobi bhaji, bandhakopi, पत्ता गोभी की सब्जी
+      aliases: patta gobhi sabzi, cabbage curry, cabbage fry, kobi bhaji, bandhakopi, पत्ता गोभी की सब्जी, patta gobhi matar
       popularity: 3
       portions: katori 110
       recipe: cabbage 125, peas 12, tomato 10, spices 1, oil 5
