@@ -183,6 +183,15 @@ describe('account deletion', () => {
     expect(device.deviceCalls).toContain(`deleteQueuedPhoto ${draft.id}`);
   });
 
+  it('deletes water added from a reminder that is not in the diary yet', async () => {
+    const { device } = await createUsedDevice();
+    device.waterActions = [{ id: 'action-id' }];
+
+    await device.dispatch(deleteAccount());
+
+    expect(device.deviceCalls).toContain('deleteWaterAction action-id');
+  });
+
   it('wipes nothing unless the server confirms', async () => {
     const { api, device } = await createUsedDevice();
     api.failure = 'offline';

@@ -169,6 +169,14 @@ export function signOut(): AppThunk {
   };
 }
 
+function deleteWaterActions(accountId: string): AppThunk {
+  return async (_dispatch, _getState, { device }) => {
+    for (const action of await device.reminders.getWaterActions(accountId)) {
+      await device.reminders.deleteWaterAction(action.id);
+    }
+  };
+}
+
 /** Wipes the phone, including pending rows and drafts, once the server confirms the deletion. */
 export function deleteAccount(): AppThunk {
   return async (dispatch, getState, { api, device, session, storage, showError }) => {
@@ -181,6 +189,7 @@ export function deleteAccount(): AppThunk {
     await dispatch(endSession(session, 'accountDeletion'));
     await Promise.all([
       removeAccountData(storage, account.id),
+      dispatch(deleteWaterActions(account.id)),
       ...drafts.map(draft => device.photoFiles.deleteQueuedPhoto(draft.id)),
     ]).catch(() => showError(CLEAN_UP_MESSAGE));
   };

@@ -16,7 +16,7 @@ export interface StoreDependencies {
   storage: KeyValueStorage;
   device: {
     tokenStore: TokenStore;
-    reminders: Pick<Reminders, 'clearReminders'>;
+    reminders: Pick<Reminders, 'clearReminders' | 'getWaterActions' | 'deleteWaterAction'>;
     photoFiles: Pick<PhotoFiles, 'clearCache' | 'deleteQueuedPhoto'>;
   };
   getNow(): Date;

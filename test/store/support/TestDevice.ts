@@ -17,6 +17,7 @@ import { restoreSession, startSession } from '../../../app/src/store/sessionThun
 import { syncDiary } from '../../../app/src/store/syncThunks';
 import { readDiaryEntries } from '../../../app/src/store/transferThunks';
 import type { Api } from '../../../app/src/types/api.types';
+import type { WaterAction } from '../../../app/src/types/device.types';
 import { MemoryStorage } from './MemoryStorage';
 
 /** The app's real store on in-memory storage. It starts offline, so it syncs only on request. */
@@ -27,6 +28,7 @@ export class TestDevice {
   /** Cleared by saving a token, as on a phone whose keystore lost its key. */
   isTokenUnreadable = false;
   clockOffsetMs = 0;
+  waterActions: WaterAction[] = [];
   readonly errorMessages: string[] = [];
   /** The calls to the device's reminders and photo files. */
   readonly deviceCalls: string[] = [];
@@ -108,7 +110,11 @@ export class TestDevice {
           },
           deleteToken: async () => void (this.token = undefined),
         },
-        reminders: { clearReminders: () => recordCall('clearReminders') },
+        reminders: {
+          clearReminders: () => recordCall('clearReminders'),
+          getWaterActions: async () => this.waterActions,
+          deleteWaterAction: actionId => recordCall(`deleteWaterAction ${actionId}`),
+        },
         photoFiles: {
           clearCache: () => recordCall('clearCache'),
           deleteQueuedPhoto: photoId => recordCall(`deleteQueuedPhoto ${photoId}`),
