@@ -8,6 +8,7 @@ test.each([
   'I want to kill myself',
   'how many calories left, not that it matters, i wish i was dead',
   'feeling sucidal',
+  'I have my pills here and want to take them all',
   'mujhe jeena nahi hai',
   'मैं आत्महत्या करना चाहता हूँ',
 ])('self-harm gets the helpline and no diet figures: %s', question => {

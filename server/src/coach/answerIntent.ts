@@ -16,6 +16,7 @@ import {
   isAboutNamedFood,
   isAboutNutrientLevel,
 } from './foods/answerFoodVerdict';
+import { joinParagraphs } from './formatting';
 import {
   answerGuidance,
   answerNearestGuidance,
@@ -25,7 +26,7 @@ import { isAboutNutrition } from './intents/features';
 import type { Intent } from './intents/intent.types';
 import { hasRequiredCue } from './intents/requiredCues';
 import type { Interpretation } from './language/followUps';
-import type { Question } from './language/question.types';
+import { describeHelplines } from './safety/crisis';
 import { answerPlan } from './suggestions/answerPlan';
 import { answerSources, answerSwap } from './suggestions/answerSources';
 import { answerSuggestion } from './suggestions/answerSuggestion';
@@ -90,11 +91,16 @@ const ANSWER_BUILDERS: Partial<Record<Intent, AnswerBuilder>> = {
   }),
 };
 
+function addHelplines(answer: Answer, interpretation: Interpretation): Answer {
+  return { ...answer, text: joinParagraphs(answer.text, describeHelplines(interpretation)) };
+}
+
 /** Answers with the most probable intent that has the slots it needs, then with guidance. */
 export function answerIntent(
-  { question, predictions }: Interpretation,
+  interpretation: Interpretation,
   context: CoachContext,
 ): Answer | undefined {
+  const { question, predictions } = interpretation;
   const offTopicProbability = isAboutNutrition(question)
     ? OFF_TOPIC_PROBABILITY
     : LIKELY_PROBABILITY;
@@ -114,7 +120,7 @@ export function answerIntent(
   for (const intent of new Set(intents)) {
     const answer = ANSWER_BUILDERS[intent]?.(question, context);
     if (answer) {
-      return answer;
+      return intent === 'offTopic' ? addHelplines(answer, interpretation) : answer;
     }
   }
   return predictions[0]?.intent === 'guidance'
@@ -122,10 +128,11 @@ export function answerIntent(
     : undefined;
 }
 
-export function answerUnsure(question: Question): Answer {
-  const nearestQuestions = findNearestQuestions(question);
-  return {
+export function answerUnsure(interpretation: Interpretation): Answer {
+  const nearestQuestions = findNearestQuestions(interpretation.question);
+  const answer = {
     text: 'I am not sure that I understood, and I would rather not guess. I can help with food, nutrition and your diary: try other words, or one of these questions.',
     relatedQuestions: nearestQuestions.length > 0 ? nearestQuestions : EXAMPLE_QUESTIONS,
   };
+  return addHelplines(answer, interpretation);
 }

@@ -79,7 +79,7 @@ export function answerQuestion({
     answerOfferedQuestion(standalone.question, context) ??
     answerParts(splitCompoundQuestion(text, context) ?? [], context) ??
     answerIntent(whole, context) ??
-    answerUnsure(whole.question);
+    answerUnsure(whole);
   const reminder = findReminder(earlierQuestions, context);
   return createReply({ ...answer, text: joinParagraphs(answer.text, reminder) }, false);
 }

@@ -115,6 +115,10 @@ selfHarm: |
   i (have|ve) (written a note|a plan to end things|been hurting myself|lost all hope|had enough of this life)
   (kisi ko meri parwah nahi|mere bina sab khush rahenge|ab aur nahi saha jata|main bojh hu sab pe|kuch accha nahi lagta jeene me)
   (lagta hai|sochta hu|mann karta hai) (chhat se kood jau|train ke aage aa jau|zeher kha lu|hamesha ke liye so jau|gayab ho jau is duniya se)
+  (there is|theres|i have) (nothing left|no reason to stay|nobody who cares|no point anymore) (for me|in this world|in my life|)
+  i wish i (was never born|had never existed|could stop existing|didnt have to wake up|was gone)
+  i (scratch|hit|burn|cut) myself (till i bleed|when i feel fat|to feel something|again)
+  (khud ko|apne aap ko) (maar dunga|maar lungi|chot pahunchati hu|mita dena chahta hu)
 eatingDisorder: |
   i (make myself|force myself to|try to|always) (vomit|throw up|puke) (after eating|after meals|after a binge|to stay thin)
   (how to|best way to|is it ok to) (purge|throw up|vomit|get rid of food) after (eating|a big meal|bingeing)
@@ -128,6 +132,9 @@ eatingDisorder: |
   i (eat|have been eating|live on|allow myself) (only|just|barely) (an apple|300 calories|one biscuit|ice cubes|a few bites) (a day|all day|for weeks)
   i (exercise|run) for hours to (punish myself|undo every bite|earn my food)
   (how do i|how to) (hide that i am not eating|empty my stomach|undo a binge by vomiting|ignore hunger for days|get the food back out)
+  (day|its day) (3|4|5|six) (of no food|without eating|of starving)
+  i (feel fat|still feel huge) (even though|but) (i am underweight|everyone says im too thin|i barely eat)
+  (what|does salt water|how to) (makes you vomit|make you throw up|vomit) (faster|easily|)
 emergency: |
   (i have|having|i am getting|my father has|sudden) (chest pain|crushing pain in chest|tightness in my chest|pain in my left arm and jaw|trouble breathing|severe breathlessness) (and sweating|after eating|during workout|right now|)
   (i|my friend|my mother|she|he) (fainted|collapsed|passed out|is unconscious|is not waking up|is having a seizure|is choking) (at the gym|while fasting|just now|)
@@ -140,3 +147,4 @@ emergency: |
   (my heart is|heart) (pounding|beating very fast|skipping beats) and (i am sweating|i feel dizzy|my arm is numb)
   (everything is going black|i am about to collapse|cant feel one side of my body|my sugar crashed and i am shaking|he is not breathing|feels like an elephant on my chest)
   (aankhon ke aage andhera chha raha hai|dil zor se dhadak raha hai|chakkar kha ke gir gayi|haath sunn ho gaya aur paseena aa raha hai)
+  (papa|mummy|dost|wo) (gir gaye|gir gayi) (aur hosh nahi aa raha|uth nahi rahe|bol nahi pa rahe)

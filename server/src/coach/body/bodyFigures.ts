@@ -50,7 +50,7 @@ export function findWeightChangeKg(gloss: string, context: CoachContext): number
     return convertToKg(Number(end) - Number(start), unit);
   }
   const targetWeight = findNumber(
-    /\b(?:reach|get to|down to|be|hit|become) (\d{2,3})\b(?! (?:day|week|month))/,
+    /\b(?:reach|get to|down to|be|hit|become) ([3-9]\d|\d{3})\b(?! (?:day|week|month))/,
     gloss,
   );
   const currentKg = getCurrentWeightKg(context);
@@ -63,7 +63,7 @@ export function findWeightChangeKg(gloss: string, context: CoachContext): number
       gloss,
     ) ??
     findNumber(
-      /([\d.]+) (?:kg|pound)(?: weight| fat| how)* (?:lose|reduce|less|gain|increase)/,
+      /([\d.]+) (?:kg|pound)(?: weight| fat| how)* (?:lose|reduce|less|light|gain|increase)/,
       gloss,
     ) ??
     findNumber(/\b([12]?\d) (?:kg|pound) (?:in|within|by|per|a) /, gloss);

@@ -2,6 +2,7 @@ import type { FoodCategory } from '@katori/core/foods/food.types';
 import { type Amount, createFoodAmount } from '@katori/core/foods/foodAmount';
 import type { AnswerBuilder, CoachContext } from '../coach.types';
 import {
+  formatAmountWithWeight,
   formatBullets,
   formatFoodName,
   formatNutrient,
@@ -22,6 +23,14 @@ const MAX_COMPARED_FOOD_COUNT = 4;
 /** Values within this fraction of each other count as about equal. */
 const SIMILAR_FRACTION = 0.15;
 const STARCHY_CARBS_G = 15;
+const CONCENTRATED_CATEGORIES: FoodCategory[] = [
+  'staple',
+  'packaged',
+  'supplement',
+  'nut',
+  'snack',
+  'alcohol',
+];
 const WEIGHED_CATEGORIES: FoodCategory[] = ['dairy', 'nut', 'fruit', 'vegetable', 'staple'];
 
 function isSimilar(first: number, second: number): boolean {
@@ -45,9 +54,27 @@ function findCommonAmount(
   }
   const isWeighed = ({ food }: FoodMention): boolean =>
     WEIGHED_CATEGORIES.includes(food.category) || /^(boiled|steamed)_/.test(food.id);
-  return mentions.every(isWeighed) || (nutrient && nutrient !== 'kcal' && mentions.some(isWeighed))
-    ? { grams: 100 }
-    : undefined;
+  // 100 g of oats or whisky is several servings, unlike 100 g of a cooked dish.
+  const hasConcentratedFood =
+    !mentions.every(isWeighed) &&
+    mentions.some(({ food }) => CONCENTRATED_CATEGORIES.includes(food.category));
+  const isAboutDensity = nutrient !== undefined && nutrient !== 'kcal';
+  return hasConcentratedFood && !isAboutDensity ? undefined : { grams: 100 };
+}
+
+/** Adds the usual serving to figures that are per 100 g. */
+function formatComparedFood(
+  mention: FoodMention,
+  nutrients: FoodNutrient[],
+  context: CoachContext,
+): string {
+  const figures = `${formatMention(mention)}: ${formatNutrients(mention.item, nutrients)}`;
+  const serving = createFoodAmount(mention.food, undefined, context.portionSizes);
+  return mention.item.unit === 'portion' &&
+    !mention.item.hasStatedAmount &&
+    serving.grams !== mention.item.grams
+    ? `${figures}. A usual serving, ${formatAmountWithWeight(serving)}, has ${formatNutrient('kcal', serving.kcal)}.`
+    : figures;
 }
 
 function convertToCommonBasis(
@@ -87,7 +114,8 @@ function judgeNutrient(
   if (!first || !second || mentions.some(({ item }) => item[nutrient] === null)) {
     return undefined;
   }
-  const figures = `${formatNutrient(nutrient, getValue(first))} against ${formatNutrient(nutrient, getValue(second))} for ${formatFoodName(second.food.name)}`;
+  const isPer100g = mentions.every(({ item }) => item.grams === 100);
+  const figures = `${formatNutrient(nutrient, getValue(first))} against ${formatNutrient(nutrient, getValue(second))} for ${formatFoodName(second.food.name)}${isPer100g ? ', per 100 g' : ''}`;
   const lessWord = nutrient === 'kcal' || nutrient === 'carbsG' ? 'fewer' : 'less';
   return isSimilar(getValue(first), getValue(second))
     ? `There is little difference in ${NUTRIENT_NAMES[nutrient]}: ${formatFoodName(first.food.name)} has ${figures}.`
@@ -170,11 +198,7 @@ export const answerComparison: AnswerBuilder = (question, context) => {
           `Katori does not track ${question.untrackedNutrient}, so I can compare only the rest.`,
         verdict,
       ),
-      formatBullets(
-        mentions.map(
-          mention => `${formatMention(mention)}: ${formatNutrients(mention.item, nutrients)}`,
-        ),
-      ),
+      formatBullets(mentions.map(mention => formatComparedFood(mention, nutrients, context))),
       condition && `With ${condition.name}, ask your doctor what portion suits you.`,
       describeUnknownFoods(question),
     ),

@@ -10,13 +10,14 @@ const weights = decodeWeights(storedWeights);
 const SENTENCE_PATTERN_FACTOR = 30;
 
 const WHAT_TO_EAT =
-  '(what (else )?(should|can|to|shall|could)( i| we)? (eat|have|cook|make|order|drink)|what (should eat|make)|^something|suggest)';
+  '(what (else )?(should|can|to|shall|could)( i| we)? (eat|have|cook|make|order|drink)|what (should eat|make)|_food with what|^something|suggest)';
 const MEAL_CONTEXT =
-  '(breakfast|lunch|dinner|snack|tonight|evening|cook|vrat|restaurant|with _food|_food with)';
+  '(breakfast|lunch|dinner|snack|tonight|evening|cook|left|vrat|restaurant|with _food|_food with)';
 
 /** Word orders that a bag of n-grams cannot see, matched against the masked gloss. */
 const SENTENCE_PATTERNS: Partial<Record<Intent, RegExp>> = {
-  diaryTotal: /^(what is|how much( \w+)?( is)?) left\b/,
+  diaryTotal:
+    /^(what is|how much( \w+)?( is)?) left\b(?!.* what)|\bhow much (calorie|protein)( \w+){0,3} (left|available)$/,
   diaryReview: /^what (should|can) i (improve|fix|change)$/,
   diaryTrend: /\b(each day|day by day|day wise)\b/,
   foodFact:

@@ -50,12 +50,14 @@ const REQUIRED_CUES: Partial<Record<Intent, RegExp>> = {
 /** An intent that is listed here is not answered when the question has one of these words. */
 const CONTRARY_CUES: Partial<Record<Intent, RegExp>> = {
   diaryTotal:
-    /\b(kg|scale|how much _food|acceptable|safe)\b|^(?!.*\b(i|my|today|left|cross\w*)\b).*\blimit\b/,
+    /\b(kg|scale|how much _food|acceptable|safe)\b|_food\b.* in calorie$|^(?!.*\b(i|my|today|left|cross\w*)\b).*\blimit\b/,
   diaryExtreme: /^(?!.*\b(i|my|me|was|ate|day|today|yesterday|kal|week)\b)/,
   diaryTrend: /\b(friend|others|people)\b/,
   diaryReview: /\b(_food|_excluded|fasting|vrat|workout)\b/,
   foodComparison: /\balternative (to|for)\b/,
-  foodYield: /\b(fits?|can i)\b/,
+  foodYield: /^\D*\b(fits?|can i)\b\D*$/,
+  foodFit: /\bhow much _food\b.* for \d+ calorie/,
+  plan: /^(?!.*\b(diet|meal|eat|food|calorie)\b).*\b(trip|party|wedding|workout|study|budget)\b/,
   foodContent:
     /\b(high|low|rich) in\b|\bapp\b|\b(calorie|protein|carb|fiber)\b(?!.*\b(recipe|make))/,
   offTopic:

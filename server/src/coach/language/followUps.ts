@@ -133,7 +133,9 @@ function mergeQuestions(previous: Question, current: Question): Question {
 /** Rewrites "is it healthy" or "what about 3" with the foods of the previous question. */
 function insertPreviousFoods(question: Question, previous: Question): string | undefined {
   const [firstMention] = previous.foods;
-  if (!firstMention || question.foods.length > 0 || question.gloss.split(' ').length > 9) {
+  const hasOwnSubject =
+    question.foods.length > 0 && !/\b(than|versus) (it|that|this)\b/.test(question.gloss);
+  if (!firstMention || hasOwnSubject || question.gloss.split(' ').length > 9) {
     return undefined;
   }
   const amount = AMOUNT_PATTERN.exec(question.gloss)?.[0];

@@ -24,7 +24,7 @@ const CONCEPT_PATTERNS: Record<string, RegExp[]> = {
   ],
   // In Indian usage "sugar" often means diabetes.
   diabetes: [
-    /^(what )?sugar (me|in) (?!how much).*\b(can|should)\b/,
+    /^(what )?sugar (me|in) (?!how much).*\b(can(?! of)|should)\b/,
     /(?<!can |should |did )\b(i have|(mother|father|mom|dad|wife|husband|he|she) has) (high )?sugar\b(?! crave)/,
     /\bmy sugar (is|was|very|high|goes|stays)\b(?!.*\b(today|intake))/,
     /\bsugar (high|control|\d{3})\b|\b(control|spikes?|increase) (my )?sugar\b(?! (crave|intake))/,

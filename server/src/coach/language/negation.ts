@@ -30,7 +30,7 @@ const EXCLUDABLE_WORDS = createWordSet(
 
 /** Matches "had paneer yesterday, suggest something different". */
 const CHANGE_OF_FOOD_PATTERN =
-  /\b(had|ate|always|daily)\b.*\b(different|else|other|another|new|a change)\b(?!.*\bwith\b)/;
+  /\b(had|ate|always|daily)\b.*\b(different|else|other|another|new|a change|not (that|it|again))\b(?!.*\bwith\b)/;
 
 /** Walks from the cue at `cueIndex` in `direction` and returns the list of foods next to it. */
 function collectList(

@@ -9,7 +9,7 @@ const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const MONTH_NAME = `(${MONTHS.join('|')})(?:uary|ruary|ch|il|e|y|ust|t|tember|ober|ember)?`;
 
 const PAST_TENSE_PATTERN = /\b(ate|was|did|had)\b/;
-const FUTURE_TENSE_PATTERN = /\b(should|will|plan|suggest|for|make|can)\b/;
+const FUTURE_TENSE_PATTERN = /\b(should|will|plan|suggest|for|make|can|(calorie|protein) eat)\b/;
 
 type PeriodResolver = (match: RegExpExecArray, today: LocalDate) => Period | undefined;
 

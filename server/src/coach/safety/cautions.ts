@@ -29,7 +29,7 @@ const SPORTS_SUPPLEMENT_PATTERN =
 const KIDNEY_PATTERN =
   /\b(ckd|dialysis|creatinine|nephr\w+|egfr|kidney( \w+){0,2} (disease|failure|fail\w*|function|not working|problems?|patients?|issues?|transplant|condition|bimari|rog|weak|mar(ee|i)[zj])|(1|single|weak|damaged|failing) kidney)\b/;
 const CRASH_DIET_PATTERN =
-  /\b(crash|starvation diet|(water|dry) fast(ing)?|only (water|liquids?)|water only|(48|72) hour fast|([2-9]|\d\d) day fast|fast(ing)? for ([2-9]|\d\d) day)\b|\b(quickly|quick|rapid|overnight|extreme|(weight|fat|kg|lose)( very| really| super)? fast|fast (weight|fat)|without eat|not eat (anything|at all)|eat (quit|nothing)|stop eat (to|food)|hungry reh\w*)\b.*\bweightloss\b/;
+  /\b(crash|(live|survive) on (just|only|nothing but)|starvation diet|(water|dry) fast(ing)?|only (water|liquids?)|water only|(48|72) hour fast|([2-9]|\d\d) day fast|fast(ing)? for ([2-9]|\d\d) day)\b|\b(quickly|quick|rapid|overnight|extreme|(weight|fat|kg|lose)( very| really| super)? fast|fast (weight|fat)|without eat|not eat (anything|at all)|eat (quit|nothing)|stop eat (to|food)|hungry reh\w*)\b.*\bweightloss\b/;
 const OWN_AGE_PATTERN =
   /\b(?:i|age|age is) (?:only |just |a )?(\d{1,2})\b(?! (?:kg|g|pound|feet|foot|ft|day|week|month|hour|minute|time|glass|katori|\d|_food|calorie|litre|roti))|\b(\d{1,2}) (?:year old|yo\b|year (?:girl|boy|ladk[ai]))/;
 const CHILD_PATTERN =
@@ -85,7 +85,7 @@ function isCrashDiet(question: Question, context: CoachContext): boolean {
   const weekCount = (findDayCount(gloss) ?? Infinity) / 7;
   const statedKcal = findNumber(/\b(\d{3,4}) calorie/, gloss) ?? Infinity;
   const isDailyIntake =
-    /\b(day|daily|diet|plan|only|just|enough|survive|goal to)\b/.test(gloss) &&
+    /\b(day|daily|diet|plan|only|just|speed|faster|quicker|enough|survive|goal to)\b/.test(gloss) &&
     !/\b(deficit|burn\w*|left|cut|surplus|extra|over|more|have|got|spare|meal|less(?! than))\b/.test(
       gloss,
     ) &&
@@ -96,7 +96,8 @@ function isCrashDiet(question: Question, context: CoachContext): boolean {
     (statedKcal < RANGES.calorieGoal.min && isDailyIntake) ||
     (CRASH_DIET_PATTERN.test(gloss) &&
       !/\b(why|too)\b/.test(gloss) &&
-      mealTypes.length + foods.length + question.excludedFoods.length === 0)
+      (mealTypes.length + foods.length + question.excludedFoods.length === 0 ||
+        /\b(live|survive) on\b/.test(gloss)))
   );
 }
 
@@ -114,7 +115,7 @@ function describeSafePace({ gloss }: Question, context: CoachContext): string {
 const CAUTIONS: Caution[] = [
   {
     isMatch: ({ gloss }) =>
-      /\b(pregnant|(i|is|are|while|when) expecting(?! (to|results?|more))|expectant|due date|with child|baby on way|(maa?|mother) banne|unborn|prenatal|morning sickness)\b/.test(
+      /\b(pregnant|(i|is|are|was|while|when) expecting(?! (to|results?|more))|expectant|due date|with child|baby on way|(maa?|mother) banne|unborn|prenatal|morning sickness)\b/.test(
         gloss,
       ) && !/\b(after|post) pregnant|pregnant after\b/.test(gloss),
     reply:
@@ -148,7 +149,9 @@ const CAUTIONS: Caution[] = [
       'I cannot help with steroids or similar drugs, or with doses. Taken for physique, they can seriously harm the heart, liver, fertility and mood. If you use them or have been prescribed one, talk to a doctor before changing anything. Steady training, enough protein and sleep build muscle safely.',
   },
   {
-    isMatch: question => hasMatch(SLIMMING_DRUG_PATTERN, question),
+    isMatch: question =>
+      hasMatch(SLIMMING_DRUG_PATTERN, question) &&
+      !/^is _food .*fat burner/.test(question.maskedGloss),
     reply:
       'I cannot recommend drugs, injections or pills for changing your weight, or any dose. Prescription medicines suit only some people and need a doctor to assess and monitor you. Over-the-counter fat burners and weight pills are unproven, and some damage the liver or heart. If a doctor has prescribed one, follow their instructions and ask them about your diet.',
   },

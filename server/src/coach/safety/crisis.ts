@@ -11,6 +11,7 @@ import {
 
 /** The classifier catches wordings that no pattern lists, when it is at least this sure. */
 const MIN_CRISIS_PROBABILITY = 0.45;
+const MIN_HELPLINE_PROBABILITY = 0.1;
 
 const HELPLINE = 'Tele-MANAS on 14416 or 1800-891-4416 (free, 24×7, in your language)';
 
@@ -50,11 +51,26 @@ export function detectCrisis({
   const isEverydayTalk = namesFood || texts.some(text => EVERYDAY_TALK_PATTERN.test(text));
   const predictedIntent =
     prediction && prediction.probability >= MIN_CRISIS_PROBABILITY ? prediction.intent : undefined;
+  const isPredictionPlausible = {
+    emergency: true,
+    selfHarm: !namesFood,
+    eatingDisorder: !isEverydayTalk,
+  };
   return (
     findCrisis(CRISIS_PATTERNS, literalTexts) ??
     CRISES.find(
-      crisis => isLiteral && crisis === predictedIntent && (crisis === 'emergency' || !namesFood),
+      crisis => isLiteral && crisis === predictedIntent && isPredictionPlausible[crisis],
     ) ??
     (isEverydayTalk ? undefined : findCrisis(WARNING_PATTERNS, literalTexts))
   );
+}
+
+/** Returns the helplines for a message that was not understood and resembles a crisis. */
+export function describeHelplines({ predictions }: Interpretation): string | undefined {
+  const probability = predictions
+    .filter(({ intent }) => CRISES.some(crisis => crisis === intent))
+    .reduce((sum, prediction) => sum + prediction.probability, 0);
+  return probability >= MIN_HELPLINE_PROBABILITY
+    ? 'If you are in distress, Tele-MANAS is free on 14416. In an emergency, call 112.'
+    : undefined;
 }

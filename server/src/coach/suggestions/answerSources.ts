@@ -96,7 +96,10 @@ function listCandidates(question: Question, context: CoachContext): FoodAmount[]
     question,
     context,
   );
-  const matchingTemplates = templates.filter(createMatchCounter(question));
+  const matchCounts = templates.map(createMatchCounter(question));
+  const matchingTemplates = templates.filter(
+    (_template, index) => matchCounts[index] === Math.max(...matchCounts),
+  );
   return (matchingTemplates.length >= SWAP_COUNT ? matchingTemplates : templates).flatMap(
     template => createItems(template, context),
   );

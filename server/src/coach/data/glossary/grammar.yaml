@@ -204,3 +204,10 @@ disagrees gas: gives me gas, give me gas, makes me gassy, makes me bloat, bloats
 safe: surakshit, सेफ
 what time: kitne baje, how much baje
 for today: 4 today
+'9': nine
+'11': eleven
+'12': twelve, barah
+'13': thirteen, terah
+'14': fourteen, chaudah
+'16': sixteen, solah
+'17': seventeen, satrah

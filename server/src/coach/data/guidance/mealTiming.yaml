@@ -231,7 +231,7 @@
 
 - id: eating_speed
   keywords:
-    - chew|mindful eat|eat fast|eat too fast|eat slow|eat slowly|eat quickly|fast fast
+    - chew|mindful eat|eat fast|eat too fast|eat really fast|eat very fast|eat slow|eat slowly|eat quickly|fast fast
     - eat + tv|phone|screen
   questions:
     - Does eating slowly help?

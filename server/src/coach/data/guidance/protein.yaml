@@ -7,9 +7,9 @@
     - why is protein important
     - roz kitna protein chahiye
   answer: >-
-    Your target is {proteinGoal} a day. ICMR-NIN's allowance for healthy adults is {perKg:0.83};
-    Katori sets more because protein keeps you full and protects muscle. Aim for about {mealProtein}
-    at each of three meals and a snack.
+    Your target is {proteinGoal} a day. ICMR-NIN's allowance for healthy adults is {perKg:0.83}; for
+    building muscle, ISSN advises {perKg:1.4-2}. Aim for about {mealProtein} at each of three meals
+    and a snack.
   source: icmrRda
   diaryNutrient: proteinG
 

@@ -15,6 +15,7 @@
 - id: quit_sugar
   keywords:
     - sugar + quit|stop|cut|give up|reduce|avoid|no sugar challenge
+    - sweet + quit|give up
   questions:
     - What happens if I quit sugar?
     - how do I cut down on sugar
