@@ -1,8 +1,8 @@
 import { addDays } from 'date-fns/addDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { set } from 'date-fns/set';
-import { millisecondsInDay } from 'date-fns/constants';
 import type { LocalDate } from '../schemas/common.schemas';
 
 /**

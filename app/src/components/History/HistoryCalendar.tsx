@@ -1,7 +1,7 @@
 import type { LocalDate } from '@katori/core/schemas/common.schemas';
 import type { DaySummary } from '@katori/core/schemas/diary.schemas';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Calendar, type CalendarProps, type DateData } from 'react-native-calendars';
 import { colors } from '../../constants/colors';
 import { radii, spacing } from '../../constants/layout';
