@@ -1,5 +1,5 @@
 import { getUnitGrams } from '../foods/portions';
-import { isCountable } from './foodTraits';
+import { hasStatedUnit, isCountable } from './foodTraits';
 import { hasExplicitCount, isBareCount, isMetric } from './mergeAmounts';
 import type { AmountTerm, Mention, StatedAmount, Term } from './term.types';
 import { hasRole, isMention, splitClauses, splitTerms } from './termQueries';
@@ -7,7 +7,15 @@ import { hasRole, isMention, splitClauses, splitTerms } from './termQueries';
 const MAX_TRAILING_AMOUNT_COUNT = 3;
 
 /** Amounts go to the foods of a clause in the way that has the lowest total of these costs. */
-const COSTS = { wrongSide: 10, conflict: 4, noAmount: 1, unsuitableUnit: 0.6, trailing: 0.3 };
+const COSTS = {
+  wrongSide: 10,
+  conflict: 4,
+  noAmount: 1,
+  unsuitableUnit: 0.6,
+  unusualUnit: 0.2,
+  trailing: 0.25,
+  keptOrder: -0.05,
+};
 
 /** One way to give amounts to a clause's first mentions. */
 interface Assignment {
@@ -34,17 +42,33 @@ function isSuitable({ food }: Mention, amount: StatedAmount): boolean {
     : !isBareCount(amount) || isCountable(food);
 }
 
-function getTrailingCost({ target, amount }: AmountTerm): number {
+function hasUnusualUnit({ food }: Mention, { unit }: StatedAmount): boolean {
+  return (
+    food !== undefined &&
+    unit !== undefined &&
+    unit !== 'spoon' &&
+    !hasStatedUnit(food, unit === 'bowl' ? 'katori' : unit)
+  );
+}
+
+function getTrailingCost({ target, amount }: AmountTerm, startsWithFood: boolean): number {
   if (target === 'next') {
     return COSTS.wrongSide;
   }
+  // "Dal 1 katori rice 2 katori papad" keeps the order that it starts with.
+  if (startsWithFood && !isBareCount(amount) && (hasExplicitCount(amount) || isMetric(amount))) {
+    return COSTS.keptOrder;
+  }
   // A unit without a count usually completes the food before it, as in "2 bread slices".
-  return amount.unit && !hasExplicitCount(amount) && !isMetric(amount) && !amount.count
-    ? -COSTS.noAmount * 2
-    : COSTS.trailing;
+  return amount.unit && !isMetric(amount) && !amount.count ? -COSTS.noAmount * 2 : COSTS.trailing;
 }
 
-function getCost(mention: Mention, leading: AmountTerm[], trailing: AmountTerm[]): number {
+function getCost(
+  mention: Mention,
+  leading: AmountTerm[],
+  trailing: AmountTerm[],
+  startsWithFood: boolean,
+): number {
   const amounts = [...leading, ...trailing].map(({ amount }) => amount);
   const conflictCount = [hasExplicitCount, isMetric].filter(
     test => amounts.filter(test).length > 1,
@@ -52,9 +76,10 @@ function getCost(mention: Mention, leading: AmountTerm[], trailing: AmountTerm[]
   return (
     (amounts.length === 0 ? COSTS.noAmount : 0) +
     conflictCount * COSTS.conflict +
+    amounts.filter(amount => hasUnusualUnit(mention, amount)).length * COSTS.unusualUnit +
     amounts.filter(amount => !isSuitable(mention, amount)).length * COSTS.unsuitableUnit +
     leading.filter(({ target }) => target === 'previous').length * COSTS.wrongSide +
-    trailing.reduce((cost, term) => cost + getTrailingCost(term), 0)
+    trailing.reduce((cost, term) => cost + getTrailingCost(term, startsWithFood), 0)
   );
 }
 
@@ -72,6 +97,7 @@ function assignWithinClause(clause: Term[], mentions: Mention[]): void {
   const leading = firstGap.filter(
     ({ target, amount }) => target !== 'previous' || !isBareCount(amount),
   );
+  const startsWithFood = leading.length === 0 && gaps.flat().length > 1;
   let assignments: Assignment[] = [{ cost: 0, amounts: [], remaining: leading }];
 
   mentions.forEach((mention, position) => {
@@ -85,7 +111,9 @@ function assignWithinClause(clause: Term[], mentions: Mention[]): void {
     assignments = trailingCounts.map(count =>
       getCheapest(
         previousAssignments.map(previous => ({
-          cost: previous.cost + getCost(mention, previous.remaining, gap.slice(0, count)),
+          cost:
+            previous.cost +
+            getCost(mention, previous.remaining, gap.slice(0, count), startsWithFood),
           amounts: [...previous.remaining, ...gap.slice(0, count)],
           remaining: gap.slice(count),
           previous,

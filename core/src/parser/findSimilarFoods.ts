@@ -60,13 +60,13 @@ function createQueryWord(index: FoodIndex, word: string, position: number): Quer
 
 function scoreName({ food, words }: FoodName, query: QueryWord[]): number {
   let score = food.popularity * POPULARITY_WEIGHT - (isUncooked(food) ? UNCOOKED_PENALTY : 0);
-  const unusedWords = new Set(query);
+  const usedWords: QueryWord[] = [];
   for (const word of words) {
     const queryWord = query.find(
-      candidate => unusedWords.has(candidate) && candidate.forms.has(word),
+      candidate => candidate.forms.has(word) && !usedWords.includes(candidate),
     );
     if (queryWord) {
-      unusedWords.delete(queryWord);
+      usedWords.push(queryWord);
       score += queryWord.weight;
     } else if (PREPARATION_WORDS.has(word) || word === 'veg') {
       score -= UNMATCHED_PREPARATION_PENALTY;

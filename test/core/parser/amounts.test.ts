@@ -121,6 +121,14 @@ describe('assignment to foods', () => {
     expect(describeItems(text)).toEqual(['3 piece roti', '1 bowl dal', '100 g curd']);
   });
 
+  test('a list keeps its order when its last food has no amount', () => {
+    expect(describeItems('dal 3 katori rice 2 katori papad')).toEqual([
+      '3 katori dal',
+      '2 katori rice',
+      '1 piece papad',
+    ]);
+  });
+
   test('"each" applies to every food of the sentence', () => {
     expect(describeItems('dal and curd, 2 bowls each')).toEqual(['2 bowl dal', '2 bowl curd']);
   });
