@@ -117,10 +117,6 @@ export function saveCoachMessages(messages: CoachMessage[]): WriteThunk {
   return saveEntities('coachMessages', messages);
 }
 
-export function deleteCoachMessages(messageIds: string[]): WriteThunk {
-  return deleteEntities('coachMessages', messageIds);
-}
-
 export function saveUserFood(userFood: UserFood): WriteThunk {
   return saveEntities('userFoods', [userFood]);
 }

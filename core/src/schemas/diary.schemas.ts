@@ -20,7 +20,7 @@ export const milestoneSchema = z.object({ dayCount: z.int().min(1).max(100_000) 
 
 const totalSchema = z.number().min(0).max(1_000_000);
 
-export const nutrientTotalsSchema = z.object({
+const nutrientTotalsSchema = z.object({
   kcal: totalSchema,
   proteinG: totalSchema,
   carbsG: totalSchema,
