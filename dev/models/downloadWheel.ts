@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { unzipSync } from 'fflate';
-import { verifySha256 } from '../../server/src/models/modelStorage';
+import { verifySha256 } from '../../server/src/models/checksums';
 
 const PIP_TIMEOUT_MS = 300_000;
 

@@ -1,6 +1,7 @@
 import { join } from 'node:path';
+import { writeFileAtomically } from '../writeFileAtomically';
+import { hasVerifiedFile, verifySha256 } from './checksums';
 import type { ModelFile } from './modelFiles';
-import { hasVerifiedFile, verifySha256, writeModelFile } from './modelStorage';
 
 const DEFAULT_IDLE_TIMEOUT_MS = 15_000;
 const PROGRESS_INTERVAL_BYTES = 5_000_000;
@@ -64,7 +65,7 @@ export async function downloadModelFile(
     options.logProgress(`Downloading ${file.url}`);
     const content = await fetchContent(file.url, options);
     verifySha256(content, file.sha256, file.url);
-    await writeModelFile(path, content);
+    await writeFileAtomically(path, content);
   }
   return path;
 }

@@ -3,9 +3,9 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { buildEncoderModel, getEncoderFileName } from '../recognition/encoder/buildEncoderModel';
 import { readTfliteConvolutions } from '../recognition/encoder/readTfliteConvolutions';
+import { writeFileAtomically } from '../writeFileAtomically';
 import { downloadModelFile, type DownloadOptions } from './downloadModelFile';
 import { PHOTO_MODEL_FILE, SPEECH_MODEL_FILES, SPEECH_MODEL_SUBDIRECTORY } from './modelFiles';
-import { writeModelFile } from './modelStorage';
 
 /** Returns the path of the photo encoder, converting Google's file to ONNX on first use. */
 export async function resolvePhotoModel(options: DownloadOptions): Promise<string> {
@@ -13,7 +13,7 @@ export async function resolvePhotoModel(options: DownloadOptions): Promise<strin
   if (!existsSync(encoderPath)) {
     const tflitePath = await downloadModelFile(PHOTO_MODEL_FILE, options);
     const convolutions = readTfliteConvolutions(await readFile(tflitePath));
-    await writeModelFile(encoderPath, buildEncoderModel(convolutions));
+    await writeFileAtomically(encoderPath, buildEncoderModel(convolutions));
   }
   return encoderPath;
 }

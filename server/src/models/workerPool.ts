@@ -36,6 +36,7 @@ export async function startWorkerPool<Task, Result>({
     filename: new URL('./workerEntry.js', import.meta.url).href,
     workerData: { moduleUrl: moduleUrl.href, options: workerOptions },
     execArgv: [],
+    resourceLimits: { maxYoungGenerationSizeMb: 12 },
     minThreads: workerCount,
     maxThreads: workerCount,
   });

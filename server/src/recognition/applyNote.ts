@@ -3,13 +3,23 @@ import { findFood } from '@katori/core/foods/foodTable';
 import { hasOilLevels } from '@katori/core/foods/recipes';
 import { changeOilLevel } from '@katori/core/meals/editAmount';
 import { parseMeal } from '@katori/core/parser/parseMeal';
-import type { ParsedItem } from '@katori/core/parser/parser.types';
+import type { ParsedItem, ParsedMeal } from '@katori/core/parser/parser.types';
+import { readTerms } from '@katori/core/parser/readTerms';
+import type { Style } from '@katori/core/parser/term.types';
+import { tokenizeText } from '@katori/core/parser/tokenizeText';
 import type { AnalyseResponse, DetectedItem } from '@katori/core/schemas/analysis.schemas';
-import { getFoodIndex } from '@katori/core/search/foodIndex';
+import type { OilLevel } from '@katori/core/schemas/meal.schemas';
+import { getFoodIndex, type FoodIndex } from '@katori/core/search/foodIndex';
 import { getFamilyId } from './ranking/dishClasses';
 import type { RecognitionContext } from './recognitionContext';
 
 const COOKING_FAT_IDS = ['ghee', 'oil', 'butter'];
+const OIL_LEVEL_BY_STYLE: Partial<Record<Style, OilLevel>> = {
+  lightOil: 'light',
+  extraOil: 'restaurant',
+};
+/** A note does not replace an item this certain with an unrelated alternative. */
+const CERTAIN_CONFIDENCE = 0.8;
 
 function getCategory(foodId: string | null): string | undefined {
   return findFood(foodId ?? '')?.category;
@@ -21,7 +31,8 @@ const ITEM_MATCHERS: ((item: DetectedItem, foodId: string) => boolean)[] = [
   (item, foodId) => getFamilyId(item.foodId ?? '') === getFamilyId(foodId),
   (item, foodId) => getCategory(item.foodId) === getCategory(foodId),
   (item, foodId) =>
-    item.confidence < 0.8 && item.alternatives.some(alternative => alternative.foodId === foodId),
+    item.confidence < CERTAIN_CONFIDENCE &&
+    item.alternatives.some(alternative => alternative.foodId === foodId),
 ];
 
 function matchItems(
@@ -57,9 +68,23 @@ function isExcluded({ foodId }: DetectedItem, excludedFoodIds: string[]): boolea
   return foodId !== null && [foodId, getFamilyId(foodId)].some(id => excludedFoodIds.includes(id));
 }
 
-function lowerOilLevel(item: DetectedItem): DetectedItem {
+/** Finds an oil level that the note states for the meal and not for one of its foods. */
+function findMealOilLevel(
+  note: string,
+  parsed: ParsedMeal,
+  index: FoodIndex,
+): OilLevel | undefined {
+  if (parsed.excludedFoodIds.some(foodId => COOKING_FAT_IDS.includes(foodId))) {
+    return 'light';
+  }
+  return readTerms(tokenizeText(note), index)
+    .map(term => (term.kind === 'style' ? OIL_LEVEL_BY_STYLE[term.style] : undefined))
+    .find(oilLevel => oilLevel && !parsed.items.some(item => item.oilLevel === oilLevel));
+}
+
+function applyOilLevel(item: DetectedItem, oilLevel: OilLevel | undefined): DetectedItem {
   const food = findFood(item.foodId ?? '');
-  return food && hasOilLevels(food) ? changeOilLevel(item, food, 'light') : item;
+  return oilLevel && food && hasOilLevels(food) ? changeOilLevel(item, food, oilLevel) : item;
 }
 
 /** Lets a note such as "3 roti, no ghee" rename, resize, add and remove the detected items. */
@@ -68,7 +93,8 @@ export function applyNote(
   note: string,
   { userFoods, portionSizes }: RecognitionContext,
 ): Pick<AnalyseResponse, 'items' | 'unmatched'> {
-  const parsed = parseMeal(note, { index: getFoodIndex(userFoods), portionSizes });
+  const index = getFoodIndex(userFoods);
+  const parsed = parseMeal(note, { index, portionSizes });
   const matches = matchItems(detectedItems, parsed.items);
   const keptItems = detectedItems.flatMap(item => {
     const notedItem = matches.get(item);
@@ -80,7 +106,9 @@ export function applyNote(
   const addedItems = parsed.items
     .filter(notedItem => ![...matches.values()].includes(notedItem))
     .map(notedItem => createNotedItem(notedItem));
-  const items = [...keptItems, ...addedItems];
-  const hasLessFat = parsed.excludedFoodIds.some(foodId => COOKING_FAT_IDS.includes(foodId));
-  return { items: hasLessFat ? items.map(lowerOilLevel) : items, unmatched: parsed.unmatched };
+  const oilLevel = findMealOilLevel(note, parsed, index);
+  return {
+    items: [...keptItems, ...addedItems].map(item => applyOilLevel(item, oilLevel)),
+    unmatched: parsed.unmatched,
+  };
 }

@@ -22,8 +22,6 @@ export type Serving = Detection & Classification;
 export interface PhotoAnalysis {
   wholePhoto: Classification;
   /** Highest score first. */
-  detections: Detection[];
-  /** The first of `detections`, classified. */
   servings: Serving[];
 }
 

@@ -4,6 +4,7 @@ import type { Region } from '@katori/core/schemas/meal.schemas';
 import type { Point } from './recognition.types';
 
 const DECIMAL_COUNT = 3;
+const EDGE_MARGIN = 0.01;
 
 export const WHOLE_PHOTO_REGION: Region = { x: 0, y: 0, width: 1, height: 1 };
 
@@ -55,4 +56,8 @@ export function getBoundingRegion(regions: Region[]): Region {
 
 export function containsPoint({ x, y, width, height }: Region, point: Point): boolean {
   return point.x >= x && point.x <= x + width && point.y >= y && point.y <= y + height;
+}
+
+export function isAtFrameEdge({ x, y, width, height }: Region): boolean {
+  return Math.min(x, y, 1 - x - width, 1 - y - height) < EDGE_MARGIN;
 }

@@ -64,5 +64,5 @@ export async function analyseBitmap(
   const servings = await Promise.all(
     selected.map(detection => classifyServing(model, bitmap, detection)),
   );
-  return { wholePhoto, detections, servings };
+  return { wholePhoto, servings };
 }

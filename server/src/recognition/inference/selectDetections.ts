@@ -1,7 +1,7 @@
 import type { Detection, Point } from '../recognition.types';
 import { containsPoint, createSquareRegion, getArea, getIntersectionOverUnion } from '../regions';
 
-const MIN_SCORE = 0.3;
+const MIN_SCORE = 0.5;
 const MAX_OVERLAP = 0.3;
 /** About the width of a katori in a photo of a thali. */
 const DEFAULT_SERVING_SIDE = 0.28;

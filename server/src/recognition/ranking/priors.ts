@@ -6,7 +6,7 @@ import { DISH_CLASSES, VARIANT_BY_CLASS } from './dishClasses';
 /** How likely each food is before the photo is seen. An everyday food has a weight of about 1. */
 export type Priors = Map<string, number>;
 
-const WEIGHT_BY_POPULARITY: Partial<Record<number, number>> = { 1: 0.1, 2: 0.4, 3: 1 };
+const WEIGHT_BY_POPULARITY: Partial<Record<number, number>> = { 1: 0.15, 2: 0.5, 3: 1 };
 const VARIANT_FACTOR = 0.5;
 const OUTSIDE_DIET_FACTOR = 0.15;
 const UNUSUAL_TIME_FACTOR = 0.5;
@@ -58,10 +58,10 @@ export function createPriors(context: RecognitionContext): Priors {
 
 export function addPriorWeights(
   priors: Priors,
-  additions: [foodId: string, weight: number][],
+  additions: { foodId: string; weight: number }[],
 ): Priors {
   const result = new Map(priors);
-  for (const [foodId, weight] of additions) {
+  for (const { foodId, weight } of additions) {
     result.set(foodId, (result.get(foodId) ?? 0) + weight);
   }
   return result;

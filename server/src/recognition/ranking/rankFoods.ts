@@ -10,9 +10,9 @@ import {
 import type { Priors } from './priors';
 
 const NON_FOOD_PRIOR = 10;
-const SEVERAL_DISHES_PRIOR = 10;
+const SEVERAL_DISHES_PRIOR = 50;
 /** An example counts as evidence above this cosine similarity. */
-const MIN_SIMILARITY = 0.3;
+const MIN_SIMILARITY = 0.25;
 const LOGITS_PER_SIMILARITY = 8;
 /** A corrected food borrows the score of the class that it was mistaken for, less this. */
 const CORRECTION_PENALTY = 3;
@@ -21,7 +21,7 @@ export interface Ranking {
   /** Likeliest first. The probabilities assume one dish and sum to 1. */
   candidates: Candidate[];
   nonFoodProbability: number;
-  severalDishesProbability: number;
+  hasSeveralDishes: boolean;
 }
 
 /** Returns the log of each food's likelihood times its prior. */
@@ -73,6 +73,6 @@ export function rankFoods(
       .map(([foodId, score]) => ({ foodId, probability: Math.exp(score) / dishWeight }))
       .sort((first, second) => second.probability - first.probability),
     nonFoodProbability: nonFoodWeight / (dishWeight + severalDishesWeight + nonFoodWeight),
-    severalDishesProbability: severalDishesWeight / (dishWeight + severalDishesWeight),
+    hasSeveralDishes: severalDishesWeight > dishWeight,
   };
 }
