@@ -10,7 +10,7 @@ import { tokenizeText } from '@katori/core/parser/tokenizeText';
 import type { AnalyseResponse, DetectedItem } from '@katori/core/schemas/analysis.schemas';
 import type { OilLevel } from '@katori/core/schemas/meal.schemas';
 import { getFoodIndex, type FoodIndex } from '@katori/core/search/foodIndex';
-import { getFamilyId } from './ranking/dishClasses';
+import { getCategory, getFamilyId } from './ranking/dishClasses';
 import type { RecognitionContext } from './recognitionContext';
 
 const COOKING_FAT_IDS = ['ghee', 'oil', 'butter'];
@@ -21,15 +21,11 @@ const OIL_LEVEL_BY_STYLE: Partial<Record<Style, OilLevel>> = {
 /** A note does not replace an item this certain with an unrelated alternative. */
 const CERTAIN_CONFIDENCE = 0.8;
 
-function getCategory(foodId: string | null): string | undefined {
-  return findFood(foodId ?? '')?.category;
-}
-
 /** Tests of whether a food in the note refers to a detected item, most specific first. */
 const ITEM_MATCHERS: ((item: DetectedItem, foodId: string) => boolean)[] = [
   (item, foodId) => item.foodId === foodId,
   (item, foodId) => getFamilyId(item.foodId ?? '') === getFamilyId(foodId),
-  (item, foodId) => getCategory(item.foodId) === getCategory(foodId),
+  (item, foodId) => getCategory(item.foodId ?? '') === getCategory(foodId),
   (item, foodId) =>
     item.confidence < CERTAIN_CONFIDENCE &&
     item.alternatives.some(alternative => alternative.foodId === foodId),

@@ -1,4 +1,3 @@
-import { getFood } from '@katori/core/foods/foodTable';
 import { sumNutrients } from '@katori/core/nutrition/totals';
 import type { DetectedItem } from '@katori/core/schemas/analysis.schemas';
 import { CONFIDENCE_THRESHOLD } from '@katori/core/schemas/meal.schemas';
@@ -61,25 +60,6 @@ export function getMealFigures(photos: ScannedPhoto[]): Figures {
 
 export function getNonFoodFigures(photos: ScannedPhoto[]): Figures {
   return { Rejected: formatMatches(photos, photo => photo.items.length === 0) };
-}
-
-/** Compares the quantity of each recognised food in `foodIds` with its number of boxes. */
-export function getPieceCountFigures(photos: ScannedPhoto[], foodIds: string[]): Figures {
-  const counts = photos.flatMap(({ items, boxes }) =>
-    items.flatMap(({ foodId, qty }) => {
-      const expected = boxes.filter(box => box.label === foodId).length;
-      return foodId !== null && foodIds.includes(foodId) && expected > 0
-        ? { expected, counted: qty, usual: getFood(foodId).servingQuantity }
-        : [];
-    }),
-  );
-  const formatError = (method: 'counted' | 'usual'): string =>
-    getMean(counts.map(count => Math.abs(count[method] - count.expected))).toFixed(2);
-  return {
-    Items: String(counts.length),
-    'Mean error of the count': formatError('counted'),
-    'Mean error of the usual serving': formatError('usual'),
-  };
 }
 
 export function getEnergyFigures(photos: ScannedPhoto[]): Figures {

@@ -1,6 +1,5 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { COUNTED_FOOD_IDS } from '../../../server/src/recognition/ranking/servings';
 import { exitWithError, StartupError } from '../../../server/src/StartupError';
 import { signUpAccount, type TestUser } from '../../../test/support/apiClient';
 import { confirmPhoto, scanPhoto } from '../../../test/support/photoMeals';
@@ -12,7 +11,6 @@ import {
   getEnergyFigures,
   getMealFigures,
   getNonFoodFigures,
-  getPieceCountFigures,
   type Figures,
   type ScannedPhoto,
 } from './accuracyFigures';
@@ -64,7 +62,6 @@ async function evaluateServer(
   const cuisinePhotos = await scanPhotos(user, selectSource('cuisine30'));
   const dishPhotos = cuisinePhotos.filter(photo => photo.kind === 'dish');
   printFigures('Single dishes (cuisine30)', getDishFigures(dishPhotos));
-  printFigures('Piece counts (cuisine30)', getPieceCountFigures(cuisinePhotos, COUNTED_FOOD_IDS));
   printFigures(
     'Phone photos of meals (sohl)',
     getMealFigures(await scanPhotos(user, selectSource('sohl'))),

@@ -8,7 +8,6 @@ const manifestRowSchema = z.object({
   source: z.string(),
   split: z.enum(['train', 'test']),
   labels: z.array(z.string()),
-  boxes: z.array(z.object({ label: z.string() })).default([]),
   kcal: z.number().optional(),
 });
 

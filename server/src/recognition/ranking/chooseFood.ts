@@ -9,10 +9,15 @@ const MIN_FAMILY_PROBABILITY = 0.6;
 
 export type Choice = Pick<RecognizedFood, 'foodId' | 'confidence' | 'alternativeFoodIds'>;
 
-export function getFamilyProbability(candidates: Candidate[], foodId: string): number {
-  const familyId = getFamilyId(foodId);
+/** Sums the probabilities of the candidates that are in the same group as `member`. */
+export function getGroupProbability(
+  candidates: Candidate[],
+  member: Candidate,
+  getGroup: (foodId: string) => string,
+): number {
+  const group = getGroup(member.foodId);
   return candidates
-    .filter(candidate => getFamilyId(candidate.foodId) === familyId)
+    .filter(({ foodId }) => getGroup(foodId) === group)
     .reduce((sum, { probability }) => sum + probability, 0);
 }
 
@@ -29,7 +34,7 @@ export function chooseFood(candidates: Candidate[]): Choice {
   }
   const isOnlyFamilyClear =
     best.probability < MIN_DISH_PROBABILITY &&
-    getFamilyProbability(candidates, best.foodId) >= MIN_FAMILY_PROBABILITY;
+    getGroupProbability(candidates, best, getFamilyId) >= MIN_FAMILY_PROBABILITY;
   const foodId = isOnlyFamilyClear ? getFamilyId(best.foodId) : best.foodId;
   const variantIds = best.probability >= CONFIDENCE_THRESHOLD ? getVariantIds(foodId) : [];
   const alternativeIds = new Set([...variantIds, ...candidates.map(candidate => candidate.foodId)]);

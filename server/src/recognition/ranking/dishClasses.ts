@@ -1,3 +1,4 @@
+import { findFood } from '@katori/core/foods/foodTable';
 import dishFamilies from '../data/dishFamilies.json';
 import metadata from '../data/model.generated.json';
 
@@ -27,6 +28,11 @@ const everydayFoodIds = new Map(
 /** Returns the everyday member of the food's family of look-alike dishes, or the food itself. */
 export function getFamilyId(foodId: string): string {
   return everydayFoodIds.get(foodId) ?? foodId;
+}
+
+/** A user's own food is a category of its own. */
+export function getCategory(foodId: string): string {
+  return findFood(foodId)?.category ?? foodId;
 }
 
 /** Returns negative infinity for a food that is not a class. */

@@ -9,7 +9,8 @@ import {
 } from './dishClasses';
 import type { Priors } from './priors';
 
-const NON_FOOD_PRIOR = 10;
+/** Rejects just under 1% of held-out food photos. */
+const NON_FOOD_PRIOR = 100;
 const SEVERAL_DISHES_PRIOR = 50;
 /** An example counts as evidence above this cosine similarity. */
 const MIN_SIMILARITY = 0.25;

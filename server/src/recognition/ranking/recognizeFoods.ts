@@ -15,6 +15,8 @@ import {
 } from './servings';
 
 const MAX_NON_FOOD_PROBABILITY = 0.5;
+/** A user who taps a spot usually sees food there. */
+const MAX_TAPPED_NON_FOOD_PROBABILITY = 0.9;
 const MIN_PLATE_PRESENCE = 0.15;
 const MIN_SIDE_PRESENCE = 0.3;
 
@@ -99,7 +101,7 @@ export function recognizeFoodAtPoint(
   context: RecognitionContext,
 ): RecognizedFood | undefined {
   const [serving] = rankPhoto(analysis, context).servings;
-  return serving && serving.nonFoodProbability <= MAX_NON_FOOD_PROBABILITY
+  return serving && serving.nonFoodProbability <= MAX_TAPPED_NON_FOOD_PROBABILITY
     ? createRecognizedFood(chooseFood(serving.candidates), serving, [serving])
     : undefined;
 }

@@ -2,8 +2,8 @@ import { findFood } from '@katori/core/foods/foodTable';
 import type { Candidate, PersonalExample, RecognizedFood, Serving } from '../recognition.types';
 import { getArea, getBoundingRegion, getIntersectionArea, WHOLE_PHOTO_REGION } from '../regions';
 import { getSideIds } from '../sides';
-import { chooseFood, getFamilyProbability, type Choice } from './chooseFood';
-import { getFamilyId } from './dishClasses';
+import { chooseFood, getGroupProbability, type Choice } from './chooseFood';
+import { getCategory, getFamilyId } from './dishClasses';
 import { addPriorWeights, type Priors } from './priors';
 import { rankFoods, type Ranking } from './rankFoods';
 
@@ -13,12 +13,13 @@ const PLATE_STAPLE_WEIGHT = 2;
 const SIDE_WEIGHT = 25;
 const MAIN_DISH_WEIGHT = 50;
 const MAIN_DISH_CANDIDATE_COUNT = 5;
+const MAX_CANDIDATE_COUNT = 40;
 const MIN_SAME_FOOD_PROBABILITY = 0.6;
 /** A fraction of the smaller of two regions. */
 const MIN_SHARED_AREA = 0.3;
 
 /** Foods that lie side by side. Stacked or folded ones, such as roti and dosa, cannot be counted. */
-export const COUNTED_FOOD_IDS = ['idli', 'rava_idli', 'puri', 'medu_vada', 'samosa'];
+const COUNTED_FOOD_IDS = ['idli', 'rava_idli', 'puri', 'medu_vada', 'samosa'];
 
 /** What the parts of a combination are recognised as. Its own recipe already includes them. */
 const COMPONENT_IDS: Partial<Record<string, string[]>> = {
@@ -54,6 +55,16 @@ function createMainDishPriors(priors: Priors, mainDishes: Candidate[]): Priors {
   return addPriorWeights(priors, weights);
 }
 
+/** A small crop shows its category, such as sabzi or sweet, more reliably than its dish. */
+function sortByCategory(candidates: Candidate[]): Candidate[] {
+  return candidates
+    .map(candidate => ({
+      ...candidate,
+      score: candidate.probability * getGroupProbability(candidates, candidate, getCategory),
+    }))
+    .sort((first, second) => second.score - first.score);
+}
+
 /** Ranks each serving, expecting the staples of a thali, or else the main dish and its sides. */
 export function rankServings(
   servings: Serving[],
@@ -65,7 +76,14 @@ export function rankServings(
   const servingPriors = wholePhoto.hasSeveralDishes
     ? platePriors
     : createMainDishPriors(platePriors, wholePhoto.candidates);
-  return servings.map(serving => ({ ...serving, ...rankFoods(serving, servingPriors, examples) }));
+  return servings.map(serving => {
+    const ranking = rankFoods(serving, servingPriors, examples);
+    return {
+      ...serving,
+      ...ranking,
+      candidates: sortByCategory(ranking.candidates.slice(0, MAX_CANDIDATE_COUNT)),
+    };
+  });
 }
 
 function isServedInPieces(foodId: string): boolean {
@@ -102,11 +120,12 @@ export function createRecognizedFood(
   return { ...choice, classification, region: regions[0] ?? WHOLE_PHOTO_REGION };
 }
 
-/** Scores, from 0 to 1, whether the region holds a serving from its likeliest food's family. */
+/** Scores, from 0 to 1, whether the region holds a serving of its first candidate's category. */
 function getPresence({ score, nonFoodProbability, candidates }: RankedServing): number {
-  return (
-    score * (1 - nonFoodProbability) * getFamilyProbability(candidates, candidates[0]?.foodId ?? '')
-  );
+  const [best] = candidates;
+  return best
+    ? score * (1 - nonFoodProbability) * getGroupProbability(candidates, best, getCategory)
+    : 0;
 }
 
 function isSameServing(serving: RankedServing, other: RankedServing, foodId: string): boolean {
