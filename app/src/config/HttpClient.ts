@@ -4,8 +4,6 @@ import { ApiError, type ApiErrorKind } from '../services/ApiError';
 import type { Authorisation } from '../types/api.types';
 
 const REQUEST_TIMEOUT_MS = 30_000;
-/** A 300 kB photo takes 80 s at 2G's 30 kbit/s. */
-const UPLOAD_TIMEOUT_MS = 120_000;
 
 const errorBodySchema = z.object({ code: z.string(), message: z.string() });
 
@@ -98,7 +96,6 @@ export class HttpClient {
     data: FormData,
     signal?: AbortSignal,
   ): Promise<Body> {
-    const config = { method: 'POST', url, data, signal, timeout: UPLOAD_TIMEOUT_MS };
-    return this.sendRequest(schema, config);
+    return this.sendRequest(schema, { method: 'POST', url, data, signal });
   }
 }
