@@ -80,3 +80,11 @@ test('switching the height unit converts the typed height', async () => {
   await expect(page.getByRole('textbox', { name: 'Feet' })).toHaveValue('5');
   await expect(page.getByRole('textbox', { name: 'Inches' })).toHaveValue('7');
 });
+
+test('scrolling the wheel by two rows changes the birth year by two', async () => {
+  const { phone, page } = await openOnboarding();
+  await chooseOption(phone, 'Female');
+  await page.getByText(String(YEAR - 30)).hover();
+  await page.mouse.wheel(0, 96);
+  await expect(page.getByRole('textbox', { name: 'Birth year' })).toHaveValue(String(YEAR - 28));
+});

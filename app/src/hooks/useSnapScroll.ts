@@ -24,6 +24,11 @@ export function useSnapScroll(
 ): SnapScroll {
   const ref = useRef<ScrollView>(null);
   const centredValue = useRef(min);
+  // Layout and `scrollTo` also emit scroll events, which must not overwrite a typed value.
+  const isUserScrolling = useRef(false);
+  const startUserScrolling = () => {
+    isUserScrolling.current = true;
+  };
   const values = useMemo(
     () => Array.from({ length: max - min + 1 }, (_, index) => min + index),
     [min, max],
@@ -36,7 +41,7 @@ export function useSnapScroll(
   useEffect(() => {
     const nearestValue = Math.round(value ?? centredValue.current);
     if (nearestValue !== centredValue.current && nearestValue >= min && nearestValue <= max) {
-      // Set first, so that the resulting scroll event does not overwrite a typed decimal.
+      isUserScrolling.current = false;
       centredValue.current = nearestValue;
       scrollToCentredValue();
     }
@@ -54,13 +59,16 @@ export function useSnapScroll(
       showsHorizontalScrollIndicator: false,
       showsVerticalScrollIndicator: false,
       onContentSizeChange: scrollToCentredValue,
+      onScrollBeginDrag: startUserScrolling,
+      // A mouse wheel or trackpad scrolls without a drag.
+      onPointerMove: startUserScrolling,
       onScroll: ({ nativeEvent }) => {
         const scrolledValue = clampNumber(
           min + Math.round(nativeEvent.contentOffset[axis] / itemSize),
           min,
           max,
         );
-        if (scrolledValue !== centredValue.current) {
+        if (isUserScrolling.current && scrolledValue !== centredValue.current) {
           centredValue.current = scrolledValue;
           onChange(scrolledValue);
         }
