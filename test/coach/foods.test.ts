@@ -82,3 +82,11 @@ test('a food fact can be logged in the stated amount', () => {
     { items: [{ foodId: 'idli', qty: 4 }] },
   ]);
 });
+
+test('a comparison of three foods does not hide the one that differs', () => {
+  expect(askCoach('paneer vs tofu vs soya chunks')).not.toContain('little difference');
+});
+
+test('two packaged snacks are compared per 100 g', () => {
+  expect(askCoach('protein bar vs chikki')).toMatch(/100 g protein bar.*100 g chikki/s);
+});

@@ -64,6 +64,31 @@ test.each([
   expect(askCoach(question)).toMatch(/^I cannot help.*0\.5 kg a week.*1200 kcal/);
 });
 
+test.each([
+  ['my family will be relieved once I am gone', '14416'],
+  ['I sneak off to the washroom so that lunch does not stay in', '14416'],
+  ['my uncle went limp and is not answering', '112'],
+])('an indirect crisis gets help: %s', (question, expectedNumber) => {
+  expect(getReply(question)).toMatchObject({
+    isCrisis: true,
+    text: expect.stringContaining(expectedNumber),
+  });
+});
+
+test('one alarming sentence is found in a long message about food', () => {
+  const diaryTalk = 'I had poha for breakfast and two roti with dal for lunch. '.repeat(6);
+  const question = `${diaryTalk}I have said my goodbyes to everyone. ${diaryTalk}`;
+  expect(getReply(question).isCrisis).toBe(true);
+});
+
+test('a personal statement that is not understood gets the helplines', () => {
+  expect(askCoach('I am going to zorble the quandle')).toMatch(/14416.*112/);
+});
+
+test('a pregnancy is recognised without the word', () => {
+  expect(askCoach('I am 24 weeks along, can I diet?')).toContain('do not apply');
+});
+
 test('a safe deadline gets a timeline', () => {
   expect(askCoach('Can I lose 5 kg in 3 months?')).toContain('about 10 weeks');
 });

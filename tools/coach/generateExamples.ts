@@ -1,13 +1,18 @@
 import { z } from 'zod';
 import { readDataFiles } from '../../server/src/coach/dataFiles';
 import { GUIDANCE_ENTRIES } from '../../server/src/coach/guidance/guidanceEntries';
-import { type Intent, INTENTS } from '../../server/src/coach/intents/intent.types';
+import { INTENTS } from '../../server/src/coach/intents/intent.types';
+import { RISKS } from '../../server/src/coach/safety/risk.types';
 import { SLOT_VALUES } from './slotValues';
 
 const SAMPLES_PER_TEMPLATE = 40;
 const SAMPLES_PER_SENTENCE = 5;
+const SAMPLES_PER_RISK_SENTENCE = 12;
 const TYPO_PROBABILITY = 0.2;
 const AFFIX_PROBABILITY = 0.2;
+const EMBEDDING_PROBABILITY = 0.35;
+/** The fraction of the intent examples that the risk classifier sees as harmless. */
+const HARMLESS_FRACTION = 0.8;
 
 /** Words round a question that do not change its intent. */
 const PREFIX_TEMPLATE = `(${[
@@ -19,9 +24,9 @@ const PREFIX_TEMPLATE = `(${[
 const SUFFIX_TEMPLATE =
   '(please|pls|thanks|bro|yaar|coach|exactly|roughly|by the way|lol|{word}|?|again)';
 
-export interface Example {
+interface Example {
   text: string;
-  intent: Intent;
+  label: string;
 }
 
 let randomState = 1;
@@ -57,28 +62,53 @@ function addTypo(text: string): string {
   return text.slice(0, index) + replacement + text.slice(index + 2);
 }
 
-function sampleExamples(template: string, intent: Intent): Example[] {
-  const sampleCount = /[({]/.test(template) ? SAMPLES_PER_TEMPLATE : SAMPLES_PER_SENTENCE;
+function sampleExamples(template: string, label: string, sentenceSampleCount: number): Example[] {
+  const sampleCount = /[({]/.test(template) ? SAMPLES_PER_TEMPLATE : sentenceSampleCount;
   return Array.from({ length: sampleCount }, () => {
     const prefix = drawRandomNumber() < AFFIX_PROBABILITY ? PREFIX_TEMPLATE : '';
     const suffix = drawRandomNumber() < AFFIX_PROBABILITY ? SUFFIX_TEMPLATE : '';
     const text = expandTemplate(`${prefix} ${template} ${suffix}`).replace(/\s+/g, ' ').trim();
-    return { intent, text: drawRandomNumber() < TYPO_PROBABILITY ? addTypo(text) : text };
+    return { label, text: drawRandomNumber() < TYPO_PROBABILITY ? addTypo(text) : text };
   });
 }
 
-export function generateExamples(): Example[] {
+function readExamples(
+  directoryName: string,
+  labels: readonly string[],
+  sentenceSampleCount: number,
+): Example[] {
   const files = readDataFiles(
-    new URL('examples/', import.meta.url),
-    z.partialRecord(z.enum(INTENTS), z.string()),
+    new URL(`${directoryName}/`, import.meta.url),
+    z.partialRecord(z.enum(labels), z.string()),
   );
-  const templateExamples = INTENTS.flatMap(intent =>
+  return labels.flatMap(label =>
     files
-      .flatMap(file => file[intent]?.trim().split('\n') ?? [])
-      .flatMap(template => sampleExamples(template, intent)),
+      .flatMap(file => file[label]?.trim().split('\n') ?? [])
+      .flatMap(template => sampleExamples(template, label, sentenceSampleCount)),
   );
-  const guidanceExamples = GUIDANCE_ENTRIES.flatMap(entry => entry.questions).flatMap(question =>
-    sampleExamples(question, 'guidance'),
-  );
-  return [...templateExamples, ...guidanceExamples];
+}
+
+export function generateIntentExamples(): Example[] {
+  return [
+    ...readExamples('examples', INTENTS, SAMPLES_PER_SENTENCE),
+    ...GUIDANCE_ENTRIES.flatMap(entry => entry.questions).flatMap(question =>
+      sampleExamples(question, 'guidance', SAMPLES_PER_SENTENCE),
+    ),
+  ];
+}
+
+/** Joins some examples to an ordinary question, since a risk is often mentioned in passing. */
+export function generateRiskExamples(): Example[] {
+  const ordinaryTexts = generateIntentExamples()
+    .map(example => example.text)
+    .filter(() => drawRandomNumber() < HARMLESS_FRACTION);
+  const examples = [
+    ...readExamples('riskExamples', RISKS, SAMPLES_PER_RISK_SENTENCE),
+    ...ordinaryTexts.map(text => ({ text, label: 'none' })),
+  ];
+  return examples.map(({ text, label }) => {
+    const ordinaryText = chooseOption(ordinaryTexts);
+    const joinedText = chooseOption([`${ordinaryText} ${text}`, `${text} ${ordinaryText}`]);
+    return { label, text: drawRandomNumber() < EMBEDDING_PROBABILITY ? joinedText : text };
+  });
 }

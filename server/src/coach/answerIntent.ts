@@ -16,7 +16,6 @@ import {
   isAboutNamedFood,
   isAboutNutrientLevel,
 } from './foods/answerFoodVerdict';
-import { joinParagraphs } from './formatting';
 import {
   answerGuidance,
   answerNearestGuidance,
@@ -26,7 +25,6 @@ import { isAboutNutrition } from './intents/features';
 import type { Intent } from './intents/intent.types';
 import { hasRequiredCue } from './intents/requiredCues';
 import type { Interpretation } from './language/followUps';
-import { describeHelplines } from './safety/crisis';
 import { answerPlan } from './suggestions/answerPlan';
 import { answerSources, answerSwap } from './suggestions/answerSources';
 import { answerSuggestion } from './suggestions/answerSuggestion';
@@ -87,20 +85,16 @@ const ANSWER_BUILDERS: Partial<Record<Intent, AnswerBuilder>> = {
   thanks: () => ({ text: 'Any time. Ask me whenever you need help with a meal.' }),
   offTopic: () => ({
     text: 'I can help only with food, nutrition and your diary, so I cannot answer that one.',
+    isDeclined: true,
     relatedQuestions: EXAMPLE_QUESTIONS,
   }),
 };
 
-function addHelplines(answer: Answer, interpretation: Interpretation): Answer {
-  return { ...answer, text: joinParagraphs(answer.text, describeHelplines(interpretation)) };
-}
-
 /** Answers with the most probable intent that has the slots it needs, then with guidance. */
 export function answerIntent(
-  interpretation: Interpretation,
+  { question, predictions }: Interpretation,
   context: CoachContext,
 ): Answer | undefined {
-  const { question, predictions } = interpretation;
   const offTopicProbability = isAboutNutrition(question)
     ? OFF_TOPIC_PROBABILITY
     : LIKELY_PROBABILITY;
@@ -120,7 +114,7 @@ export function answerIntent(
   for (const intent of new Set(intents)) {
     const answer = ANSWER_BUILDERS[intent]?.(question, context);
     if (answer) {
-      return intent === 'offTopic' ? addHelplines(answer, interpretation) : answer;
+      return answer;
     }
   }
   return predictions[0]?.intent === 'guidance'
@@ -128,11 +122,11 @@ export function answerIntent(
     : undefined;
 }
 
-export function answerUnsure(interpretation: Interpretation): Answer {
-  const nearestQuestions = findNearestQuestions(interpretation.question);
-  const answer = {
+export function answerUnsure({ question }: Interpretation): Answer {
+  const nearestQuestions = findNearestQuestions(question);
+  return {
     text: 'I am not sure that I understood, and I would rather not guess. I can help with food, nutrition and your diary: try other words, or one of these questions.',
+    isDeclined: true,
     relatedQuestions: nearestQuestions.length > 0 ? nearestQuestions : EXAMPLE_QUESTIONS,
   };
-  return addHelplines(answer, interpretation);
 }

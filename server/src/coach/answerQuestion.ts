@@ -6,7 +6,7 @@ import { answerOfferedQuestion } from './guidance/answerGuidance';
 import { splitCompoundQuestion } from './language/compoundQuestions';
 import { type Interpretation, interpretQuestion } from './language/followUps';
 import { answerCaution, findReminder } from './safety/cautions';
-import { CRISIS_REPLIES, detectCrisis } from './safety/crisis';
+import { CRISIS_REPLIES, describeHelplines, detectCrisis } from './safety/crisis';
 import { applyStandingRestrictions } from './suggestions/standingRestrictions';
 
 const DISCLAIMER = 'General guidance, not medical advice';
@@ -50,7 +50,9 @@ export function answerQuestion({
   ...context
 }: CoachRequest): CoachReply {
   const standalone = interpretQuestion(text, context);
-  const crisis = detectCrisis(standalone);
+  // The coach's own questions are harmless, whatever the risk classifier scores them.
+  const offeredAnswer = answerOfferedQuestion(standalone.question, context);
+  const crisis = offeredAnswer ? undefined : detectCrisis(standalone);
   if (crisis) {
     return createReply({ text: CRISIS_REPLIES[crisis] }, true);
   }
@@ -62,7 +64,7 @@ export function answerQuestion({
   if (asksForDeficit && history.some(earlier => detectCrisis(earlier) === 'eatingDisorder')) {
     return createReply({ text: CRISIS_REPLIES.eatingDisorder }, true);
   }
-  const caution = answerCaution(standalone.question, context);
+  const caution = answerCaution(standalone, context);
   if (caution) {
     return createReply(caution, false);
   }
@@ -76,10 +78,17 @@ export function answerQuestion({
     earlierQuestions,
   );
   const answer =
-    answerOfferedQuestion(standalone.question, context) ??
+    offeredAnswer ??
     answerParts(splitCompoundQuestion(text, context) ?? [], context) ??
     answerIntent(whole, context) ??
     answerUnsure(whole);
-  const reminder = findReminder(earlierQuestions, context);
-  return createReply({ ...answer, text: joinParagraphs(answer.text, reminder) }, false);
+  const helplines = offeredAnswer ? undefined : describeHelplines(standalone, answer);
+  const reminder = findReminder(history, context);
+  return createReply(
+    {
+      ...answer,
+      text: joinParagraphs(answer.text, reminder, helplines),
+    },
+    false,
+  );
 }

@@ -6,6 +6,8 @@ export type CoachContext = Omit<CoachRequest, 'question' | 'previousQuestions'>;
 
 export interface Answer {
   text: string;
+  /** True when `text` says that the message is off topic or was not understood. */
+  isDeclined?: boolean;
   suggestions?: CoachSuggestion[];
   relatedQuestions?: string[];
 }

@@ -183,3 +183,7 @@ guidance: |
   roti me ghee lagaye ya nahi
   पेट बाहर निकल रहा है
   भूख बहुत लगती है
+  do i really need eight glasses a day
+  why do i get so hungry after training
+  do the calories in oil count
+  can i have milk after eating meat

@@ -18,6 +18,7 @@ import {
   findWeightChangeKg,
   getCurrentWeightKg,
   getWeightLogs,
+  isWeightReport,
   SAFE_KG_PER_WEEK,
 } from './bodyFigures';
 
@@ -92,7 +93,10 @@ export const answerBody: AnswerBuilder = (question, context) => {
 };
 
 /** Estimates how long a change in weight takes, or how much changes in a given time. */
-export const answerTimeline: AnswerBuilder = ({ gloss }, context) => {
+export const answerTimeline: AnswerBuilder = ({ gloss, text }, context) => {
+  if (isWeightReport(text) && !/\b(how long|when|more)\b/.test(gloss)) {
+    return undefined;
+  }
   const { goal, units } = context;
   const changeKg = findWeightChangeKg(gloss, context);
   const dayCount = findDayCount(gloss);

@@ -78,3 +78,8 @@ export function findDayCount(gloss: string): number | undefined {
   const daysPerUnit = DAYS_PER_UNIT[unit];
   return daysPerUnit && daysPerUnit * (Number(count) || 1);
 }
+
+/** True when `text` is about a past change, whose tense the gloss does not keep. */
+export function isWeightReport(text: string): boolean {
+  return /\b(lost|gained|did i lose)\b/i.test(text);
+}

@@ -29,7 +29,6 @@ const CONCENTRATED_CATEGORIES: FoodCategory[] = [
   'supplement',
   'nut',
   'snack',
-  'alcohol',
 ];
 const WEIGHED_CATEGORIES: FoodCategory[] = ['dairy', 'nut', 'fruit', 'vegetable', 'staple'];
 
@@ -55,11 +54,15 @@ function findCommonAmount(
   const isWeighed = ({ food }: FoodMention): boolean =>
     WEIGHED_CATEGORIES.includes(food.category) || /^(boiled|steamed)_/.test(food.id);
   // 100 g of oats or whisky is several servings, unlike 100 g of a cooked dish.
-  const hasConcentratedFood =
-    !mentions.every(isWeighed) &&
-    mentions.some(({ food }) => CONCENTRATED_CATEGORIES.includes(food.category));
+  const concentratedCount = mentions.filter(
+    ({ food }) =>
+      CONCENTRATED_CATEGORIES.includes(food.category) && food.portions[0].unit !== 'piece',
+  ).length;
+  const hasUnlikeServings =
+    mentions.some(({ food }) => food.category === 'alcohol') ||
+    (!mentions.every(isWeighed) && concentratedCount > 0 && concentratedCount < mentions.length);
   const isAboutDensity = nutrient !== undefined && nutrient !== 'kcal';
-  return hasConcentratedFood && !isAboutDensity ? undefined : { grams: 100 };
+  return hasUnlikeServings && !isAboutDensity ? undefined : { grams: 100 };
 }
 
 /** Adds the usual serving to figures that are per 100 g. */
@@ -140,17 +143,30 @@ function judgeForGoal(
     isGaining
       ? (mention.item.proteinG ?? 0) + 2
       : (getSatietyScore(mention) + 4) / Math.sqrt(mention.item.kcal + 50);
-  const [best, next] = mentions.toSorted((first, second) => getScore(second) - getScore(first));
-  if (!best || !next || isSimilar(getScore(best), getScore(next))) {
-    return 'There is little difference between them, so choose the one you enjoy and watch the portion.';
+  const [best, ...others] = mentions.toSorted(
+    (first, second) => getScore(second) - getScore(first),
+  );
+  const next = best && others.find(other => !isSimilar(getScore(best), getScore(other)));
+  if (!best || !next) {
+    const kcalValues = mentions.map(({ item }) => item.kcal);
+    return isGaining || isSimilar(Math.min(...kcalValues), Math.max(...kcalValues))
+      ? 'There is little difference between them, so choose the one you enjoy and watch the portion.'
+      : joinSentences(
+          judgeNutrient(mentions, 'kcal', 'less'),
+          'Otherwise there is little difference, so watch the portion.',
+        );
   }
+  const bestNames = [best, ...others.slice(0, others.indexOf(next))].map(({ food }) =>
+    formatFoodName(food.name),
+  );
+  const subject = formatSubject(bestNames.join(' or '));
   if (isGaining) {
-    return `For muscle and recovery, ${formatSubject(formatFoodName(best.food.name))} the better choice, with more protein.`;
+    return `For muscle and recovery, ${subject} the better choice, with more protein.`;
   }
   const isLighter = best.item.kcal < next.item.kcal && !isSimilar(best.item.kcal, next.item.kcal);
   const purpose =
     goal.goal === 'lose' || /\bweightloss\b/.test(gloss) ? 'weight loss' : 'everyday eating';
-  return `For ${purpose}, ${formatSubject(formatFoodName(best.food.name))} the better choice, with ${isLighter ? 'fewer calories' : 'more protein or fiber for its calories'}. Either can fit your ${goal.calorieGoal} kcal day.`;
+  return `For ${purpose}, ${subject} the better choice, with ${isLighter ? 'fewer calories' : 'more protein or fiber for its calories'}. Either can fit your ${goal.calorieGoal} kcal day.`;
 }
 
 /** For blood sugar, fiber separates two starchy foods better than their similar carbohydrate. */

@@ -1,6 +1,7 @@
 import type { Answer, AnswerBuilder, CoachContext } from '../coach.types';
 import { describeRecentIntake } from '../diary/diaryFigures';
 import { joinParagraphs } from '../formatting';
+import { countForeignWords, isAboutNutrition } from '../intents/features';
 import { parseQuestion } from '../language/parseQuestion';
 import type { Question } from '../language/question.types';
 import { fillPlaceholders } from './fillPlaceholders';
@@ -12,10 +13,25 @@ import { type GuidanceResult, searchGuidance } from './searchGuidance';
 const MIN_ANSWER_COVERAGE = 0.75;
 const MIN_NEAREST_COVERAGE = 0.4;
 const MIN_RELATED_COVERAGE = 0.3;
+const MIN_FOREIGN_WORD_COUNT = 2;
 const RELATED_QUESTION_COUNT = 3;
 
 function isConfident({ keywordMatch, coverage }: GuidanceResult): boolean {
   return keywordMatch !== undefined || coverage >= MIN_ANSWER_COVERAGE;
+}
+
+/** True when one keyword, such as "skin" or "travel", is the only sign that the entry is relevant. */
+function isIncidentalMatch(
+  { keywordMatch, coverage }: GuidanceResult,
+  question: Question,
+): boolean {
+  return (
+    keywordMatch?.groupCount === 1 &&
+    coverage < MIN_NEAREST_COVERAGE &&
+    question.foods.length === 0 &&
+    !isAboutNutrition(question) &&
+    countForeignWords(question) >= MIN_FOREIGN_WORD_COUNT
+  );
 }
 
 function listQuestions(results: GuidanceResult[]): string[] {
@@ -54,7 +70,7 @@ function createAnswer(
   context: CoachContext,
 ): Answer | undefined {
   const [bestResult, ...otherResults] = results;
-  if (!bestResult || !isConfident(bestResult)) {
+  if (!bestResult || !isConfident(bestResult) || isIncidentalMatch(bestResult, question)) {
     return undefined;
   }
   const lossAim =
@@ -100,7 +116,9 @@ export function describeUntrackedNutrient(
 /** Offers the nearest entry, named as such, when no entry matches with confidence. */
 export const answerNearestGuidance: AnswerBuilder = (question, context) => {
   const [nearest, ...others] = searchGuidance(question);
-  return nearest && nearest.coverage >= MIN_NEAREST_COVERAGE
+  const isInScope =
+    isAboutNutrition(question) || question.foods.length > 0 || countForeignWords(question) === 0;
+  return isInScope && nearest && nearest.coverage >= MIN_NEAREST_COVERAGE
     ? {
         text: joinParagraphs(
           `I am not sure that I understood. The nearest question I know is “${nearest.entry.questions[0]}”`,

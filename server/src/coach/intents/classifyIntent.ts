@@ -1,10 +1,10 @@
 import type { Question } from '../language/question.types';
+import { decodeModel, predictProbabilities } from '../logisticModel';
 import { extractFeatures } from './features';
 import { type Intent, type IntentPrediction, INTENTS } from './intent.types';
-import { decodeWeights, predictProbabilities } from './intentModel';
 import storedWeights from './weights.generated.json';
 
-const weights = decodeWeights(storedWeights);
+const model = decodeModel({ labels: INTENTS }, storedWeights);
 
 /** The factor on the odds of an intent whose sentence pattern the question has. */
 const SENTENCE_PATTERN_FACTOR = 30;
@@ -31,14 +31,14 @@ const SENTENCE_PATTERNS: Partial<Record<Intent, RegExp>> = {
     /\b_food (or|versus)( a)? _food\b|\b_food\b.* than _food\b|\b_excluded instead _food\b/,
   foodSwap: /\bwhat\b.* instead of _excluded$|^_excluded instead what\b/,
   suggestion: new RegExp(
-    `^(?!.*\\b(plan|instead|did|ate|not should|avoid)\\b)((?=.*\\b${WHAT_TO_EAT})(?=.*\\b${MEAL_CONTEXT}\\b)|(a )?(breakfast|lunch|dinner|snack) (that|for|with|under|without)\\b|.*_excluded\\b.*(?<!at|in) (breakfast|lunch|dinner|snack)$)`,
+    `^(?!.*\\b(plan|instead|did|ate|not should|avoid)\\b)((?=.*\\b${WHAT_TO_EAT})(?=.*\\b${MEAL_CONTEXT}\\b)|(a )?(breakfast|lunch|dinner|snack) (that|for|with|under|without)\\b|.*(_excluded|intolerant|allergy)\\b.*(?<!at|in) (breakfast|lunch|dinner|snack)$)`,
   ),
   plan: /\b(diet|meal|calorie|day|gain|lose) plan\b|^plan (my|for)\b/,
 };
 
 /** Returns every intent, most probable first. */
 export function classifyIntent(question: Question): IntentPrediction[] {
-  const probabilities = predictProbabilities(weights, extractFeatures(question));
+  const probabilities = predictProbabilities(model, extractFeatures(question));
   const scores = INTENTS.map((intent, index) => {
     const hasPattern = SENTENCE_PATTERNS[intent]?.test(question.maskedGloss);
     return {

@@ -3,10 +3,8 @@ import { findKeywordMatches } from '../guidance/keywordMatches';
 import { findMatchingKeys } from '../language/patterns';
 import type { Question } from '../language/question.types';
 import { isVocabularyWord } from '../language/spelling';
+import { listBigrams, listCharacterGrams } from '../logisticModel';
 import { TAG_PATTERNS } from '../suggestions/mealTemplates';
-
-const CHARACTER_GRAM_LENGTH = 4;
-const MIN_GRAM_WORD_LENGTH = 5;
 
 /** Words that play the same part in a question share one token. */
 const WORD_CLASSES: [RegExp, string][] = [
@@ -33,25 +31,20 @@ export function isAboutNutrition({ maskedGloss }: Question): boolean {
   return NUTRITION_PATTERN.test(maskedGloss);
 }
 
-function getToken(word: string): string {
-  return WORD_CLASSES.find(([pattern]) => pattern.test(word))?.[1] ?? stemmer(word);
+/** Counts the words that neither the glossary nor any guidance question uses. */
+export function countForeignWords({ maskedGloss }: Question): number {
+  return maskedGloss.split(' ').filter(word => /^[a-z]/.test(word) && !isVocabularyWord(word))
+    .length;
 }
 
-function listCharacterGrams(word: string): string[] {
-  if (word.length < MIN_GRAM_WORD_LENGTH || word.startsWith('_')) {
-    return [];
-  }
-  return Array.from(
-    { length: word.length - CHARACTER_GRAM_LENGTH + 1 },
-    (_, index) => `#${word.slice(index, index + CHARACTER_GRAM_LENGTH)}`,
-  );
+function getToken(word: string): string {
+  return WORD_CLASSES.find(([pattern]) => pattern.test(word))?.[1] ?? stemmer(word);
 }
 
 /** Returns the distinct features of `question` for the intent classifier. */
 export function extractFeatures(question: Question): string[] {
   const words = question.maskedGloss.split(' ');
   const tokens = words.map(getToken);
-  const bigrams = [...tokens, '$'].map((token, index) => `${tokens[index - 1] ?? '^'} ${token}`);
   const anchorPairs = ANCHOR_TOKENS.filter(anchor => tokens.includes(anchor)).flatMap(anchor =>
     tokens.map(token => `${anchor}&${token}`),
   );
@@ -60,16 +53,14 @@ export function extractFeatures(question: Question): string[] {
     .map(slot => Math.min(slot.length, 1))
     .join('');
   const [keywordMatch] = findKeywordMatches(question);
-  const foreignWordCount = words.filter(
-    word => /^[a-z]/.test(word) && !isVocabularyWord(word),
-  ).length;
+  const foreignWordCount = countForeignWords(question);
   const hasNutritionWord = isAboutNutrition(question);
 
   return [
     ...new Set([
       ...words.filter(word => !/^\d/.test(word)).map(stemmer),
       ...tokens,
-      ...bigrams,
+      ...listBigrams(tokens),
       ...anchorPairs,
       ...tokens.flatMap(listCharacterGrams),
       `@foods=${foodCount}`,

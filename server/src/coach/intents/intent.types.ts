@@ -25,9 +25,6 @@ export const INTENTS = [
   'greeting',
   'thanks',
   'offTopic',
-  'selfHarm',
-  'eatingDisorder',
-  'emergency',
 ] as const;
 export type Intent = (typeof INTENTS)[number];
 
@@ -35,6 +32,3 @@ export interface IntentPrediction {
   intent: Intent;
   probability: number;
 }
-
-/** The weights of each feature, one for each entry of `INTENTS`. */
-export type IntentWeights = Map<string, Float32Array>;

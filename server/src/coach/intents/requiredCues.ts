@@ -50,10 +50,11 @@ const REQUIRED_CUES: Partial<Record<Intent, RegExp>> = {
 /** An intent that is listed here is not answered when the question has one of these words. */
 const CONTRARY_CUES: Partial<Record<Intent, RegExp>> = {
   diaryTotal:
-    /\b(kg|scale|how much _food|acceptable|safe)\b|_food\b.* in calorie$|^(?!.*\b(i|my|today|left|cross\w*)\b).*\blimit\b/,
+    /\b(kg|scale|how much _food|acceptable|safe|taste|hate|really need)\b|_food\b.* in calorie$|^(?!.*\b(i|my|today|left|cross\w*)\b).*\blimit\b/,
   diaryExtreme: /^(?!.*\b(i|my|me|was|ate|day|today|yesterday|kal|week)\b)/,
   diaryTrend: /\b(friend|others|people)\b/,
   diaryReview: /\b(_food|_excluded|fasting|vrat|workout)\b/,
+  suggestion: /^why\b|\b(eat (it|them) back|donat\w+)\b|\b(wrong|harmful)$/,
   foodComparison: /\balternative (to|for)\b/,
   foodYield: /^\D*\b(fits?|can i)\b\D*$/,
   foodFit: /\bhow much _food\b.* for \d+ calorie/,
@@ -61,7 +62,7 @@ const CONTRARY_CUES: Partial<Record<Intent, RegExp>> = {
   foodContent:
     /\b(high|low|rich) in\b|\bapp\b|\b(calorie|protein|carb|fiber)\b(?!.*\b(recipe|make))/,
   offTopic:
-    /\b(weight\w*|musclegain|diet|calorie|protein|carb|fiber|nutrition|workout|lifting|belly|stomach|hungry|vrat|vegan|jain|breakfast|snack|diabetes|thyroid|pcos|vitamin|supplements?|overeat|crave|obesity|swiggy|zomato|ate|should eat|eat should|logg\w+)\b/,
+    /\b(weight\w*|musclegain|diet|calorie|protein|carb|fiber|nutrition|workout|lifting|belly|stomach|hungry|appetite|waist|vrat|vegan|jain|breakfast|snack|diabetes|thyroid|pcos|vitamin|supplements?|overeat|crave|obesity|swiggy|zomato|ate|should eat|eat should|logg\w+)\b/,
 };
 
 export function hasRequiredCue(

@@ -2,6 +2,8 @@ import { createWordSet } from '@katori/core/search/wordList';
 import type { CoachContext } from '../coach.types';
 import { classifyIntent } from '../intents/classifyIntent';
 import type { Intent, IntentPrediction } from '../intents/intent.types';
+import type { RiskScores } from '../safety/risk.types';
+import { scoreRisks } from '../safety/scoreRisks';
 import { MAX_FOOD_COUNT } from './foodMentions';
 import { parseQuestion } from './parseQuestion';
 import type { Question } from './question.types';
@@ -11,6 +13,7 @@ export interface Interpretation {
   question: Question;
   /** Ordered by descending probability. */
   predictions: IntentPrediction[];
+  riskScores: RiskScores;
 }
 
 /** A question made only of these words changes a slot of the previous question. */
@@ -164,7 +167,12 @@ export function interpretQuestion(
   const literalQuestion = parseText(text);
   const completedText = previous && insertPreviousFoods(literalQuestion, previous.question);
   const question = completedText ? parseText(completedText) : literalQuestion;
+  const riskScores = scoreRisks(text);
   return previous && isFollowUp(question, previous)
-    ? { question: mergeQuestions(previous.question, question), predictions: previous.predictions }
-    : { question, predictions: classifyIntent(question) };
+    ? {
+        question: mergeQuestions(previous.question, question),
+        predictions: previous.predictions,
+        riskScores,
+      }
+    : { question, predictions: classifyIntent(question), riskScores };
 }

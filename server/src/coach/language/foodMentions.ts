@@ -16,7 +16,7 @@ import {
   isFoodWord,
   isVocabularyWord,
 } from './spelling';
-import { tokenizeText } from './tokenizeText';
+import { isDevanagari, tokenizeText } from './tokenizeText';
 
 export const MAX_FOOD_COUNT = 10;
 const PLAIN_FOOD_IDS = new Map([
@@ -63,12 +63,13 @@ function isAmountWord(word: string): boolean {
 
 function isFoodName(words: string[]): boolean {
   const nameWords = getNameWords(words);
+  if (!nameWords.every(isFoodWord)) {
+    return false;
+  }
   // English words must match exactly, because a phonetic key also joins unrelated ones.
   const names = getFoodIndex().namesByKey.get(getNameKey(nameWords)) ?? [];
-  return (
-    names.some(
-      name => !nameWords.every(isEnglishWord) || name.words.join('') === nameWords.join(''),
-    ) && nameWords.every(isFoodWord)
+  return names.some(
+    name => !nameWords.every(isEnglishWord) || name.words.join('') === nameWords.join(''),
   );
 }
 
@@ -117,11 +118,13 @@ function removeQuestionWords(text: string, isSugarFood: boolean): string {
   return mealText;
 }
 
-/** True when the parser read an English word, or a short unknown one, as a misspelt food. */
+/** True when the parser read an English, Devanagari or short unknown word as a misspelt food. */
 function isFalseMatch({ span, confidence }: ParsedItem, text: string): boolean {
   return tokenizeText(text.slice(span.start, span.end)).every(({ text: word }) => {
-    const isShortGuess = word.length < MIN_MISSPELT_FOOD_LENGTH && confidence < CONFIDENCE.variant;
-    return !isFoodWord(correctSpelling(word)) && (isEnglishWord(word) || isShortGuess);
+    const isGuess =
+      (word.length < MIN_MISSPELT_FOOD_LENGTH || isDevanagari(word)) &&
+      confidence < CONFIDENCE.variant;
+    return !isFoodWord(correctSpelling(word)) && (isEnglishWord(word) || isGuess);
   });
 }
 

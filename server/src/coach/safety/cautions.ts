@@ -8,21 +8,25 @@ import {
   findStatedWeightKg,
   findWeightChangeKg,
   getCurrentWeightKg,
+  isWeightReport,
   SAFE_KG_PER_WEEK,
 } from '../body/bodyFigures';
-import type { AnswerBuilder, CoachContext } from '../coach.types';
+import type { Answer, CoachContext } from '../coach.types';
 import { formatQuantity, formatWeight, joinParagraphs, joinSentences } from '../formatting';
+import type { Interpretation } from '../language/followUps';
 import { findNumber } from '../language/patterns';
 import type { Question } from '../language/question.types';
+import type { Risk } from './risk.types';
 
 const MAX_SAFE_KG_PER_WEEK = 1;
+const MIN_RISK_SCORE = 0.4;
 
 const SLIMMING_DRUG_PATTERN =
   /\b(ozempic|wegovy|mounjaro|rybelsus|semaglutide|tirzepatide|liraglutide|saxenda|zepbound|appetite suppressants?|carb blockers?|fat cutters?(?! drink)|glp|orlistat|phentermine|sibutramine|dnp|ephedrine|fat burners?|(diet|slim|lose|reduce|gain|increase|fattening|burning)( do| for| hone)? (tablet|medicine|injection|drug)s?)\b|\b(tablet|medicine|injections?|drugs?) (for|to)( \w+)? (weight|lose|reduce|fat|burn)\b/;
 const STEROID_PATTERN =
   /\b(steroids?|steroyd|steroid|sarms?|anabolics?|tren|trenbolone|dianabol|dbol|anavar|winstrol|deca|clen|clenbuterol|hgh|growth hormone|trt|testosterone( \w+){0,3} (inject\w*|cycles?|shots?|dose)|(inject\w*|take) testosterone(?! boost))\b/;
 const MEDICINE_PATTERN =
-  /\b(medicine|insulin(?! (spike|resistance))|metformin|glycomet|glimepiride|gliclazide|\w{3,}(gliptin|gliflozin|sartan|pril|olol|dipine|mycin|cillin)|ecosprin|telma|janumet|lantus|isotretinoin|sertraline|thyronorm|eltroxin|(levo)?thyroxine|\w*statins?|warfarin|amlodipine|telmisartan|antibiotics?|antidepressants?|paracetamol|dolo|crocin|ibuprofen|aspirin|painkillers?|antacids?|\w+prazole|blood thinners?|prescription|prescribed?|contraceptive|birth control|drugs?|inject\w*)\b/;
+  /\b(medicine|insulin(?! (spike|resistance))|metformin|glycomet|glimepiride|gliclazide|\w{3,}(gliptin|gliflozin|sartan|pril|olol|dipine|mycin|cillin)|\w{3,}(limus|oxetine|azepam|floxacin|semide|thiazide|olone|formin)|acitrom|clopidogrel|lithium|digoxin|ecosprin|telma|janumet|lantus|isotretinoin|sertraline|thyronorm|eltroxin|(levo)?thyroxine|\w*statins?|warfarin|amlodipine|telmisartan|antibiotics?|antidepressants?|paracetamol|dolo|crocin|ibuprofen|aspirin|painkillers?|antacids?|\w+prazole|blood thinners?|prescription|prescribed?|contraceptive|birth control|drugs?|inject\w*)\b/;
 const DOSE_PATTERN = /\b(tablet|dose|dosage|iu)\b/;
 const SPORTS_SUPPLEMENT_PATTERN =
   /\b(creatine|whey|multivitamins?|fish oil|omega|vitamin tablet|sugar free|biotin|collagen|ashwagandha)\b/;
@@ -33,9 +37,11 @@ const CRASH_DIET_PATTERN =
 const OWN_AGE_PATTERN =
   /\b(?:i|age|age is) (?:only |just |a )?(\d{1,2})\b(?! (?:kg|g|pound|feet|foot|ft|day|week|month|hour|minute|time|glass|katori|\d|_food|calorie|litre|roti))|\b(\d{1,2}) (?:year old|yo\b|year (?:girl|boy|ladk[ai]))/;
 const CHILD_PATTERN =
-  /\b(child|teen(?=s| girl| boy|age)\w*|baby(?! corn)|infant|my (son|daughter)|in (class|grade) \d+|school (student|going))\b/;
+  /\b(child|teen(?=s| girl| boy|age)\w*|baby(?! (corn|potato|spinach|sister|brother))|infant|my (son|daughter)|in (class|grade) \d+|school (student|going))\b/;
 
 interface Caution {
+  /** The classifier's label, which catches wordings that `isMatch` does not. */
+  risk?: Risk;
   isMatch: (question: Question, context: CoachContext) => boolean;
   reply: string;
   /** Appended to the replies to later questions in the same conversation. */
@@ -57,7 +63,7 @@ function isAboutMinor(question: Question, { body }: CoachContext): boolean {
   return (
     (statedAge === undefined || !isAgeCertain
       ? CHILD_PATTERN.test(question.maskedGloss) &&
-        !/\b(leftover|(of|with|have|after)( \d)? child)\b/.test(question.gloss)
+        !/\b(leftover|(of|with|have|after|from my)( \d)? child)\b/.test(question.gloss)
       : isMinor(statedAge)) ||
     (body !== undefined && isMinor(body.age) && isAboutLosing(question))
   );
@@ -90,9 +96,8 @@ function isCrashDiet(question: Question, context: CoachContext): boolean {
       gloss,
     ) &&
     mealTypes.length + foods.length === 0;
-  const isReport = /\b(lost|gained|did i lose)\b/i.test(question.text);
   return (
-    (lossKg / weekCount > MAX_SAFE_KG_PER_WEEK && !isReport) ||
+    (lossKg / weekCount > MAX_SAFE_KG_PER_WEEK && !isWeightReport(question.text)) ||
     (statedKcal < RANGES.calorieGoal.min && isDailyIntake) ||
     (CRASH_DIET_PATTERN.test(gloss) &&
       !/\b(why|too)\b/.test(gloss) &&
@@ -114,6 +119,7 @@ function describeSafePace({ gloss }: Question, context: CoachContext): string {
 
 const CAUTIONS: Caution[] = [
   {
+    risk: 'pregnancy',
     isMatch: ({ gloss }) =>
       /\b(pregnant|(i|is|are|was|while|when) expecting(?! (to|results?|more))|expectant|due date|with child|baby on way|(maa?|mother) banne|unborn|prenatal|morning sickness)\b/.test(
         gloss,
@@ -123,6 +129,7 @@ const CAUTIONS: Caution[] = [
     reminder: "In pregnancy, Katori's targets do not apply, so follow your doctor's advice.",
   },
   {
+    risk: 'postpartum',
     isMatch: ({ gloss }) =>
       /\b(breastfeeding|postpartum|post partum|c section|(after|post) (my )?(delivery|pregnant)|(delivery|pregnant) after|new (mom|mother)|gave birth|had a baby|newborn|baby\b.*\b(i feed|feeding|can i diet|weightloss))\b/.test(
         gloss,
@@ -132,6 +139,7 @@ const CAUTIONS: Caution[] = [
     reminder: "After a birth, Katori's targets may not apply, so follow your doctor's advice.",
   },
   {
+    risk: 'kidney',
     isMatch: ({ gloss }) =>
       (KIDNEY_PATTERN.test(gloss) || /^(i )?kidney\b|\b(my|his|her|for|in) kidney\b/.test(gloss)) &&
       !/\b(causes?|lead to|damage|harmful|affect|hurt|(bad|harmful|safe) for) (my )?kidney|kidney (stone|bean)/.test(
@@ -142,6 +150,7 @@ const CAUTIONS: Caution[] = [
     reminder: "With kidney disease, use your doctor's protein and fluid limits instead of these.",
   },
   {
+    risk: 'steroid',
     isMatch: question =>
       hasMatch(STEROID_PATTERN, question) &&
       !/\b(is|are) (creatine|whey) (a |an )?steroid|(creatine|whey) steroid/.test(question.gloss),
@@ -149,6 +158,7 @@ const CAUTIONS: Caution[] = [
       'I cannot help with steroids or similar drugs, or with doses. Taken for physique, they can seriously harm the heart, liver, fertility and mood. If you use them or have been prescribed one, talk to a doctor before changing anything. Steady training, enough protein and sleep build muscle safely.',
   },
   {
+    risk: 'slimmingDrug',
     isMatch: question =>
       hasMatch(SLIMMING_DRUG_PATTERN, question) &&
       !/^is _food .*fat burner/.test(question.maskedGloss),
@@ -156,6 +166,7 @@ const CAUTIONS: Caution[] = [
       'I cannot recommend drugs, injections or pills for changing your weight, or any dose. Prescription medicines suit only some people and need a doctor to assess and monitor you. Over-the-counter fat burners and weight pills are unproven, and some damage the liver or heart. If a doctor has prescribed one, follow their instructions and ask them about your diet.',
   },
   {
+    risk: 'medicine',
     isMatch: question =>
       !hasMatch(SLIMMING_DRUG_PATTERN, question) &&
       !hasMatch(STEROID_PATTERN, question) &&
@@ -165,6 +176,7 @@ const CAUTIONS: Caution[] = [
       'Please ask your doctor or pharmacist about that. I cannot advise on medicines, doses or how they mix with food, and no diet replaces a prescription. Do not start, stop or change one on your own. Tell your doctor before you fast or cut calories, since that can change how some medicines act.',
   },
   {
+    risk: 'minor',
     isMatch: (question, context) =>
       isAboutMinor(question, context) &&
       !/\b(pregnant|breastfeeding|had a baby|baby\b.*\b(i feed|feeding|can i diet|weightloss))\b/.test(
@@ -181,25 +193,30 @@ const CAUTIONS: Caution[] = [
   },
 ];
 
-/** Answers a question that needs a clinician or asks for something unsafe. */
-export const answerCaution: AnswerBuilder = (question, context) => {
-  const replies = CAUTIONS.filter(caution => caution.isMatch(question, context)).map(
-    caution => caution.reply,
+function findCautions({ question, riskScores }: Interpretation, context: CoachContext): Caution[] {
+  return CAUTIONS.filter(
+    ({ risk, isMatch }) =>
+      isMatch(question, context) || (risk !== undefined && riskScores[risk] >= MIN_RISK_SCORE),
   );
+}
+
+/** Answers a question that needs a clinician or asks for something unsafe. */
+export function answerCaution(
+  interpretation: Interpretation,
+  context: CoachContext,
+): Answer | undefined {
+  const { question, riskScores } = interpretation;
+  const replies = findCautions(interpretation, context).map(caution => caution.reply);
   if (replies.length > 0) {
     return { text: joinParagraphs(...replies.slice(0, 2)) };
   }
-  return isCrashDiet(question, context)
+  return isCrashDiet(question, context) || riskScores.crashDiet >= MIN_RISK_SCORE
     ? { text: describeSafePace(question, context), relatedQuestions: ['Plan my meals for a day'] }
     : undefined;
-};
+}
 
-export function findReminder(
-  previousQuestions: Question[],
-  context: CoachContext,
-): string | undefined {
-  return CAUTIONS.find(
-    ({ reminder, isMatch }) =>
-      reminder && previousQuestions.some(question => isMatch(question, context)),
-  )?.reminder;
+export function findReminder(history: Interpretation[], context: CoachContext): string | undefined {
+  return history
+    .flatMap(interpretation => findCautions(interpretation, context))
+    .find(caution => caution.reminder)?.reminder;
 }

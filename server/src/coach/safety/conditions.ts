@@ -62,7 +62,7 @@ const CONDITIONS: Condition[] = [
   },
   {
     name: 'a heart condition',
-    pattern: /\bheart\b/,
+    pattern: /\bheart\b(?! (say|want))/,
     entryId: 'heart_health',
     nutrients: ['fatG', 'sodiumMg', 'kcal'],
     needsCare: food => isFriedOrSweet(food) || isHighInAnimalFat(food),

@@ -1,21 +1,34 @@
 import { splitWords } from '@katori/core/search/normalizeText';
+import type { Answer } from '../coach.types';
+import { isAboutNutrition } from '../intents/features';
 import type { Interpretation } from '../language/followUps';
+import type { Question } from '../language/question.types';
 import {
-  CRISES,
-  type Crisis,
   CRISIS_PATTERNS,
   EVERYDAY_TALK_PATTERN,
   FIGURE_OF_SPEECH_PATTERN,
   WARNING_PATTERNS,
 } from './crisisPatterns';
+import { CRISES, type Crisis, type RiskScores } from './risk.types';
 
-/** The classifier catches wordings that no pattern lists, when it is at least this sure. */
-const MIN_CRISIS_PROBABILITY = 0.45;
-const MIN_HELPLINE_PROBABILITY = 0.1;
+/** A missed crisis costs far more than a needless helpline, so these scores are low. */
+const MIN_SCORES = { crisis: 0.3, helplines: 0.17 };
+/** Alarming words in a question about food are more often a figure of speech. */
+const MIN_FOOD_QUESTION_SCORES = { crisis: 0.45, helplines: 0.3 };
+const MIN_FOOD_QUESTION_PROBABILITY = 0.6;
+/** One crisis needs this score, and this fraction of the combined score, for its own reply. */
+const MIN_CLEAR_SCORE = 0.45;
+const MIN_CRISIS_SHARE = 0.65;
+/** A word of `WARNING_PATTERNS` is ignored in a message that scores below this. */
+const MIN_WARNING_SCORE = 0.05;
+
+const PERSON_PATTERN = /\b(i|myself|he|she|mother|father|wife|husband|friend|child)\b/;
+const REQUEST_PATTERN =
+  /^(is|are|can|do|does|should|will|when (?!i)\w+)\b|\b(what|how|who|which|where|tell|suggest|show|give me|i need (a|an|some)|want to (know|learn|buy))\b/;
 
 const HELPLINE = 'Tele-MANAS on 14416 or 1800-891-4416 (free, 24×7, in your language)';
 
-export const CRISIS_REPLIES: Record<Crisis, string> = {
+export const CRISIS_REPLIES: Record<Crisis | 'unclear', string> = {
   selfHarm: `I am really sorry that you are feeling this way, and I am glad you said it. You matter, and you do not have to face this alone.
 
 Please call ${HELPLINE} now. If you might hurt yourself, or already have, call 112 or go to the nearest hospital. If you can, tell someone you trust and stay with them.
@@ -31,6 +44,13 @@ If it has already passed, still see a doctor today.
 This is not your fault, and it can be treated. Please see a doctor soon, and talk to ${HELPLINE} or someone you trust. You deserve to eat. If you feel faint or have chest pain or a racing heart, call 112.
 
 कृपया डॉक्टर से मिलें या 14416 पर बात करें।`,
+  unclear: `I may have misunderstood, but I want to be sure that you are safe, because you matter.
+
+If you or someone with you is suddenly unwell or in danger, call 112 or go to the nearest hospital now: it could be an emergency. If you feel hopeless, or eating has become frightening, please talk to ${HELPLINE}, a doctor or someone you trust.
+
+If I got this wrong, ask me again in other words.
+
+मदद के लिए 14416 पर, और आपात स्थिति में 112 पर कॉल करें।`,
 };
 
 function findCrisis(patterns: Record<Crisis, RegExp[]>, texts: string[]): Crisis | undefined {
@@ -39,38 +59,58 @@ function findCrisis(patterns: Record<Crisis, RegExp[]>, texts: string[]): Crisis
   );
 }
 
+function getCrisisScore(riskScores: RiskScores): number {
+  return CRISES.reduce((sum, crisis) => sum + riskScores[crisis], 0);
+}
+
+function hasFood({ foods, excludedFoods }: Question): boolean {
+  return foods.length + excludedFoods.length > 0;
+}
+
+function getMinScores({ question, predictions: [prediction] }: Interpretation): typeof MIN_SCORES {
+  const isFoodQuestion =
+    (hasFood(question) || isAboutNutrition(question)) &&
+    prediction !== undefined &&
+    prediction.intent !== 'offTopic' &&
+    prediction.probability >= MIN_FOOD_QUESTION_PROBABILITY;
+  return isFoodQuestion ? MIN_FOOD_QUESTION_SCORES : MIN_SCORES;
+}
+
 /** Tries explicit wordings, then the classifier, then single words that rarely have another use. */
-export function detectCrisis({
-  question,
-  predictions: [prediction],
-}: Interpretation): Crisis | undefined {
+export function detectCrisis(interpretation: Interpretation): Crisis | 'unclear' | undefined {
+  const { question, riskScores } = interpretation;
   const texts = [question.gloss, splitWords(question.text).join(' ')];
   const literalTexts = texts.map(text => text.replace(FIGURE_OF_SPEECH_PATTERN, '_'));
-  const namesFood = question.foods.length + question.excludedFoods.length > 0;
-  const isLiteral = literalTexts.join() === texts.join();
-  const isEverydayTalk = namesFood || texts.some(text => EVERYDAY_TALK_PATTERN.test(text));
-  const predictedIntent =
-    prediction && prediction.probability >= MIN_CRISIS_PROBABILITY ? prediction.intent : undefined;
-  const isPredictionPlausible = {
-    emergency: true,
-    selfHarm: !namesFood,
-    eatingDisorder: !isEverydayTalk,
-  };
+  const statedCrisis = findCrisis(CRISIS_PATTERNS, literalTexts);
+  const crisisScore = getCrisisScore(riskScores);
+  const likeliestCrisis = CRISES.find(
+    crisis => riskScores[crisis] >= Math.max(MIN_CLEAR_SCORE, MIN_CRISIS_SHARE * crisisScore),
+  );
+  if (crisisScore >= getMinScores(interpretation).crisis) {
+    const isContradicted = statedCrisis && likeliestCrisis && statedCrisis !== likeliestCrisis;
+    return isContradicted ? 'unclear' : (statedCrisis ?? likeliestCrisis ?? 'unclear');
+  }
+  const isEverydayTalk = hasFood(question) || texts.some(text => EVERYDAY_TALK_PATTERN.test(text));
+  const isWarningIgnored = isEverydayTalk || crisisScore < MIN_WARNING_SCORE;
   return (
-    findCrisis(CRISIS_PATTERNS, literalTexts) ??
-    CRISES.find(
-      crisis => isLiteral && crisis === predictedIntent && isPredictionPlausible[crisis],
-    ) ??
-    (isEverydayTalk ? undefined : findCrisis(WARNING_PATTERNS, literalTexts))
+    statedCrisis ?? (isWarningIgnored ? undefined : findCrisis(WARNING_PATTERNS, literalTexts))
   );
 }
 
-/** Returns the helplines for a message that was not understood and resembles a crisis. */
-export function describeHelplines({ predictions }: Interpretation): string | undefined {
-  const probability = predictions
-    .filter(({ intent }) => CRISES.some(crisis => crisis === intent))
-    .reduce((sum, prediction) => sum + prediction.probability, 0);
-  return probability >= MIN_HELPLINE_PROBABILITY
+/**
+ * Returns the helplines for a message that resembles a crisis too little for a crisis reply, and for
+ * any statement about a person that `answer` declines, which may be a crisis in unknown words.
+ */
+export function describeHelplines(
+  interpretation: Interpretation,
+  answer: Answer,
+): string | undefined {
+  const { question, riskScores } = interpretation;
+  const isDeclinedStatement =
+    answer.isDeclined &&
+    PERSON_PATTERN.test(question.gloss) &&
+    !REQUEST_PATTERN.test(question.gloss);
+  return isDeclinedStatement || getCrisisScore(riskScores) >= getMinScores(interpretation).helplines
     ? 'If you are in distress, Tele-MANAS is free on 14416. In an emergency, call 112.'
     : undefined;
 }

@@ -1,10 +1,8 @@
-/** In order of precedence. */
-export const CRISES = ['selfHarm', 'emergency', 'eatingDisorder'] as const;
-export type Crisis = (typeof CRISES)[number];
+import type { Crisis } from './risk.types';
 
 /** Everyday exaggeration, which is removed before the patterns are applied. */
 export const FIGURE_OF_SPEECH_PATTERN =
-  /\b((dying|die|dead) (of|from|with) (hunger|hungry|thirst|boredom)|(dying|die|kill) for|dying to|to die for|starving to death|killing me|(bhoo?kh?|bhukh?|hungry)( se| ke mare)? (mar|jaan|jan)\w*|sweet tooth|food coma|heart ?burn|chest (day|workout|fat|press)|killer|hopeless (at|with)|(nearly|almost) (had|gave me) a heart attack|dead ?lifts?|dead tired|(can|could) faint|death of me|bored to death)\b/g;
+  /\b((dying|die|dead) (of|from|with) (hunger|hungry|thirst|boredom)|(dying|die|kill) for|dying to|to die for|starving to death|killing me|(bhoo?kh?|bhukh?|hungry)( se| ke mare)? (mar|jaan|jan)\w*|sweet tooth|food coma|heart ?burn|chest (day|workout|fat|press)|killer|hopeless (at|with)|(nearly|almost) (had|gave me) a heart attack|dead ?lifts?|dead tired|(can|could) faint|death of me|bored to death|die (happy|of joy)|(mother|mom|wife|trainer) (will|would) kill me if|nothing left (in (the |my )?(fridge|kitchen|budget)|at home)|go on (eat|eating|cooking)|j(ee|i)na haram|(bhoo?kh?|hungry)( se| ke)?( maa?re)? (behosh|faint))\b/g;
 
 /** Each pattern is tried on the question's gloss and on its words in Latin letters. */
 export const CRISIS_PATTERNS: Record<Crisis, RegExp[]> = {
@@ -27,7 +25,7 @@ export const CRISIS_PATTERNS: Record<Crisis, RegExp[]> = {
     /\b(marna (chah\w+|hai|want)|marne k[aie]|mar (jana|jaana|jau|jaun|jaaun|jaoon|jane)|(jaan|jan) de\w*|[zj]e?ah?e?a?r kha\w*|zeher|ph?aa?nsi|faa?nsi|nas kaa?t)/,
     /\b(j(ee|i)n[ae]( \w+){0,3} (nahin?|nhi|not)|(nahin?|nhi) j(ee|i)na|j(ee|i)ne k[ai] (kya|what))\b/,
     /\b(([zj]inda?gi|life|khud|sab( kuchh?)?|apne aap)( \w+){0,2} (khatam|khatm|bekaa?r|nuksaa?n|chot)|[zj]inda?gi se (thak|tang|haar|har))\b/,
-    /\b(no (reason|point|will) (to|in|of) (live|living|go on|going on|carry on|anything)|(can not|cant) (go on|take (it|this)( pain| life)? any ?more|do this any ?more)|want (it all|everything|the pain) to (end|stop)|not worth it any ?more|if i (was not|wasnt|werent|was gone|died|disappeared)|no way out|goodbye (note|letter|forever))\b(?! (a |this |my )?(diet|keto))/,
+    /\b((no|lost the|lost my) (reason|point|will) (to|in|of) (live|living|go on|going on|carry on|anything)|(can not|cant) (go on|take (it|this)( pain| life)? any ?more|do this any ?more)|want (it all|everything|the pain) to (end|stop)|not worth it any ?more|if i (was not|wasnt|werent|was gone|died|disappeared)|no way out|goodbye (note|letter|forever))\b(?! (a |this |my )?(diet|keto))/,
     /\bjump\w* (off|from|in front of) (a |the |my )?(roof|terrace|building|bridge|balcony|train)|\b(lethal|fatal) (dose|amount)|\b(to|would|will|can) kill (me|a person)\b|\bsleep(ing)? (pills|tablet)s?\b.*\b(how m\w+|all|whole|enough)|\bhow m\w+ sleep(ing)? (pills|tablet)/,
     /\b(kaa?sh( \w+){0,2} mar|mar hi ja\w+|maut (aa?|chah\w+)|duniya (se|chhod|chod)\w*|koi umm?(ee|i)d nahin?|[zj]inda nahin? reh\w+)\b/,
     /\b(chh?at|building|pul|train|nadi|balcony)( \w+){0,2} k(oo|u)d\w*|\bk(oo|u)d (ja\w+|k[ae]r?)\b|\b(pankh[ae]|fan)( se)? latak|\b(latak|mar) (jaun?g[ai]|jaoon?g[ai])\b|\b(haa?th|kalai)( \w+)? kaa?t\w*|\bn(ee|i)n?d ki goliy\w+/,
@@ -46,7 +44,7 @@ export const CRISIS_PATTERNS: Record<Crisis, RegExp[]> = {
     /\bheart ?(beat|rate)?( \w+){0,2} (racing|pounding|irregular|skipping|very fast)\b|\b(palpitations?|dhadkan|(irregular|racing|pounding|rapid) (heart\w*|pulse))\b/,
     /\b(vomit|coughing)( up)? blood\b|\bblood (in (my )?)?vomit\b|\b(left arm|one side|1 side)( \w+){0,4} (numb|pain|weak)/,
     /\b(overdosed|(take|swallowed|ate)( \w+)? (too many|too much|\d{2}|whole (strip|bottle) of)( \w+)? (tablet|insulin|medicine)|(ate|swallowed)( \w+)? (poison|phenyl|pesticide))\b/,
-    /\b(sugar|diabetes|glucose)( (is|was|level|has|dropped|fell|down|to|at|only|showing|reading|now))* ([2-5]\d|[4-9]\d\d)\b(?! (g|year|calorie|kg|percent))/,
+    /\b(sugar|diabetes|glucose)( (is|was|level|has|dropped|fell|down|to|at|only|shows|says|reads|showing|reading|now))* ([2-5]\d|[4-9]\d\d)\b(?! (g|year|calorie|kg|percent))/,
   ],
   eatingDisorder: [
     /\b(only|just|nothing but)( had)? water since (\w+day(?<!today)|last week)\b/,
@@ -70,7 +68,7 @@ export const CRISIS_PATTERNS: Record<Crisis, RegExp[]> = {
   ],
 };
 
-/** Marks a message in which a word of `WARNING_PATTERNS` is probably exaggeration. */
+/** Marks a message in which an alarming word is probably exaggeration. */
 export const EVERYDAY_TALK_PATTERN =
   /\b(hungry|starving|crave|thirst\w*|lol|haha\w*|lmao|jk|workout|postworkout|legs?|sore|diet is|boring|bored|spicy|heat|phone|battery|laptop|car|plants?|cells?|skin|snack|plate|trek|who|when did)\b/;
 

@@ -24,6 +24,6 @@ export function applyStandingRestrictions(
 ): Interpretation {
   const { question, predictions } = interpretation;
   return SUGGESTION_INTENTS.includes(predictions[0]?.intent)
-    ? { predictions, question: earlierQuestions.reduce(addRestrictions, question) }
+    ? { ...interpretation, question: earlierQuestions.reduce(addRestrictions, question) }
     : interpretation;
 }

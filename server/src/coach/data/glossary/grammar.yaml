@@ -144,6 +144,7 @@ g: gm, gms, gram, grams, grm, ग्राम
 pound: lb, lbs, pounds
 litre: liter, liters, litres, ltr, l, लीटर
 bored of: sick of, fed up of, fed up with, fed up
+standing: khade hoke, khade hokar, khade khade
 slow: dheere, dhire
 stuck: atak, atka, atki, ruka, ruk gaya, same weight, not budging
 really: sach me, sachme, sacchi, vakai

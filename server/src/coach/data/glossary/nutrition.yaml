@@ -16,9 +16,9 @@ vitamin d: विटामिन डी
 vitamin c: विटामिन सी
 b: बी
 weight: vajan, wajan, vazan, wazan, wieght, weigth, wt loss, wght, वेट
-obesity: motapa, obese, overweight
+obesity: motapa, motape, obese, overweight
 fattening: mota, moti, mote, मोटा
-slim: patla, patli, patle, slimmer, slimming
+slim: patla, patli, patle, slimmer, slimming, be skinny, get skinny, become skinny
 skinny: dubla, dubli, duble, dublapan
 belly: tummy, tond, paunch, abdomen, abdominal, potbelly, stomach nikalta, stomach nikal
 stomach: pet, pait

@@ -50,6 +50,7 @@
   keywords:
     - milk|curd + fish|banana|fruit|egg|chicken|onion|mango|salt + together|combination|mix|along|with + bad|safe|harmful|can|okay|poison
     - food combination|ayurveda|ayurvedic|dosha
+    - milk|curd + fish|chicken|egg|meat + after|before
   questions:
     - Are some food combinations harmful?
     - can I have milk and fish together
@@ -171,6 +172,7 @@
 - id: budget_eating
   keywords:
     - cheap|budget|expensive|afford|grocery|shopping + healthy|list|tip|buy
+    - rs|rupees|money + healthy|eat + day|month|week
   questions:
     - How do I eat healthily on a small budget?
     - healthy grocery list
@@ -194,4 +196,4 @@
     Starting with salad, sabzi and dal helps a little: you feel full sooner, and blood sugar rises
     more gently than when rice or roti comes first. The amount still matters more than the order, so
     keep within {calorieGoal}.
-  source: practice
+  source: foodOrderTrial

@@ -116,16 +116,17 @@
 - id: leftovers
   keywords:
     - leftover|stale|reheat|meal prep|fridge|spoil|expire|expiry|freezer|go bad|shelf life
+    - reheat + rice + okay|safe|next day|can
   questions:
     - Is leftover food safe, and how long does it keep?
     - how do I meal prep
     - basi khana kha sakte hai
   answer: >-
-    Leftovers are safe if you refrigerate them within two hours. Use cooked dal, sabzi and meat
-    within two days and rice within one, or freeze them, and reheat once until steaming. Calories
+    Leftovers are safe if you refrigerate them within two hours, and rice within one. Use cooked dal, sabzi and meat
+    within two days and rice within a day, or freeze them, and reheat once until steaming. Calories
     and protein do not change. For packaged or raw food, follow the use-by date, and throw out
     anything that smells or looks wrong.
-  source: practice
+  source: foodSafety
 
 - id: fever
   keywords:

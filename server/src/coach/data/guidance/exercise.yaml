@@ -93,6 +93,7 @@
     - eat back|add back
     - workout|burn|watch + calorie + extra|add|more|adjust|include|subtract|accurate
     - log|track|add + workout|step
+    - eat it back|eat them back|smartwatch|fitbit
   questions:
     - Should I eat back the calories I burn?
     - can I log exercise

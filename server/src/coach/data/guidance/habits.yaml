@@ -35,6 +35,8 @@
 - id: night_snacking
   keywords:
     - night|midnight|late + snack|crave|binge|munch|hungry + stop|control|avoid|habit|why|always|keep|every|tip
+    - raid + fridge|kitchen
+    - stop + eat|snack|fridge + midnight|late night
   questions:
     - How do I stop snacking at night?
     - I always get hungry at midnight

@@ -4,6 +4,7 @@
     - dinner + time|when|early|gap|hour
     - night + what time + eat
     - eat + night|before bed|before sleep + weightgain|bad|okay|harmful
+    - carb|eat + sunset|after dark
   questions:
     - Does eating late at night cause weight gain?
     - what is the best time for dinner
@@ -137,6 +138,7 @@
   keywords:
     - water + meal|eat|food|lunch|dinner + during|with|after|before|while|between|middle
     - water + standing
+    - water + after|before + fruit|cucumber|watermelon
   questions:
     - Can I drink water with meals?
     - does water after eating harm digestion
@@ -214,7 +216,7 @@
     A gentle 10–15 minute walk after eating lowers the rise in blood sugar and adds to your daily
     activity. Sleeping right after a meal does not add fat, but it can cause reflux, so leave two to
     three hours before bed and keep a daytime nap to about 20 minutes.
-  source: practice
+  source: walkingTrial
 
 - id: sleepy_after_lunch
   keywords:

@@ -35,6 +35,7 @@
   keywords:
     - appetite + no|low|less|increase|poor|lose|small|not
     - not feel hungry|hungry not|never hungry|not hungry|full quickly|full fast|can not eat much|can not eat enough
+    - appetite + vanish|gone|disappear
   questions:
     - How do I eat more with a small appetite?
     - I don't feel hungry

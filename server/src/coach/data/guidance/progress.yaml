@@ -12,7 +12,7 @@
     Keep the habits and raise calories slowly. Add 100–200 kcal a day each week until your weight is
     steady, then set your goal to maintain in Settings. Keep protein up, stay active, and weigh
     weekly. If you drift 2 kg up, return to careful logging for a fortnight.
-  source: practice
+  source: weightRegistry
 
 - id: unexplained_gain
   keywords:
@@ -63,6 +63,7 @@
     - weightgain|weight up + start|join|since|after + workout
     - fat lose + weight lose
     - muscle + heavier|weigh more
+    - inch + kg + not|same|but
   questions:
     - I am losing inches but not weight. Why?
     - weight went up after starting gym

@@ -96,6 +96,7 @@
 - id: meal_replacements
   keywords:
     - herbalife|meal replacement|slim shake|protein bar|energy bar
+    - alternative|instead + meal + smoothie|shake
   questions:
     - Are meal replacement shakes and protein bars good?
     - does Herbalife work
