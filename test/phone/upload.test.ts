@@ -17,7 +17,7 @@ test('an upload leaves its content type to the platform', async () => {
   const formData = new FormData();
   formData.append('photo', { uri: 'file:///photo.jpg', name: 'photo.jpg', type: 'image/jpeg' });
 
-  await new HttpClient('https://katori.test').postForm(z.unknown(), '/meals/analyse', formData);
+  await new HttpClient('https://katori.test').postData(z.unknown(), '/meals/analyse', formData);
 
   expect(headerNames).toEqual(['Accept']);
 });

@@ -81,19 +81,11 @@ export class HttpClient {
     return result.data;
   }
 
-  postJson<Body>(
+  /** Sends a `FormData` as multipart and any other `data` as JSON. */
+  postData<Body>(
     schema: z.ZodType<Body>,
     url: string,
     data: object,
-    signal?: AbortSignal,
-  ): Promise<Body> {
-    return this.sendRequest(schema, { method: 'POST', url, data, signal });
-  }
-
-  postForm<Body>(
-    schema: z.ZodType<Body>,
-    url: string,
-    data: FormData,
     signal?: AbortSignal,
   ): Promise<Body> {
     return this.sendRequest(schema, { method: 'POST', url, data, signal });

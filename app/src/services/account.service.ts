@@ -7,8 +7,8 @@ export function createAccountService(client: HttpClient): AccountApi {
   return {
     getAccount: () => client.sendRequest(accountSchema, { url: '/account' }),
     requestEmailCode: email =>
-      client.postJson(codeDeliverySchema, '/account/email/code', { email }),
-    verifyEmail: request => client.postJson(accountSchema, '/account/email/verify', request),
+      client.postData(codeDeliverySchema, '/account/email/code', { email }),
+    verifyEmail: request => client.postData(accountSchema, '/account/email/verify', request),
     async deleteAccount() {
       // Never aborted: another request's 401 can end the session before the confirmation arrives.
       const { signal } = new AbortController();

@@ -11,11 +11,11 @@ import { ApiError } from './ApiError';
 export function createAuthService(client: HttpClient): AuthApi {
   return {
     getSignInMethods: () => client.sendRequest(signInMethodsSchema, { url: '/auth/methods' }),
-    signUp: credentials => client.postJson(sessionSchema, '/auth/sign-up', credentials),
-    signIn: credentials => client.postJson(sessionSchema, '/auth/sign-in', credentials),
-    requestCode: recipient => client.postJson(codeDeliverySchema, '/auth/code', recipient),
-    signInWithCode: request => client.postJson(sessionSchema, '/auth/code/sign-in', request),
-    resetPassword: request => client.postJson(sessionSchema, '/auth/password-reset', request),
+    signUp: credentials => client.postData(sessionSchema, '/auth/sign-up', credentials),
+    signIn: credentials => client.postData(sessionSchema, '/auth/sign-in', credentials),
+    requestCode: recipient => client.postData(codeDeliverySchema, '/auth/code', recipient),
+    signInWithCode: request => client.postData(sessionSchema, '/auth/code/sign-in', request),
+    resetPassword: request => client.postData(sessionSchema, '/auth/password-reset', request),
     async signOut(token) {
       const headers = { Authorization: `Bearer ${token}` };
       const config = { method: 'POST', url: '/auth/sign-out', data: {}, headers };

@@ -4,7 +4,7 @@ import type { CoachApi } from '../types/api.types';
 
 export function createCoachService(client: HttpClient): CoachApi {
   return {
-    askCoach: (request, signal) => client.postJson(coachResponseSchema, '/coach', request, signal),
+    askCoach: (request, signal) => client.postData(coachResponseSchema, '/coach', request, signal),
     getCoachQuota: () => client.sendRequest(coachQuotaSchema, { url: '/coach/quota' }),
   };
 }

@@ -21,19 +21,19 @@ export function createMealService(client: HttpClient, { files, photoFiles }: Fil
         }
       }
       await files.appendToFormData(formData, 'photo', photo);
-      return client.postForm(analyseResponseSchema, '/meals/analyse', formData, signal);
+      return client.postData(analyseResponseSchema, '/meals/analyse', formData, signal);
     },
 
     analysePoint: (request, signal) =>
-      client.postJson(analysePointResponseSchema, '/meals/analyse-point', request, signal),
+      client.postData(analysePointResponseSchema, '/meals/analyse-point', request, signal),
 
     parseText: (text, signal) =>
-      client.postJson(parseTextResponseSchema, '/meals/parse-text', { text }, signal),
+      client.postData(parseTextResponseSchema, '/meals/parse-text', { text }, signal),
 
     async parseVoice(audio, signal) {
       const formData = new FormData();
       await files.appendToFormData(formData, 'audio', audio);
-      return client.postForm(parseVoiceResponseSchema, '/meals/parse-voice', formData, signal);
+      return client.postData(parseVoiceResponseSchema, '/meals/parse-voice', formData, signal);
     },
 
     async loadPhoto(photoKey) {
