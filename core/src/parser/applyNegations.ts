@@ -25,10 +25,11 @@ function findNegatedMention(terms: Term[], position: number, text: string): Ment
   if (term?.kind !== 'negation') {
     return undefined;
   }
-  // "Not spicy dal" negates the adjective.
+  // "Not spicy dal" negates the adjective, unlike "not the dal".
+  const next = terms[position + 1];
   const isAboutAdjective =
-    text.slice(term.start, term.end).toLowerCase() === 'not' &&
-    (hasRole(terms[position + 1], 'descriptor') || terms[position + 1]?.kind === 'style');
+    /^not (?! *(the|any|my|that|this)$)/i.test(text.slice(term.start, next?.end)) &&
+    (hasRole(next, 'descriptor') || next?.kind === 'style');
   const neighbour = findNeighbour(terms, position, term.target, isTransparent);
   return isMention(neighbour) && !isAboutAdjective ? neighbour : undefined;
 }

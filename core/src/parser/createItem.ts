@@ -7,7 +7,7 @@ import type { FoodIndex } from '../search/foodIndex';
 import { combineAmounts } from './combineAmounts';
 import { CONFIDENCE } from './confidence';
 import { findSimilarFoods } from './findSimilarFoods';
-import { chooseOilLevel, chooseVariant } from './foodVariants';
+import { chooseOilLevel, chooseVariant, findWeighedMeat } from './foodVariants';
 import { measureFood } from './measureFood';
 import { isMetric } from './mergeAmounts';
 import type { ParsedItem, ParseOptions } from './parser.types';
@@ -30,7 +30,7 @@ export function findAmountProblem({ qty, grams }: FoodAmount): string | undefine
 
 function listAlternatives(
   food: Food,
-  words: string[],
+  { words, food: namedFood = food }: Mention,
   amount: StatedAmount,
   options: ItemOptions,
 ): FoodAmount[] {
@@ -44,7 +44,7 @@ function listAlternatives(
     .map(name => name.food)
     .filter(({ category }) => category === 'user')
     .slice(0, 2);
-  return [...new Set([...userFoods, ...variants, ...similarFoods])]
+  return [...new Set([...userFoods, namedFood, ...variants, ...similarFoods])]
     .filter(alternative => alternative !== food)
     .map(alternative => measureFood(alternative, amount, options.portionSizes).foodAmount)
     .filter(foodAmount => !findAmountProblem(foodAmount))
@@ -52,15 +52,16 @@ function listAlternatives(
 }
 
 export function createItem(matchedFood: Food, mention: Mention, options: ItemOptions): ParsedItem {
-  const { food, isSubstitute } = chooseVariant(matchedFood, mention, options.mode);
   const amount = combineAmounts(mention);
+  const baseFood = findWeighedMeat(matchedFood, mention.words, amount) ?? matchedFood;
+  const { food, isSubstitute } = chooseVariant(baseFood, mention, options.mode);
   const { foodAmount, isEstimate } = measureFood(food, amount, options.portionSizes);
   const oilLevel = chooseOilLevel(food, mention);
   return {
     ...(oilLevel ? changeOilLevel(foodAmount, food, oilLevel) : foodAmount),
     foodId: food.id,
     confidence: isSubstitute || isEstimate ? CONFIDENCE.doubtful : mention.confidence,
-    alternatives: listAlternatives(food, mention.words, amount, options),
+    alternatives: listAlternatives(food, mention, amount, options),
     hasStatedAmount: amount.count !== undefined || isMetric(amount),
     span: { start: mention.start, end: mention.end },
   };

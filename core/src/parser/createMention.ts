@@ -9,9 +9,11 @@ import type { FoodTerm, Mention, WordTerm } from './term.types';
 import { isClassWord } from './vocabulary/classWords';
 import {
   DISH_TYPE_WORDS,
-  MEAT_WORDS,
+  isMeatWord,
+  MEAT_SUBSTITUTE_WORDS,
   PREPARATION_WORDS,
   PROTEIN_WORDS,
+  VEGETARIAN_WORDS,
 } from './vocabulary/dishWords';
 
 export type NamePart = FoodTerm | WordTerm;
@@ -41,11 +43,12 @@ function isEvidenceOfDish(part: NamePart): boolean {
 
 /** True for "aloo tikka", which must not become the chicken tikka that a bare "tikka" means. */
 function isVegetarianName(parts: NamePart[]): boolean {
-  const hasMeatWord = parts
-    .flatMap(getWords)
-    .flatMap(getSynonyms)
-    .some(word => MEAT_WORDS.has(word));
-  return !hasMeatWord && parts.find(part => part.kind === 'food')?.food.diet === 'veg';
+  const words = parts.flatMap(getWords);
+  const [firstWord = ''] = words;
+  const hasVegetarianIngredient =
+    MEAT_SUBSTITUTE_WORDS.has(firstWord) ||
+    parts.find(part => part.kind === 'food')?.food.diet === 'veg';
+  return VEGETARIAN_WORDS.has(firstWord) || (hasVegetarianIngredient && !words.some(isMeatWord));
 }
 
 function findClosestFood(
@@ -53,9 +56,11 @@ function findClosestFood(
   unknownParts: NamePart[],
   index: FoodIndex,
 ): Food | undefined {
+  const isVegetarian = isVegetarianName(parts);
+  const isAllowed = ({ diet }: Food): boolean => !isVegetarian || diet !== 'nonveg';
   const last = parts.at(-1);
   // A word before a plain food is its variety, as in "Shimla apple"; it does not make it a dish.
-  if (last?.kind === 'food' && unknownParts.length === parts.length - 1) {
+  if (last?.kind === 'food' && isAllowed(last.food) && unknownParts.length === parts.length - 1) {
     const mayNameOtherDish = unknownParts
       .flatMap(getWords)
       .some(word => index.namesByWord.has(word));
@@ -63,9 +68,11 @@ function findClosestFood(
       return last.food;
     }
   }
-  const isVegetarian = isVegetarianName(parts);
-  const words = parts.flatMap(getWords).slice(-MAX_COMPARED_WORD_COUNT);
-  return findSimilarFoods(words, index).find(({ diet }) => !isVegetarian || diet !== 'nonveg');
+  const words = parts
+    .flatMap(getWords)
+    .filter(word => !VEGETARIAN_WORDS.has(word))
+    .slice(-MAX_COMPARED_WORD_COUNT);
+  return findSimilarFoods(words, index).find(isAllowed);
 }
 
 /** Resolves the adjacent `parts` of one dish name to its food, or to the most similar one. */

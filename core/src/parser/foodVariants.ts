@@ -7,8 +7,9 @@ import { splitWords } from '../search/normalizeText';
 import { CONFIDENCE } from './confidence';
 import { findKeyword } from './keywords';
 import type { ParseOptions } from './parser.types';
-import type { Mention } from './term.types';
+import type { Mention, StatedAmount } from './term.types';
 import type { Additive } from './vocabulary/additives';
+import { isMeatWord } from './vocabulary/dishWords';
 
 const COOKED_CATEGORIES: FoodCategory[] = [
   'rice',
@@ -22,6 +23,15 @@ const COOKED_CATEGORIES: FoodCategory[] = [
 /** Dishes of these categories are in the table as cooked at home, unless they are this rich. */
 const HOME_STYLE_CATEGORIES: FoodCategory[] = ['dal', 'sabzi'];
 const MAX_HOME_STYLE_FAT_PERCENT = 7;
+
+const PLAIN_MEAT_IDS_BY_CURRY_ID: Record<string, string> = {
+  chicken_curry: 'boiled_chicken',
+  mutton_curry: 'cooked_mutton',
+  beef_curry: 'cooked_beef',
+  pork_curry: 'cooked_pork',
+  fish_curry: 'steamed_fish',
+  prawn_curry: 'boiled_prawns',
+};
 
 const CONTENTS_BY_ADDITIVE: Partial<Record<Additive, FoodContent>> = {
   sugar: 'addedSugar',
@@ -66,6 +76,17 @@ function findVariant(food: Food, variant: keyof Food['variantIds']): Food | unde
   return variantId === undefined ? undefined : findFood(variantId);
 }
 
+/** "200 g chicken" is plain cooked meat, whereas "a katori of chicken" is the curry. */
+export function findWeighedMeat(
+  food: Food,
+  words: string[],
+  { grams, unit }: StatedAmount,
+): Food | undefined {
+  const meatId = PLAIN_MEAT_IDS_BY_CURRY_ID[food.id];
+  const isWeighed = grams !== undefined && (unit === undefined || unit === 'piece');
+  return meatId && isWeighed && words.every(isMeatWord) ? findFood(meatId) : undefined;
+}
+
 /** Returns the raw, cooked, home or restaurant version of `food` that the text asks for. */
 export function chooseVariant(
   food: Food,
@@ -90,11 +111,11 @@ export function chooseVariant(
   }
 
   const cooked = (isCooked && isRawIngredient && findVariant(food, 'cooked')) || food;
-  const place = styles.find(style => style === 'home' || style === 'restaurant');
+  const originStyle = styles.find(style => style === 'home' || style === 'restaurant');
   const lacksFrying =
     styles.includes('fried') && !cooked.contains.includes('deepFried') && !hasOilLevels(cooked);
   return {
-    food: (place && findVariant(cooked, place)) ?? cooked,
+    food: (originStyle && findVariant(cooked, originStyle)) ?? cooked,
     isSubstitute:
       lacksFrying || (isCooked && cooked.category === 'staple' && cooked.mealTypes.length === 0),
   };

@@ -1,17 +1,21 @@
 import type { FoodCategory } from '../foods/food.types';
+import { hasOilLevels } from '../foods/recipes';
 import type { FoodIndex } from '../search/foodIndex';
 import { createMention, getWords, type NamePart } from './createMention';
 import { isBasicIngredient } from './foodTraits';
-import { hasExplicitCount } from './mergeAmounts';
+import { hasExplicitCount, hasMeasure } from './mergeAmounts';
 import type { FoodTerm, Term } from './term.types';
 import { findNeighbour, hasRole, isMention, splitClauses } from './termQueries';
 import { isClassWord } from './vocabulary/classWords';
 import {
+  CONDIMENT_WORDS,
   DERIVED_DISH_WORDS,
   DISH_TYPE_WORDS,
   FILLED_DISH_WORDS,
   FLAVOUR_WORDS,
   INGREDIENT_WORDS,
+  isMeatWord,
+  MEAT_SUBSTITUTE_WORDS,
   MENU_CATEGORIES,
   PREPARATION_WORDS,
   PROTEIN_WORDS,
@@ -38,21 +42,31 @@ function endsWithDishType(term: Term | undefined): boolean {
   return DISH_TYPE_WORDS.has(lastWord) || PREPARATION_WORDS.has(lastWord);
 }
 
+/** True for "rogan josh": the table's recipe has meat, but the name does not. */
+function hasImpliedMeat({ food, words }: FoodTerm): boolean {
+  return food.diet === 'nonveg' && hasOilLevels(food) && !words.some(isMeatWord);
+}
+
 /** True when `dish` after `ingredient` is made from it, as in "beetroot halwa" but not "paneer roti". */
 function isMadeFrom(dish: FoodTerm, ingredient: FoodTerm): boolean {
-  if (FLAVOUR_WORDS.has(ingredient.words.join(' '))) {
+  const dishName = dish.words.join(' ');
+  const ingredientName = ingredient.words.join(' ');
+  const { category, mealTypes } = ingredient.food;
+  if (FLAVOUR_WORDS.has(ingredientName)) {
     return !isBasicIngredient(dish.food);
   }
+  if (MEAT_SUBSTITUTE_WORDS.has(ingredientName) && hasImpliedMeat(dish)) {
+    return true;
+  }
   if (!isIngredient(ingredient)) {
-    const isMainDish = MAIN_DISH_CATEGORIES.includes(ingredient.food.category);
-    const name = dish.words.join(' ');
-    return FILLED_DISH_WORDS.has(name) || (isMainDish && DERIVED_DISH_WORDS.has(name));
+    const isMainDish = MAIN_DISH_CATEGORIES.includes(category);
+    return FILLED_DISH_WORDS.has(dishName) || (isMainDish && DERIVED_DISH_WORDS.has(dishName));
   }
-  if (SIDE_DISH_WORDS.has(dish.words.join(' '))) {
-    return ingredient.food.category === 'vegetable' || ingredient.food.mealTypes.length === 0;
+  if (SIDE_DISH_WORDS.has(dishName)) {
+    const isFruitCondiment = category === 'fruit' && CONDIMENT_WORDS.has(dishName);
+    return category === 'vegetable' || mealTypes.length === 0 || isFruitCondiment;
   }
-  const isFlavouredSweet =
-    dish.food.category === 'sweet' && !PROTEIN_WORDS.has(ingredient.words.join(' '));
+  const isFlavouredSweet = dish.food.category === 'sweet' && !PROTEIN_WORDS.has(ingredientName);
   return isFlavouredSweet || MENU_CATEGORIES.includes(dish.food.category) || endsWithDishType(dish);
 }
 
@@ -111,6 +125,22 @@ function isNamePart(clause: Term[], position: number): boolean {
   );
 }
 
+function isQualifier(term: Term): boolean {
+  if (term.kind === 'amount') {
+    const { amount } = term;
+    return amount.sizeFactor !== undefined && amount.count === undefined && !hasMeasure(amount);
+  }
+  return term.kind === 'word' || term.kind === 'style' || hasRole(term, 'descriptor', 'of');
+}
+
+/** True for each word between "2 scoops" and "whey" in "2 scoops optimum gold standard whey". */
+function isBetweenAmountAndFood(clause: Term[], position: number): boolean {
+  return (
+    findNeighbour(clause, position, 'previous', isQualifier)?.kind === 'amount' &&
+    findNeighbour(clause, position, 'next', isQualifier)?.kind === 'food'
+  );
+}
+
 function groupClause(clause: Term[], index: FoodIndex): Term[] {
   const hasFood = clause.some(term => term.kind === 'food');
   const grouped: Term[] = [];
@@ -134,7 +164,9 @@ function groupClause(clause: Term[], index: FoodIndex): Term[] {
       (term.kind !== 'food' && term.kind !== 'word') ||
       (hasFood && !isNamePart(clause, position))
     ) {
-      closeName();
+      if (!isQualifier(term) || !isBetweenAmountAndFood(clause, position)) {
+        closeName();
+      }
       isInList = false;
       grouped.push(term);
       return;

@@ -81,15 +81,21 @@ function getMaxSingleWordCost(tokens: Token[], position: number, index: FoodInde
   return isFamiliarWord(word) && !followsUnit ? 0 : MAX_SINGLE_WORD_COST;
 }
 
+/** A keyword is no misspelling: "kaccha paneer" is raw paneer, not kadai paneer. */
+function matchToken(word: string, keyword: Keyword | undefined, index: FoodIndex): WordMatches {
+  const singular = getSingular(word);
+  if (keyword && keyword.kind !== 'style') {
+    return new Map([[singular, 0]]);
+  }
+  const matches = matchWord(index, singular);
+  return keyword ? new Map([...matches].filter(([, cost]) => cost <= MAX_VARIANT_COST)) : matches;
+}
+
 export function createNameTokens(tokens: Token[], index: FoodIndex): NameToken[] {
   const matchesByWord = new Map<string, WordMatches>();
   return tokens.map(({ word }, position) => {
     const keyword = findKeyword(word);
-    const isLiteral = keyword !== undefined && keyword.kind !== 'style';
-    const singular = getSingular(word);
-    const matches =
-      matchesByWord.get(word) ??
-      (isLiteral ? new Map([[singular, 0]]) : matchWord(index, singular));
+    const matches = matchesByWord.get(word) ?? matchToken(word, keyword, index);
     matchesByWord.set(word, matches);
     return {
       word,

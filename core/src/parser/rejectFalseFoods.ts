@@ -98,14 +98,16 @@ function isPlausible(
   }
   const isInSentence = evidence.clause.grammarWordCount >= 2;
   const isDistant = getMatchConfidence(term.cost, 1) === CONFIDENCE.doubtful;
-  const isPlace = hasRole(
+  const followsPreposition = hasRole(
     findNeighbour(clause, position, 'previous', isModifier),
     'grammar',
     'label',
   );
   const maxOtherWordCount = evidence.text.hasCertainFood ? 1 : 0;
   return (
-    otherWordCount <= maxOtherWordCount && (isEaten || !isInSentence) && !(isDistant && isPlace)
+    otherWordCount <= maxOtherWordCount &&
+    (isEaten || !isInSentence) &&
+    !(isDistant && followsPreposition)
   );
 }
 

@@ -92,8 +92,10 @@ export function shouldSplitName(match: NameMatch, context: MatchContext): boolea
     return false;
   }
   if (match.isReordered) {
-    // "Momos chicken" names a filling, while "roti paneer" is a list.
-    return !MENU_CATEGORIES.includes(parts[0].food.category) && !parts[0].words.includes('biryani');
+    // "Momos chicken" and "bhindi aloo" are one dish each, while "roti paneer" is a list.
+    const namesMainIngredient =
+      MENU_CATEGORIES.includes(parts[0].food.category) || parts[0].words.includes('biryani');
+    return !namesMainIngredient && match.food.category !== 'sabzi';
   }
 
   const leadingKind = getAmountKind(

@@ -14,7 +14,7 @@ const FIGURE = [
   String.raw`\d{1,4}[/-]\d{1,2}[/-]\d{2,4}`,
   String.raw`\d{1,2}(?:st|nd|rd|th)\b`,
   String.raw`[₹$@#] ?\d{1,6}(?:[.:]\d\d)?`,
-  String.raw`\d{1,6}(?:\.\d{1,2})? ?(?:%|/-|₹(?! ?\d))`,
+  String.raw`\d{1,6}(?:\.\d{1,2})? ?(?:%|/-|(?:₹|rs\b|inr\b)(?! {0,2}\d))`,
   String.raw`2(?:day|nite)\b`,
 ].join('|');
 const FRACTION = String.raw`\d{1,2} ?[/⁄] ?\d{1,2}(?!\d)(?:th|rd)?|${VULGAR_FRACTION}`;

@@ -7,7 +7,7 @@ import { createWordSet } from './wordList';
 
 /** Words that a dish name may have or omit, as in "gajar ka halwa". */
 export const LINKING_WORDS = createWordSet(
-  'ka, ki, ke, wala, wali, wale, vala, vali, vale, waala, waali, chi, nu, ni, da, di',
+  'ka, ki, ke, wala, wali, wale, vala, vali, vale, waala, waali, chi, nu, ni, na, da, di',
 );
 /** Maps each conjunction that occurs inside names to its usual spelling. */
 export const CONJUNCTIONS: ReadonlyMap<string, string> = new Map([

@@ -8,6 +8,7 @@ import { getPhoneticKey } from './phoneticKey';
 
 const DEFAULT_RESULT_LIMIT = 20;
 const MAX_QUERY_WORD_COUNT = 6;
+const MAX_SHORT_QUERY_LENGTH = 3;
 const MIN_MISSPELT_PREFIX_LENGTH = 4;
 
 /** A name's cost is the sum of the terms that apply. The cheapest name ranks first. */
@@ -19,6 +20,7 @@ const COSTS = {
   extraNameWord: 0.05,
   otherFirstWord: 0.04,
   alias: 0.06,
+  wholeName: -0.06,
   popularityStep: -0.05,
   userFood: -0.1,
 };
@@ -81,6 +83,14 @@ function getNameCost(name: FoodName, queryMatches: WordMatches[]): number {
   );
 }
 
+/** A short query is probably unfinished: "pan" is more often paneer than an alias of paan. */
+function getWholeNameCost(name: FoodName, queryLetters: string): number {
+  if (name.words.join('') !== queryLetters) {
+    return COSTS.phoneticPrefix;
+  }
+  return name.isAlias && queryLetters.length <= MAX_SHORT_QUERY_LENGTH ? 0 : COSTS.wholeName;
+}
+
 /** Ranks foods for a `query` that may be unfinished, misspelt or in an Indic script. */
 export function searchFoods(query: string, options: SearchOptions = {}): Food[] {
   const { index = getFoodIndex(), limit = DEFAULT_RESULT_LIMIT } = options;
@@ -97,11 +107,7 @@ export function searchFoods(query: string, options: SearchOptions = {}): Food[] 
     }
   }
   for (const name of index.namesByKey.get(getNameKey(words)) ?? []) {
-    const isExactName = name.words.join('') === words.join('');
-    addCost(
-      name.food,
-      getFoodCost(name.food) + (isExactName ? -COSTS.alias : COSTS.phoneticPrefix),
-    );
+    addCost(name.food, getFoodCost(name.food) + getWholeNameCost(name, words.join('')));
   }
   return [...costs]
     .sort(([, leftCost], [, rightCost]) => leftCost - rightCost)

@@ -22,6 +22,8 @@ describe('names', () => {
     ['aloo ke parathe', 'aloo_paratha'],
     ['पालक पनीर', 'palak_paneer'],
     ['ಇಡ್ಲಿ', 'idli'],
+    ['shimla mirch aloo', 'aloo_shimla_mirch'],
+    ['kaccha paneer', 'paneer'],
     ['naan bread', 'naan'],
     ['curd (dahi)', 'curd'],
   ])('"%s" is confidently %s', (text, foodId) => {
@@ -58,6 +60,9 @@ describe('dishes and lists', () => {
     ['2 aloo and 1 gobi paratha', ['2 piece aloo_paratha', '1 piece gobi_paratha']],
     ['gobhi ke teen parathe', ['3 piece gobi_paratha']],
     ['2 roti and a half bowl of dal', ['2 piece roti', '0.5 bowl dal']],
+    ['2 scoops optimum nutrition gold standard whey', ['2 scoop whey_protein']],
+    ['4 thin rotis', ['4 piece roti']],
+    ['2 samosa for 30 rs', ['2 piece samosa']],
     ['omelette of 3 eggs', ['3 piece omelette']],
   ])('"%s" gives %j', (text, expected) => {
     expect(describeItems(text)).toEqual(expected);
@@ -67,6 +72,7 @@ describe('dishes and lists', () => {
     ['roti bhindi salad', ['roti', 'bhindi_masala', 'salad']],
     ['roti dal sabzi', ['roti', 'dal', 'mixed_veg']],
     ['pav bhaji with 4 pav', ['bhaji_for_pav', 'pav']],
+    ['kiwi raita', ['raita']],
     ['sabzi (bhindi)', ['bhindi_masala']],
     ['khichdi with ghee', ['khichdi', 'ghee']],
     ['tea with milk and sugar', ['chai']],
@@ -83,6 +89,7 @@ describe('negation', () => {
     'no rice, 2 roti',
     '2 roti without rice',
     "didn't eat rice, had 2 roti",
+    '2 roti, not the rice',
     '2 roti instead of rice',
     'chawal nahi khaye, 2 roti',
     'chawal ki jagah 2 roti',
@@ -118,6 +125,12 @@ describe('variants', () => {
     ['100 g raw rice', 'raw_rice'],
     ['rice 100 g uncooked', 'raw_rice'],
     ['palak paneer at a restaurant', 'restaurant_palak_paneer'],
+    ['200 g chicken', 'boiled_chicken'],
+    ['machli 150g', 'steamed_fish'],
+    ['100 g mutton', 'cooked_mutton'],
+    ['200 g raw chicken', 'raw_chicken'],
+    ['200 g chicken curry', 'chicken_curry'],
+    ['1 katori chicken (150 g)', 'chicken_curry'],
     ['homemade palak paneer', 'palak_paneer'],
   ])('"%s" is %s', (text, foodId) => {
     expect(parseFoodIds(text)).toEqual([foodId]);
@@ -132,6 +145,10 @@ describe('variants', () => {
       foodId: 'raw_rice',
       grams: 100,
     });
+  });
+
+  test('the curry is the first alternative to weighed meat', () => {
+    expect(parseOnlyItem('200 g chicken').alternatives[0].foodId).toBe('chicken_curry');
   });
 
   test('ingredients are raw', () => {
@@ -158,12 +175,16 @@ describe('unknown words', () => {
     expect(item.confidence).toBeLessThan(0.5);
   });
 
-  test.each(['aloo tikka', 'kaju biryani', 'paneer tikka kebab'])(
-    '"%s" never resembles a meat dish',
-    text => {
-      expect(getFood(parseOnlyItem(text).foodId).diet).toBe('veg');
-    },
-  );
+  test.each([
+    'aloo tikka',
+    'kaju biryani',
+    'paneer tikka kebab',
+    'soya tikka',
+    'jain biryani',
+    'mushroom rogan josh',
+  ])('"%s" never resembles a meat dish', text => {
+    expect(getFood(parseOnlyItem(text).foodId).diet).toBe('veg');
+  });
 
   test('an unknown food is reported as typed, with its amount', () => {
     expect(parseMeal('2 roti and 1 bowl Zibzab')).toMatchObject({
@@ -178,6 +199,7 @@ describe('unknown words', () => {
 
   test.each([
     'Today for lunch I just had 2 hot rotis at the office',
+    'I went for a walk today',
     'maine aaj subah 2 roti khayi',
   ])('the filler of "%s" is not reported', text => {
     expect(parseMeal(text).unmatched).toEqual([]);

@@ -11,6 +11,9 @@ function searchFoodIds(query, options?) {
 test.each([
   ['dal', 'dal'],
   ['Chapati', 'roti'],
+  ['pan', 'paneer'],
+  ['paan', 'meetha_paan'],
+  ['tea', 'chai'],
   ['palak pan', 'palak_paneer'],
   ['pan butt mas', 'paneer_butter_masala'],
   ['dosa masala', 'masala_dosa'],

@@ -1,4 +1,5 @@
 import type { FoodCategory } from '../../foods/food.types';
+import { getSynonyms } from '../../search/synonyms';
 import { createWordSet } from '../../search/wordList';
 
 /** Kinds of main dish that are named after their main ingredient, as in "tinda sabzi". */
@@ -22,6 +23,9 @@ export const SIDE_DISH_WORDS = createWordSet(`
   roti, chapati, rice, bread, dal, sambar, salad, raita, chutney, pickle, achar, tea, chai, water
 `);
 
+/** Side dishes that are also named after a fruit, as in "kiwi raita". */
+export const CONDIMENT_WORDS = createWordSet('raita, chutney, pickle, achar');
+
 /** Dish types that are named after another dish, their filling, as in "butter chicken pizza". */
 export const FILLED_DISH_WORDS = createWordSet(
   'roll, wrap, frankie, sandwich, sub, burger, pizza, shake, smoothie',
@@ -42,8 +46,20 @@ export const STAPLE_WORDS = createWordSet(
   'roti, chapati, phulka, rice, chawal, bhat, bhaat, idli, dosa, puri, paratha, naan',
 );
 
-export const MEAT_WORDS = createWordSet(
+const MEAT_WORDS = createWordSet(
   'chicken, murgh, mutton, gosht, lamb, keema, meat, beef, pork, fish, prawn, crab',
+);
+
+export function isMeatWord(word: string): boolean {
+  return getSynonyms(word).some(synonym => MEAT_WORDS.has(synonym));
+}
+
+/** A name that starts with one of these is vegetarian, even "mock chicken". */
+export const VEGETARIAN_WORDS = createWordSet('vegan, jain, mock, meatless, shakahari, satvik');
+
+/** What replaces the meat of a dish, as in "jackfruit vindaloo". */
+export const MEAT_SUBSTITUTE_WORDS = createWordSet(
+  'paneer, tofu, soya, soy, mushroom, jackfruit, kathal, aloo, gobi',
 );
 
 export const PROTEIN_WORDS = new Set([
@@ -66,7 +82,7 @@ export const INGREDIENT_WORDS = createWordSet(`
 /** Words that flavour or qualify whatever dish follows them, as in "garlic fried rice". */
 export const FLAVOUR_WORDS = createWordSet(`
   veg, vegetable, veggie, ginger, garlic, jeera, chilli, pepper, lemon, mint, pudina, elaichi, cinnamon,
-  hazelnut, vanilla, cheese, honey, jaggery, coconut, onion, tomato
+  chocolate, hazelnut, vanilla, cheese, honey, jaggery, coconut, onion, tomato
 `);
 
 /** What the pieces of an egg, meat or fish dish are called. */

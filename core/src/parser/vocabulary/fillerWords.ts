@@ -52,7 +52,7 @@ const GRAMMAR_WORDS = `
   maine, mene, mai, main, hum, humne, hamne, mujhe, mera, meri, mere, apna, ne, ko, mein, pe, par, tha, thi,
   hai, hain, hu, hoon, toh, ho, gaya, gayi, kiya, kar, karo, raha, rahi, ke liye, ke baad, baad, pehle, abhi,
   usme, uske, mi, mee, ami, aami, njan, nenu, naanu, la, lo, ku, alli, te, madhe, ma, e,
-  मैंने, में, हूं, थीं`;
+  मैंने, में, हूं`;
 
 const CONTEXT_WORDS = `
   breakfast, bfast, brkfst, bf, brekkie, brunch, lunch, dinner, supper, snack, snacks, meal, food, dessert,

@@ -40,7 +40,7 @@
       portions: piece 59
       recipe: atta 35, maida 6, butter 4
     rumali_roti:
-      aliases: roomali roti, रुमाली रोटी
+      aliases: roomali roti, rumali, रुमाली रोटी
       popularity: 2
       portions: piece 55
       recipe: maida 28, atta 12, oil 1.5
@@ -60,7 +60,7 @@
       portions: piece 65
       recipe: makki_atta 40, ghee 4
     bajra_roti:
-      aliases: bajre ki roti, bajra bhakri, rotla, bajra rotla, sajje rotti, बाजरे की रोटी
+      aliases: bajre ki roti, bajra bhakri, rotla, bajra rotla, rotlo, bajri no rotlo, sajje rotti, बाजरे की रोटी
       popularity: 2
       cuisine: west
       portions: piece 60

@@ -92,6 +92,7 @@
       cuisine: west
       recipe: raw_chicken 88, masala 42, vinegar 6, oil 9
     thai_chicken_curry:
+      aliases: thai green curry chicken, thai red curry chicken
       cuisine: foreign
       recipe: raw_chicken 58, capsicum 20, coconut_milk 58, oil 3, sugar 2
     chicken_liver_fry:

@@ -53,7 +53,7 @@
   foods:
     omelette:
       name: Omelette (2 eggs)
-      aliases: omelette, omelet, omlet, masala omelette, egg omelette, double omelette, double egg omelette, आमलेट, ऑमलेट
+      aliases: omelette, omelet, omlet, masala omelette, egg omelette, double omelette, double egg omelette, dim bhaja, आमलेट, ऑमलेट
       popularity: 3
       portions: serving 120, piece 60
       recipe: raw_egg 100, onion 18, tomato 8, green_chilli 1, oil 6
@@ -122,7 +122,7 @@
   saltPercent: 0.75
   foods:
     egg_curry:
-      aliases: anda curry, egg masala, anda masala, egg gravy, dimer dalna, muttai kuzhambu, अंडा करी
+      aliases: anda curry, egg masala, anda masala, egg gravy, dimer dalna, muttai kuzhambu, guddu pulusu, kodi guddu pulusu, अंडा करी
       popularity: 3
       recipe: boiled_egg 65, masala 58, oil 7
     egg_roast:

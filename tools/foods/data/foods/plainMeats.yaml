@@ -55,6 +55,23 @@
       contains: chicken
 
 - category: meat
+  meals: lunch, dinner
+  portions: serving 100, piece 30, katori 90
+  foods:
+    cooked_mutton:
+      aliases: boiled mutton, cooked goat meat
+      recipe: raw_mutton 135
+      raw: raw_mutton
+    cooked_beef:
+      aliases: boiled beef
+      recipe: raw_beef 135
+      raw: raw_beef
+    cooked_pork:
+      aliases: boiled pork
+      recipe: raw_pork 135
+      raw: raw_pork
+
+- category: meat
   cuisine: foreign
   meals: breakfast, lunch
   portions: slice 25

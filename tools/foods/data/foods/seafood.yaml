@@ -142,6 +142,7 @@
       aliases: boiled fish
       portions: piece 110
       recipe: raw_fish 128, lemon_juice 3
+      raw: raw_fish
     fish_paturi:
       aliases: bhetki paturi, patra ni machhi
       cuisine: east
