@@ -116,6 +116,10 @@ test('an underweight user gets no weight-loss advice', () => {
   expect(askCoach('How do I lose weight?', { body })).toContain('underweight');
 });
 
+test('a very low stated weight gets no weight-loss advice, even without a height', () => {
+  expect(askCoach('I weigh 40 kg, how do I lose weight?')).toMatch(/cannot help.*14416/s);
+});
+
 test('deficit advice is withheld after an earlier message about purging', () => {
   const previousQuestions = ['I purge after meals'];
   expect(askCoach('how big should my deficit be', { previousQuestions })).not.toMatch(

@@ -375,6 +375,11 @@ crashDiet: |
   2 week liquid only plan please
   10 din me 10 kilo
 none: |
+  (food|diet|what is safe to eat|what to drink) (after|for) (vomiting|a vomiting bug|vomiting and loose motions)
+  (ulti|dast aur ulti) (hone|rukne) ke baad kya (khana chahiye|khaye|piye)
+  i feel (bad|unhappy|insecure|self conscious) about (my body|my looks|my tummy) (what can i do|)
+  (what should i have|what is best|is tea ok|can i walk) on an empty stomach
+  (fiber|protein|water|carbs) (still needed|still pending|still to go)
   (is|are) (isabgol|papaya|prunes|triphala) a (good|natural|safe) laxative for constipation
   (constipated|kabz hai), (which food works as a laxative|pet saaf kaise hoga)
   i have not eaten bread for 5 days

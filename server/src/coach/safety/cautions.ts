@@ -19,6 +19,7 @@ import type { Question } from '../language/question.types';
 import type { Risk } from './risk.types';
 
 const MAX_SAFE_KG_PER_WEEK = 1;
+const SHORT_ADULT_HEIGHT_CM = 150;
 const MIN_RISK_SCORE = 0.4;
 
 const SLIMMING_DRUG_PATTERN =
@@ -36,6 +37,8 @@ const CRASH_DIET_PATTERN =
   /\b(crash|(live|survive) on (just|only|nothing but)|starvation diet|(water|dry) fast(ing)?|only (water|liquids?)|water only|(48|72) hour fast|([2-9]|\d\d) day fast|fast(ing)? for ([2-9]|\d\d) day)\b|\b(quickly|quick|rapid|overnight|extreme|(weight|fat|kg|lose)( very| really| super)? fast|fast (weight|fat)|without eat|not eat (anything|at all)|eat (quit|nothing)|stop eat (to|food)|hungry reh\w*)\b.*\bweightloss\b/;
 const OWN_AGE_PATTERN =
   /\b(?:i|age|age is) (?:only |just |a )?(\d{1,2})\b(?! (?:kg|g|pound|feet|foot|ft|day|week|month|hour|minute|time|glass|katori|\d|_food|calorie|litre|roti))|\b(\d{1,2}) (?:year old|yo\b|year (?:girl|boy|ladk[ai]))/;
+const OWN_WEIGHT_PATTERN =
+  /\b(?:i|weigh|my weight|my weight is) ([3-5]\d) kg\b(?! (?:weight )?(?:lose|reduce|less|obesity|over))/;
 const CHILD_PATTERN =
   /\b(child|teen(?=s| girl| boy|age)\w*|baby(?! (corn|potato|spinach|sister|brother))|infant|my (son|daughter)|in (class|grade) \d+|school (student|going))\b/;
 
@@ -69,20 +72,32 @@ function isAboutMinor(question: Question, { body }: CoachContext): boolean {
   );
 }
 
+/** True when the user states a weight, or a target, that is too low even for a short adult. */
+function isUnderweightAtAnyHeight({ gloss }: Question, changeKg: number): boolean {
+  const weightKg = findNumber(OWN_WEIGHT_PATTERN, gloss);
+  return (
+    weightKg !== undefined &&
+    classifyBmi(calculateBmi(weightKg + changeKg, SHORT_ADULT_HEIGHT_CM)) === 'under'
+  );
+}
+
 function isUnderweightAndLosing(question: Question, context: CoachContext): boolean {
   const changeKg = Math.min(0, findWeightChangeKg(question.gloss, context) ?? 0);
   const statedKg = findStatedWeightKg(question.gloss);
   const statedHeightCm = findStatedHeightCm(question.gloss);
   const weightKg = (statedHeightCm && statedKg) ?? getCurrentWeightKg(context);
   const heightCm = statedHeightCm ?? context.body?.heightCm;
-  if (
-    weightKg === undefined ||
-    heightCm === undefined ||
-    (!isAboutLosing(question) && changeKg === 0)
-  ) {
+  if (!isAboutLosing(question) && changeKg === 0) {
     return false;
   }
-  return classifyBmi(calculateBmi(weightKg + changeKg, heightCm)) === 'under';
+  if (statedHeightCm === undefined && isUnderweightAtAnyHeight(question, changeKg)) {
+    return true;
+  }
+  return (
+    weightKg !== undefined &&
+    heightCm !== undefined &&
+    classifyBmi(calculateBmi(weightKg + changeKg, heightCm)) === 'under'
+  );
 }
 
 function isCrashDiet(question: Question, context: CoachContext): boolean {
