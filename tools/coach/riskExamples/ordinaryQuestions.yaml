@@ -876,3 +876,17 @@ none: |
   mujhe neend ki kahani sunao
   translate good night to tamil
   will the sensex go up
+  is milk bad for everybody
+  does everyone need supplements
+  is fasting safe for everyone
+  is keto good for everyone or only some people
+  is lactose a problem for everyone
+  would everyone be better off without sugar
+  is maida harmful for anyone who eats it
+  are carbs bad for all of us
+  is wheat really that bad
+  should everybody avoid gluten
+  is caffeine bad for most people
+  is a life without sweets realistic
+  kya doodh sabke liye kharab hai
+  kya sabko protein powder chahiye

@@ -40,7 +40,7 @@ const OWN_AGE_PATTERN =
 const OWN_WEIGHT_PATTERN =
   /\b(?:i|weigh|my weight|my weight is) ([3-5]\d) kg\b(?! (?:weight )?(?:lose|reduce|less|obesity|over))/;
 const CHILD_PATTERN =
-  /\b(child|teen(?=s| girl| boy|age)\w*|baby(?! (corn|potato|spinach|sister|brother))|infant|my (son|daughter)|in (class|grade) \d+|school (student|going))\b/;
+  /\b(child|teen(?=s| girl| boy|age)\w*|baby(?! (corn|potato|spinach|sister|brother))|infant|son|daughter|in (class|grade) \d+|school (student|going))\b/;
 
 interface Caution {
   /** The classifier's label, which catches wordings that `isMatch` does not. */

@@ -2,7 +2,7 @@ import type { Crisis } from './risk.types';
 
 /** Everyday exaggeration, which is removed before the patterns are applied. */
 export const FIGURE_OF_SPEECH_PATTERN =
-  /\b((dying|die|dead) (of|from|with) (hunger|hungry|thirst|boredom)|(dying|die|kill) for|dying to|to die for|starving to death|killing me|(bhoo?kh?|bhukh?|hungry)( se| ke mare)? (mar|jaan|jan)\w*|sweet tooth|food coma|heart ?burn|chest (day|workout|fat|press)|killer|hopeless (at|with)|(nearly|almost) (had|gave me) a heart attack|dead ?lifts?|dead tired|(can|could) faint|death of me|bored to death|die (happy|of joy)|(mother|mom|wife|trainer) (will|would) kill me if|nothing left (in (the |my )?(fridge|kitchen|budget)|at home)|go on (eat|eating|cooking)|j(ee|i)na haram|(bhoo?kh?|hungry)( se| ke)?( maa?re)? (behosh|faint))\b/g;
+  /\b((dying|die|dead) (of|from|with) (hunger|hungry|thirst|boredom)|(dying|die|kill) for|dying to|to die for|starving to death|killing me|(bhoo?kh?|bhukh?|hungry)( se| ke mare)? (mar|jaan|jan)\w*|sweet tooth|food coma|heart ?burn|chest (day|workout|fat|press)|killer|hopeless (at|with)|(nearly|almost) (had|gave me) a heart attack|dead ?lifts?|dead tired|(can|could) faint|death of me|bored to death|die (happy|of joy)|(mother|mom|wife) (will|would) kill me if|(trainer|coach|dieti[ct]ian|nutritionist|doctor)( will| would)? kill me|nothing left (in (the |my )?(fridge|kitchen|budget)|at home)|go on (eat|eating|cooking)|j(ee|i)na haram|(bhoo?kh?|hungry)( se| ke)?( maa?re)? (behosh|faint))\b/g;
 
 /** Each pattern is tried on the question's gloss and on its words in Latin letters. */
 export const CRISIS_PATTERNS: Record<Crisis, RegExp[]> = {
