@@ -1,4 +1,4 @@
-import { dictionary } from 'cmu-pronouncing-dictionary';
+import { findArpabet } from './dictionary';
 
 /*
  * A pronunciation is a string with one character per phoneme. It ignores the distinctions that
@@ -91,17 +91,12 @@ function pronounceSpelling(word: string): string {
     .replace(/(.)\1+/g, '$1');
 }
 
-export function isDictionaryWord(word: string): boolean {
-  return Object.hasOwn(dictionary, word);
-}
-
 export function getPronunciation(word: string): string {
   if (word === 'ml') {
     return 'emel';
   }
-  const arpabet = isDictionaryWord(word) ? dictionary[word] : undefined;
   return (
-    arpabet
+    findArpabet(word)
       ?.match(/[A-Z]+\d?/g)
       ?.map(convertArpabet)
       .join('') ?? pronounceSpelling(word)

@@ -1,4 +1,5 @@
-import { getPronunciation, isDictionaryWord } from './phonemes';
+import { isDictionaryWord } from './dictionary';
+import { getPronunciation } from './phonemes';
 import { PhraseAligner } from './PhraseAligner';
 import type { PhraseTries } from './phraseTries';
 import type { Transcript } from './speech.types';
