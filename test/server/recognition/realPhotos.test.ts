@@ -64,13 +64,22 @@ describe.skipIf(!photoDirectory)('with the photos in PHOTO_DATA_DIRECTORY', () =
     expect(actual).toEqual(expected);
   });
 
-  it('names the food at the tapped centre of most photos', async () => {
-    const scans = await scanPhotos(readDishPhotos('jalebi', 5));
-    const responses = await Promise.all(
-      scans.map(({ photoKey }) => user.post('/meals/analyse-point', { photoKey, x: 0.5, y: 0.5 })),
+  it('names the food at the tapped point, not the one beside it', async () => {
+    const halves = await Promise.all(
+      ['idli', 'samosa'].map(label =>
+        sharp(readDishPhotos(label, 1)[0]).resize(384, 384).toBuffer(),
+      ),
     );
-    const rightResponses = responses.filter(({ body }) => body.item?.foodId === 'jalebi');
-    expect(rightResponses.length).toBeGreaterThanOrEqual(3);
+    const { photoKey } = await scanPhoto(
+      user,
+      await sharp(halves, { join: { across: 2 } })
+        .jpeg()
+        .toBuffer(),
+    );
+    const responses = await Promise.all(
+      [0.25, 0.75].map(x => user.post('/meals/analyse-point', { photoKey, x, y: 0.5 })),
+    );
+    expect(responses.map(({ body }) => body.item?.foodId)).toEqual(['idli', 'samosa']);
   });
 
   it('learns a food that the classifier lacks from one saved meal', async () => {

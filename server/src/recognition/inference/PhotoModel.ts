@@ -12,7 +12,9 @@ const CHECK_IMAGE_SIZE = 256;
 
 function createSession(modelPath: string): Promise<InferenceSession> {
   return onnxRuntime.InferenceSession.create(modelPath, {
-    intraOpNumThreads: 1,
+    intraOpNumThreads: 2,
+    // A spinning thread would take a core from the rest of the server between scans.
+    extra: { session: { intra_op: { allow_spinning: '0' } } },
     enableMemPattern: false,
   });
 }
