@@ -2,7 +2,7 @@ import { parseMeal } from '@katori/core/parser/parseMeal';
 import { isAboutFood } from './isAboutFood';
 import type { PhraseTries } from './phraseTries';
 import { readTranscript } from './readTranscript';
-import type { Transcript } from './speech.types';
+import type { RecognizedSpeech, Transcript } from './speech.types';
 import { CONVERSATION_GRAMMAR, type Grammar, MEAL_GRAMMAR } from './speechGrammar';
 
 const MAX_CANDIDATE_COUNT = 6;
