@@ -1,6 +1,5 @@
 import type { Food } from '../foods/food.types';
 import type { FoodIndex } from '../search/foodIndex';
-import { getSynonyms } from '../search/synonyms';
 import { getSingular } from '../search/wordForms';
 import { CONFIDENCE, getMatchConfidence, MAX_VARIANT_COST } from './confidence';
 import { findSimilarFoods } from './findSimilarFoods';
