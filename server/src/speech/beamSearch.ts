@@ -1,13 +1,6 @@
 import { SAMPLE_RATE } from './decodeAudio';
-import { findNode, type Lexicon } from './lexicon';
-import {
-  appendToken,
-  type BiasState,
-  createBiasState,
-  finishWord,
-  getBonus,
-  isConversation,
-} from './lexiconBias';
+import { findNode, type LexiconNode } from './lexicon';
+import { appendToken, type BiasState, createBiasState, finishWord, getBonus } from './lexiconBias';
 import type { DecoderInput, MoonshineModel } from './MoonshineModel';
 import type { Transcript } from './speech.types';
 
@@ -23,7 +16,6 @@ const OTHER_TOKEN_MARGIN = 3;
 const SCORE_MARGIN = 6;
 /** The search ends once every open hypothesis is this far below a finished one. */
 const FINISHED_MARGIN = 2;
-const RECOMBINATION_WORD_COUNT = 3;
 
 interface Hypothesis extends DecoderInput {
   text: string;
@@ -37,34 +29,37 @@ interface Hypothesis extends DecoderInput {
 
 interface Decoder {
   model: MoonshineModel;
-  lexicon: Lexicon;
+  lexicon: LexiconNode;
   beamWidth: number;
 }
 
-interface LikelyTokens {
-  tokenIds: number[];
-  maxLogit: number;
-  /** The cost of the token with `maxLogit`. */
-  minCost: number;
+interface LikelyToken {
+  tokenId: number;
+  cost: number;
+  /** How much more the token costs than the best one. */
+  gap: number;
 }
 
-/** Uses index loops, because it reads 32,768 logits for every hypothesis and step. */
-function findLikelyTokens(logits: Float32Array): LikelyTokens {
-  let maxLogit = -Infinity;
-  for (let tokenId = logits.length - 1; tokenId >= 0; tokenId--) {
-    const logit = logits[tokenId] ?? -Infinity;
-    maxLogit = logit > maxLogit ? logit : maxLogit;
-  }
+function listLikelyTokens(logits: Float32Array): LikelyToken[] {
+  // One pass over the 32,768 logits: a token far below the best so far is also far below the best.
   const tokenIds: number[] = [];
-  let total = 0;
+  let minLogit = -Infinity;
   for (let tokenId = 0; tokenId < logits.length; tokenId++) {
-    const gap = maxLogit - (logits[tokenId] ?? -Infinity);
-    if (gap <= LEXICON_TOKEN_MARGIN) {
+    const logit = logits[tokenId] ?? -Infinity;
+    if (logit >= minLogit) {
       tokenIds.push(tokenId);
-      total += Math.exp(-gap);
+      minLogit = Math.max(minLogit, logit - LEXICON_TOKEN_MARGIN);
     }
   }
-  return { tokenIds, maxLogit, minCost: Math.log(total) };
+  const maxLogit = tokenIds.reduce(
+    (max, tokenId) => Math.max(max, logits[tokenId] ?? max),
+    -Infinity,
+  );
+  const tokens = tokenIds
+    .filter(tokenId => (logits[tokenId] ?? -Infinity) >= minLogit)
+    .map(tokenId => ({ tokenId, gap: maxLogit - (logits[tokenId] ?? 0) }));
+  const logTotal = Math.log(tokens.reduce((total, { gap }) => total + Math.exp(-gap), 0));
+  return tokens.map(({ tokenId, gap }) => ({ tokenId, gap, cost: gap + logTotal }));
 }
 
 function listExtensions(
@@ -78,10 +73,7 @@ function listExtensions(
   }
   const finishedBias = finishWord(parent.bias, lexicon);
   const extensions: Hypothesis[] = [];
-  const { tokenIds, maxLogit, minCost } = findLikelyTokens(logits);
-  for (const tokenId of tokenIds) {
-    const gap = maxLogit - (logits[tokenId] ?? -Infinity);
-    const cost = minCost + gap;
+  for (const { tokenId, cost, gap } of listLikelyTokens(logits)) {
     const token = model.tokens[tokenId];
     if (!token || (token.text === '' && tokenId !== END_TOKEN_ID)) {
       continue;
@@ -108,21 +100,7 @@ function isFinished({ tokenId }: Hypothesis): boolean {
   return tokenId === END_TOKEN_ID;
 }
 
-/**
- * Hypotheses with the same key count as one. In conversation the key is only the last words, or
- * variants of the sentence's start would fill the beam before its food word is reached.
- */
-function getRecombinationKey(hypothesis: Hypothesis): string {
-  const text = hypothesis.text.toLowerCase().replace(/[^a-z\d ]/g, '');
-  if (isFinished(hypothesis)) {
-    return `${text}.`;
-  }
-  return isConversation(hypothesis.bias.otherWordCount)
-    ? text.split(' ').slice(-RECOMBINATION_WORD_COUNT).join(' ')
-    : text;
-}
-
-/** Keeps the greedy hypothesis and the best others. */
+/** Keeps the greedy hypothesis and the best others, counting those that differ only in case and punctuation once. */
 function selectBest(candidates: Hypothesis[], beamWidth: number): Hypothesis[] {
   const maxScore = candidates.reduce((best, { score }) => Math.max(best, score), -Infinity);
   const ranked = candidates
@@ -130,7 +108,7 @@ function selectBest(candidates: Hypothesis[], beamWidth: number): Hypothesis[] {
     .sort((left, right) => right.score - left.score);
   const selected = new Map<string, Hypothesis>();
   for (const candidate of ranked) {
-    const key = getRecombinationKey(candidate);
+    const key = `${isFinished(candidate)} ${candidate.text.toLowerCase().replace(/[^a-z\d ]/g, '')}`;
     selected.set(key, selected.get(key) ?? candidate);
     if (selected.size === beamWidth) {
       break;

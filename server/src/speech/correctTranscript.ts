@@ -2,14 +2,14 @@ import { parseMeal } from '@katori/core/parser/parseMeal';
 import { isAboutFood } from './isAboutFood';
 import type { PhraseTries } from './phraseTries';
 import { readTranscript } from './readTranscript';
-import type { RecognizedSpeech, Transcript } from './speech.types';
+import type { Transcript } from './speech.types';
 import { CONVERSATION_GRAMMAR, type Grammar, MEAL_GRAMMAR } from './speechGrammar';
 
 const MAX_CANDIDATE_COUNT = 6;
 const MODEL_SCORE_WEIGHT = 1.2;
 /** Offsets the cost that every phoneme adds, which would favour candidates that omit words. */
 const PHONEME_CREDIT = 0.3;
-const OFF_TOPIC_BONUS_SHARE = 0.8;
+const OFF_TOPIC_BONUS_SHARE = 0.6;
 
 /** What Moonshine writes for a sound that is not speech. */
 const NOISE_PATTERN = /^\W*(you)?\W*$/i;
@@ -30,30 +30,26 @@ function readCandidate(
   };
 }
 
-/** Outside a meal, the model needs no help with English words. */
-function chooseCandidate(candidates: Transcript[], bonusShare: number): Transcript {
-  return findCheapest(
-    candidates,
-    ({ cost, nonEnglishBonus }) => cost - bonusShare * nonEnglishBonus,
-  );
-}
-
-/** Returns `undefined` when the speech is not about food. */
-function findFoodText(
-  candidates: Transcript[],
-  unbiasedText: string,
-  tries: PhraseTries,
-): string | undefined {
+function chooseText(candidates: Transcript[], tries: PhraseTries): string {
   const mealReadings = candidates
     .filter(({ isUnbiased }, rank) => rank < MAX_CANDIDATE_COUNT || isUnbiased)
     .map(candidate => readCandidate(candidate, tries, MEAL_GRAMMAR));
   const meal = findCheapest(mealReadings, ({ cost }) => cost);
-  const candidate = chooseCandidate(candidates, 1);
+
+  // Outside a meal, the model needs no help with English words.
+  const candidate = findCheapest(candidates, ({ cost, nonEnglishBonus }) => cost - nonEnglishBonus);
   const conversation = readCandidate(candidate, tries, CONVERSATION_GRAMMAR);
   if (meal.cost < conversation.cost) {
     return meal.text;
   }
-  return isAboutFood(unbiasedText, candidate.text) ? conversation.text : undefined;
+  const unbiasedText = candidates.find(({ isUnbiased }) => isUnbiased)?.text ?? '';
+  if (isAboutFood(unbiasedText, candidate.text)) {
+    return conversation.text;
+  }
+  return findCheapest(
+    candidates,
+    ({ cost, nonEnglishBonus }) => cost - OFF_TOPIC_BONUS_SHARE * nonEnglishBonus,
+  ).text;
 }
 
 /** Reads "to" and "for" as numbers where they stand between the start of a list entry and a food. */
@@ -72,19 +68,13 @@ function restoreNumbers(text: string): string {
  * Returns the best of `candidates`, which are ordered by score, with words that sound like a part
  * of a meal rewritten: "some bar" becomes "sambar".
  */
-export function correctTranscript(candidates: Transcript[], tries: PhraseTries): RecognizedSpeech {
-  const unbiased = candidates.find(({ isUnbiased }) => isUnbiased);
-  if (candidates.length === 0 || (unbiased && NOISE_PATTERN.test(unbiased.text))) {
-    return { transcript: '', unbiasedTranscript: '', isAboutFood: false };
+export function correctTranscript(candidates: Transcript[], tries: PhraseTries): string {
+  if (
+    candidates.length === 0 ||
+    candidates.some(({ text, isUnbiased }) => isUnbiased && NOISE_PATTERN.test(text))
+  ) {
+    return '';
   }
-  const unbiasedTranscript = unbiased?.text ?? '';
-  const foodText = findFoodText(candidates, unbiasedTranscript, tries);
-  const text = restoreNumbers(
-    (foodText ?? chooseCandidate(candidates, OFF_TOPIC_BONUS_SHARE).text).trim(),
-  );
-  return {
-    transcript: text.charAt(0).toUpperCase() + text.slice(1),
-    unbiasedTranscript,
-    isAboutFood: foodText !== undefined,
-  };
+  const text = restoreNumbers(chooseText(candidates, tries).trim());
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }

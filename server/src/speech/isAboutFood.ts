@@ -1,7 +1,5 @@
-import { getFood } from '@katori/core/foods/foodTable';
 import { CONFIDENCE } from '@katori/core/parser/confidence';
 import { parseMeal } from '@katori/core/parser/parseMeal';
-import type { ParsedItem } from '@katori/core/parser/parser.types';
 import { splitWords } from '@katori/core/search/normalizeText';
 import { getSingular } from '@katori/core/search/wordForms';
 import { createWordSet } from '@katori/core/search/wordList';
@@ -13,22 +11,14 @@ const TOPIC_WORDS = createWordSet(`
   packet, kilo, gram, bowl, plate, calorie, protein, carb, diet, healthy, hungry
 `);
 
-const MIN_DISTINCTIVE_NAME_LENGTH = 5;
-
-/** The bias can invent a short or rare food, but seldom a long, common one or a name of several words. */
-function isDistinctive({ foodId, confidence, span }: ParsedItem, text: string): boolean {
-  const name = text.slice(span.start, span.end);
-  const isLongAndCommon =
-    name.length >= MIN_DISTINCTIVE_NAME_LENGTH && getFood(foodId).popularity > 1;
-  return confidence >= CONFIDENCE.variant && (isLongAndCommon || name.includes(' '));
-}
-
+/** The bias can invent a one-word food, but seldom a name of several words. */
 export function isAboutFood(unbiasedText: string, biasedText: string): boolean {
   return (
     splitWords(unbiasedText).some(word => TOPIC_WORDS.has(getSingular(word))) ||
-    parseMeal(unbiasedText).items.some(
-      ({ confidence, hasStatedAmount }) => confidence >= CONFIDENCE.variant || hasStatedAmount,
-    ) ||
-    parseMeal(biasedText).items.some(item => isDistinctive(item, biasedText))
+    parseMeal(unbiasedText).items.length > 0 ||
+    parseMeal(biasedText).items.some(
+      ({ confidence, span }) =>
+        confidence >= CONFIDENCE.variant && biasedText.slice(span.start, span.end).includes(' '),
+    )
   );
 }

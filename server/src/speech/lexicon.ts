@@ -1,19 +1,6 @@
 import { isFamiliarWord } from '@katori/core/parser/keywords';
-import { createWordSet } from '@katori/core/search/wordList';
 import { isDictionaryWord } from './dictionary';
 import type { SpokenPhrase } from './spokenPhrases';
-
-/** Indian food words that the dictionary has, but that the model seldom writes by itself. */
-const LOANWORDS = createWordSet(`
-  dal, roti, ghee, chana, puri, puris, naan, chai, gobi, maggi, kathi, ras, alu, wada, wadas, vadas,
-  kebab, pao, dum, dalia, atta, doi, kanda, neer, rogan, josh, muri, kanji, matta, maida, kappa, hing,
-  chutney, tandoori, samosa, til, gola, dalma, poli, macher, nolen, curd, curry, soya
-`);
-
-export interface Lexicon {
-  allWords: LexiconNode;
-  nonEnglishWords: LexiconNode;
-}
 
 /** A node of a trie over the letters of the words that people use to describe a meal. */
 export interface LexiconNode {
@@ -28,8 +15,6 @@ interface LexiconEntry {
   /** True for a word of a food or proper name, false for a number, unit or connector. */
   isName: boolean;
   isEnglish: boolean;
-  /** True for an English word that is common or long, which the model hears without much help. */
-  isEasilyHeard: boolean;
   /** A trie of the words that follow this one in some phrase. */
   successors: LexiconNode;
 }
@@ -38,8 +23,9 @@ function createNode(): LexiconNode {
   return { children: new Map(), maxWeight: 0 };
 }
 
+/** The dictionary's short words include names that are also Indian foods, such as Dal and Puri. */
 function isEnglishWord(word: string): boolean {
-  return isDictionaryWord(word) && !LOANWORDS.has(word);
+  return isFamiliarWord(word) || (word.length > 5 && isDictionaryWord(word));
 }
 
 function addWord(root: LexiconNode, word: string, entry: LexiconEntry): void {
@@ -61,30 +47,25 @@ export function findNode(start: LexiconNode | undefined, letters: string): Lexic
   return node;
 }
 
-export function createLexicon(phrases: SpokenPhrase[]): Lexicon {
-  const allWords = createNode();
-  const nonEnglishWords = createNode();
+export function createLexicon(phrases: SpokenPhrase[]): LexiconNode {
+  const root = createNode();
   for (const { phraseClass, words, weight } of phrases) {
     const isName = phraseClass === 'food' || phraseClass === 'properName';
     let previous: LexiconEntry | undefined;
     for (const word of words) {
-      const entry = findNode(allWords, word)?.entry ?? {
+      const entry = findNode(root, word)?.entry ?? {
         weight: 0,
         isName,
         isEnglish: !isName || isEnglishWord(word),
-        isEasilyHeard: !isName || isFamiliarWord(word) || (word.length > 5 && isEnglishWord(word)),
         successors: createNode(),
       };
       entry.weight += weight;
-      addWord(allWords, word, entry);
-      if (!entry.isEnglish) {
-        addWord(nonEnglishWords, word, entry);
-      }
+      addWord(root, word, entry);
       if (previous) {
         addWord(previous.successors, word, entry);
       }
       previous = entry;
     }
   }
-  return { allWords, nonEnglishWords };
+  return root;
 }

@@ -1,5 +1,5 @@
 import { clampNumber } from '@katori/core/numbers/clampNumber';
-import { findNode, type Lexicon, type LexiconNode } from './lexicon';
+import { findNode, type LexiconNode } from './lexicon';
 
 /** Bonuses are in nats, like the model's costs. Tuned on the synthetic tuning phrases. */
 const BIAS = {
@@ -7,7 +7,6 @@ const BIAS = {
   base: 2.5,
   maxLetterCount: 8,
   afterAmount: 2,
-  inConversation: 2,
   knownPair: 3,
   /** Subtracted for each factor of e by which a word is rarer than `commonWeight`. */
   rarity: 0.8,
@@ -18,9 +17,6 @@ const BIAS = {
   /** A word must keep part of its cost, or the search would repeat it for free. */
   maxCostShare: 0.9,
 };
-
-/** After this many words outside the lexicon, speech is conversation and no longer a list of foods. */
-const MIN_CONVERSATION_WORD_COUNT = 2;
 
 interface UnfinishedWord {
   letterCount: number;
@@ -39,48 +35,33 @@ export interface BiasState {
   /** The part of `finishedBonus` that non-English words earned. */
   nonEnglishBonus: number;
   followsAmount: boolean;
-  /** The number of finished words that are not in the lexicon. */
-  otherWordCount: number;
   word: UnfinishedWord;
 }
 
-function startWord(root: LexiconNode, successorNode?: LexiconNode): UnfinishedWord {
-  return { letterCount: 0, tokenCount: 0, cost: 0, node: root, successorNode };
+function startWord(lexicon: LexiconNode, successorNode?: LexiconNode): UnfinishedWord {
+  return { letterCount: 0, tokenCount: 0, cost: 0, node: lexicon, successorNode };
 }
 
-export function createBiasState(lexicon: Lexicon): BiasState {
+export function createBiasState(lexicon: LexiconNode): BiasState {
   return {
     wordCosts: [],
     finishedBonus: 0,
     nonEnglishBonus: 0,
     followsAmount: true,
-    otherWordCount: 0,
-    word: startWord(lexicon.allWords),
+    word: startWord(lexicon),
   };
 }
 
-export function isConversation(otherWordCount: number): boolean {
-  return otherWordCount >= MIN_CONVERSATION_WORD_COUNT;
-}
-
-function getContextBonus({ followsAmount, otherWordCount }: BiasState): number {
-  if (isConversation(otherWordCount)) {
-    return BIAS.inConversation;
-  }
-  return followsAmount ? BIAS.afterAmount : 0;
-}
-
 function getWordBonus(
-  state: BiasState,
+  { word, followsAmount }: BiasState,
   weight: number,
   share: number,
   isKnownPair: boolean,
 ): number {
-  const { word } = state;
   const spellingBonus =
     BIAS.base +
     BIAS.perLetter * Math.min(word.letterCount, BIAS.maxLetterCount) +
-    getContextBonus(state) -
+    (followsAmount ? BIAS.afterAmount : 0) -
     BIAS.rarity * Math.max(0, Math.log(BIAS.commonWeight / weight));
   return clampNumber(
     spellingBonus * share + (isKnownPair ? BIAS.knownPair : 0),
@@ -89,7 +70,7 @@ function getWordBonus(
   );
 }
 
-export function finishWord(state: BiasState, lexicon: Lexicon): BiasState {
+export function finishWord(state: BiasState, lexicon: LexiconNode): BiasState {
   const { word } = state;
   if (word.letterCount === 0) {
     return state;
@@ -98,18 +79,14 @@ export function finishWord(state: BiasState, lexicon: Lexicon): BiasState {
   const englishShare = word.tokenCount === 1 ? BIAS.singleTokenShare : BIAS.englishShare;
   const isKnownPair = word.successorNode?.entry !== undefined;
   const bonus = entry
-    ? getWordBonus(state, entry.weight, entry.isEasilyHeard ? englishShare : 1, isKnownPair)
+    ? getWordBonus(state, entry.weight, entry.isEnglish ? englishShare : 1, isKnownPair)
     : 0;
-  const otherWordCount = state.otherWordCount + (entry ? 0 : 1);
-  // In conversation, a bonus for English foods turns ordinary words into them and crowds the beam.
-  const root = isConversation(otherWordCount) ? lexicon.nonEnglishWords : lexicon.allWords;
   return {
     wordCosts: [...state.wordCosts, word.cost],
     finishedBonus: state.finishedBonus + bonus,
     nonEnglishBonus: state.nonEnglishBonus + (entry?.isEnglish ? 0 : bonus),
     followsAmount: entry !== undefined && !entry.isName,
-    otherWordCount,
-    word: startWord(root, entry?.successors),
+    word: startWord(lexicon, entry?.successors),
   };
 }
 

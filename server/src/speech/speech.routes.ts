@@ -1,14 +1,17 @@
-import { parseVoiceResponseSchema } from '@katori/core/schemas/analysis.schemas';
+import { CONFIDENCE } from '@katori/core/parser/confidence';
+import {
+  type ParseVoiceResponse,
+  parseVoiceResponseSchema,
+} from '@katori/core/schemas/analysis.schemas';
 import { MAX_RECORDING_SECONDS } from '@katori/core/schemas/limits';
 import { z } from 'zod';
 import type { Database } from '../database/database';
-import { loadUserContext } from '../diary/userContext';
+import { loadUserContext, type UserContext } from '../diary/userContext';
 import type { App } from '../http/http.types';
 import { HttpError } from '../http/HttpError';
 import { readUpload } from '../http/upload';
 import { parseMealForAccount } from '../parsing/parseMealForAccount';
-import { parseTranscript } from './parseTranscript';
-import type { AudioProblem, SpeechRecognizer } from './speech.types';
+import type { AudioProblem, RecognizedSpeech, SpeechRecognizer } from './speech.types';
 
 /** Holds a minute of 48 kHz stereo WAV with 16-bit samples. */
 const MAX_AUDIO_BYTES = 12 * 1024 * 1024;
@@ -33,6 +36,26 @@ const PROBLEM_RESPONSES: Record<AudioProblem, { statusCode: number; message: str
 interface SpeechDependencies {
   database: Database;
   models: { speech: SpeechRecognizer | undefined };
+}
+
+/** A food that only the lexicon brought out is less certain than one that the model heard itself. */
+function parseTranscript(
+  { transcript, unbiasedTranscript }: RecognizedSpeech,
+  userContext: UserContext,
+): ParseVoiceResponse {
+  const { items, unmatched } = parseMealForAccount(transcript, userContext);
+  const heardFoodIds = parseMealForAccount(unbiasedTranscript, userContext).items.map(
+    ({ foodId }) => foodId,
+  );
+  return {
+    transcript,
+    unmatched,
+    items: items.map(item =>
+      heardFoodIds.includes(item.foodId)
+        ? item
+        : { ...item, confidence: Math.min(item.confidence, CONFIDENCE.misspelt) },
+    ),
+  };
 }
 
 export function registerSpeechRoutes(app: App, { database, models }: SpeechDependencies): void {
@@ -62,11 +85,7 @@ export function registerSpeechRoutes(app: App, { database, models }: SpeechDepen
         const { statusCode, message } = PROBLEM_RESPONSES[result.problem];
         throw new HttpError(statusCode, result.problem, message);
       }
-      const userContext = await loadUserContext(database, request.accountId);
-      return {
-        transcript: result.transcript,
-        ...parseTranscript(result, text => parseMealForAccount(text, userContext)),
-      };
+      return parseTranscript(result, await loadUserContext(database, request.accountId));
     },
   );
 }

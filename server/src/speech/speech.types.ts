@@ -6,7 +6,6 @@ export interface RecognizedSpeech {
   transcript: string;
   /** What the model hears without the lexicon. */
   unbiasedTranscript: string;
-  isAboutFood: boolean;
 }
 
 /** A problem is a value, because an error loses its class on the way out of a worker thread. */

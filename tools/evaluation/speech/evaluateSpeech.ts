@@ -2,13 +2,11 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { parseMeal } from '@katori/core/parser/parseMeal';
-import type { ParsedItem } from '@katori/core/parser/parser.types';
 import { getNameKey } from '@katori/core/search/foodIndex';
 import { splitWords } from '@katori/core/search/normalizeText';
 import { getSingular } from '@katori/core/search/wordForms';
 import { z } from 'zod';
 import { resolveDevelopmentSpeechModel } from '../../../dev/models/resolveDevelopmentModels';
-import { parseTranscript } from '../../../server/src/speech/parseTranscript';
 import { startSpeechRecognizer } from '../../../server/src/speech/speechRecognizer';
 import { formatShare } from '../formatShare';
 import { readJsonLines, readLines } from '../readJsonLines';
@@ -32,10 +30,7 @@ const recognizer = await startSpeechRecognizer({
   workerCount: 1,
 });
 
-async function transcribeAudio(
-  audio: Uint8Array,
-  spokenText: string,
-): Promise<{ transcript: string; items: ParsedItem[] }> {
+async function transcribeAudio(audio: Uint8Array, spokenText: string): Promise<string> {
   const result = await recognizer.runTask('evaluation', audio);
   if ('problem' in result) {
     throw new Error(`The audio of "${spokenText}" was refused: ${result.problem}`);
@@ -43,7 +38,7 @@ async function transcribeAudio(
   if (values.list) {
     console.log(`${spokenText}\n  ${result.transcript}`);
   }
-  return { transcript: result.transcript, items: parseTranscript(result, parseMeal).items };
+  return result.transcript;
 }
 
 function printShare(label: string, outcomes: boolean[]): void {
@@ -64,7 +59,7 @@ async function evaluateRecordings(dataDirectory: string): Promise<void> {
     path.join(dataDirectory, 'manifest.jsonl'),
     recordingSchema,
   )) {
-    const { transcript, items } = await transcribeAudio(
+    const transcript = await transcribeAudio(
       readFileSync(path.join(dataDirectory, recording.file)),
       recording.text,
     );
@@ -73,7 +68,7 @@ async function evaluateRecordings(dataDirectory: string): Promise<void> {
       ...recording.food_words.flatMap(getWordKeys).map(key => heardKeys.includes(key)),
     );
     if (recording.kind === 'general') {
-      falseItems.push(items.length > 0);
+      falseItems.push(parseMeal(transcript).items.length > 0);
     }
   }
   printShare('Recorded food words heard', heardWords);
@@ -91,7 +86,7 @@ async function evaluateSyntheticPhrases(phrases: string[]): Promise<void> {
     for (const voice of voices.filter(
       (_, index) => (index + phraseIndex) % voices.length < VOICES_PER_PHRASE,
     )) {
-      const { items } = await transcribeAudio(synthesizeSpeech(phrase, voice), phrase);
+      const { items } = parseMeal(await transcribeAudio(synthesizeSpeech(phrase, voice), phrase));
       for (const expected of expectedItems) {
         const item = items.find(({ foodId }) => foodId === expected.foodId);
         foods.push({
