@@ -5,7 +5,7 @@
   saltPercent: 0.85
   foods:
     chicken_curry:
-      aliases: chicken, chicken gravy, chicken masala, murgh, murga, home style chicken curry, chicken sabzi, kozhi curry, kodi kura, murgir jhol, चिकन, चिकन करी
+      aliases: chicken, chicken gravy, chicken masala, murgh, murga, home style chicken curry, chicken sabzi, kozhi curry, kodi kura, murgir jhol, चिकन, चिकन करी, non veg curry
       popularity: 3
       cuisine: panIndian
       recipe: raw_chicken 88, masala 50, oil 7

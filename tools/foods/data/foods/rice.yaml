@@ -220,7 +220,7 @@
   foods:
     biryani:
       name: Chicken biryani
-      aliases: biryani, biriyani, briyani, chicken dum biryani, hyderabadi biryani, hyderabadi chicken biryani, dum biryani, boneless chicken biryani, murgh biryani, बिरयानी, चिकन बिरयानी
+      aliases: biryani, biriyani, briyani, chicken dum biryani, hyderabadi biryani, hyderabadi chicken biryani, dum biryani, boneless chicken biryani, murgh biryani, बिरयानी, चिकन बिरयानी, non veg biryani
       popularity: 3
       recipe: raw_rice 82, raw_chicken 110, onion 35, marinade 25, oil 12, ghee 7
     mutton_biryani:

@@ -301,7 +301,7 @@
       serving: 6
       recipe: maida 9.5, stir_fry 17, oil 0.8
     chicken_momos:
-      aliases: chicken steamed momos, chicken dumplings, chicken dim sum
+      aliases: chicken steamed momos, chicken dumplings, chicken dim sum, non veg momos
       popularity: 3
       cuisine: northEast
       portions: piece 30

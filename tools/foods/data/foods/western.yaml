@@ -57,7 +57,7 @@
       portions: piece 190
       recipe: bun 55, paneer 60, breadcrumbs 13, frying_oil 9, mayonnaise 17, lettuce 16
     chicken_burger:
-      aliases: mcchicken, zinger burger, crispy chicken burger, chicken cheese burger
+      aliases: mcchicken, zinger burger, crispy chicken burger, chicken cheese burger, non veg burger
       popularity: 2
       portions: piece 175
       recipe: bun 55, raw_chicken 72, breadcrumbs 14, frying_oil 9, mayonnaise 16, lettuce 16
@@ -237,7 +237,7 @@
       portions: piece 130
       recipe: bread 52, boiled_egg 62, mayonnaise 15
     chicken_sandwich:
-      aliases: chicken tikka sandwich, grilled chicken sandwich
+      aliases: chicken tikka sandwich, grilled chicken sandwich, non veg sandwich
       popularity: 2
       portions: piece 150
       recipe: bread 52, boiled_chicken 60, mayonnaise 18, lettuce 14, butter 4
