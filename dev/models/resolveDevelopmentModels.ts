@@ -74,15 +74,3 @@ export async function resolveDevelopmentSpeechModel(): Promise<string> {
     return resolveSpeechModel(options);
   }
 }
-
-/** Safe to call from several processes at once, because every file is written atomically. */
-export async function resolveDevelopmentModels(): Promise<{
-  photoEncoderPath: string;
-  speechModelDirectory: string;
-}> {
-  const [photoEncoderPath, speechModelDirectory] = await Promise.all([
-    resolveDevelopmentPhotoModel(),
-    resolveDevelopmentSpeechModel(),
-  ]);
-  return { photoEncoderPath, speechModelDirectory };
-}

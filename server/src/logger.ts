@@ -6,7 +6,7 @@ import { unwrapQueryError } from './database/databaseErrors';
  * Keeps only the fields of an error that hold no user data. Drizzle's message lists the query's
  * parameters, and PostgreSQL's detail, and its message for a data exception (class 22), quote values.
  */
-function serialiseError(thrownValue: unknown): object {
+function serializeError(thrownValue: unknown): object {
   const error = unwrapQueryError(thrownValue);
   if (!(error instanceof Error)) {
     return { type: typeof error };
@@ -20,7 +20,7 @@ function serialiseError(thrownValue: unknown): object {
     code: 'code' in error ? error.code : undefined,
     message: error.message,
     stack: error.stack,
-    cause: error.cause === undefined ? undefined : serialiseError(error.cause),
+    cause: error.cause === undefined ? undefined : serializeError(error.cause),
   };
 }
 
@@ -29,5 +29,5 @@ export function createLogger(
   level: string,
   stream: DestinationStream = destination({ sync: false }),
 ): Logger {
-  return pino({ level, serializers: { err: serialiseError } }, stream);
+  return pino({ level, serializers: { err: serializeError } }, stream);
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { z } from 'zod';
-import { readRecords, serialiseRecords } from '../../app/src/storage/chunks';
+import { readRecords, serializeRecords } from '../../app/src/storage/chunks';
 import { MemoryStorage } from './support/MemoryStorage';
 
 // Devanagari takes three bytes of UTF-8 per code unit, the most of any text.
@@ -14,8 +14,8 @@ it('reads back the last records written, in values of at most 1 MB', async () =>
   await fc.assert(
     fc.asyncProperty(recordsArbitrary, recordsArbitrary, async (firstRecords, secondRecords) => {
       const storage = new MemoryStorage();
-      await storage.setMany(serialiseRecords('table', firstRecords));
-      await storage.setMany(serialiseRecords('table', secondRecords, storage.values.size));
+      await storage.setMany(serializeRecords('table', firstRecords));
+      await storage.setMany(serializeRecords('table', secondRecords, storage.values.size));
 
       expect((await readRecords(storage, 'table', z.string())).records).toEqual(secondRecords);
       for (const value of storage.values.values()) {
@@ -29,7 +29,7 @@ it('reads back the last records written, in values of at most 1 MB', async () =>
 it('reads the chunks that follow a corrupt one', async () => {
   const storage = new MemoryStorage();
   const records = ['a', 'b', 'c'].map(letter => letter.repeat(200_000));
-  await storage.setMany({ ...serialiseRecords('table', records), table: 'not JSON' });
+  await storage.setMany({ ...serializeRecords('table', records), table: 'not JSON' });
 
   const stored = await readRecords(storage, 'table', z.string());
 

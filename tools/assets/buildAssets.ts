@@ -2,7 +2,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
 import { CANVAS_SIZE, createLogoSvg, type LogoOptions } from './logo';
-import { synthesiseStreakSound } from './streakSound';
+import { synthesizeStreakSound } from './streakSound';
 
 const APP_DIRECTORY = path.resolve(import.meta.dirname, '../../app');
 const ANDROID_RESOURCES = 'android/app/src/main/res';
@@ -45,4 +45,4 @@ async function writeAsset(relativePath: string, contents: Uint8Array): Promise<v
 for (const [relativePath, options] of Object.entries(LOGO_FILES)) {
   await writeAsset(relativePath, await renderLogo(options));
 }
-await writeAsset('assets/sounds/raw/streak.wav', synthesiseStreakSound());
+await writeAsset('assets/sounds/raw/streak.wav', synthesizeStreakSound());

@@ -34,7 +34,7 @@ function getNoteAmplitude(frequency: number, seconds: number): number {
 }
 
 /** Returns a 16-bit mono WAV file. */
-export function synthesiseStreakSound(): Uint8Array {
+export function synthesizeStreakSound(): Uint8Array {
   const amplitudes = Array.from({ length: SAMPLE_RATE * DURATION_SECONDS }, (_, index) => {
     const seconds = index / SAMPLE_RATE;
     const amplitude = NOTES.reduce(

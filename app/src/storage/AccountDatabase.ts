@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { createId } from '../helpers/createId';
 import type { KeyValueStorage } from '../types/services.types';
 import { getAccountPrefix, QUARANTINE_PREFIX } from './accountKeys';
-import { readRecords, serialiseRecords, type StoredRecords } from './chunks';
+import { readRecords, serializeRecords, type StoredRecords } from './chunks';
 import { updateDerivedTables } from './derivedTables';
 import { rebuildTables } from './rebuildTables';
 import { PULL_STATE_TABLE, type TableDefinition } from './tableDefinitions';
@@ -103,7 +103,7 @@ export class AccountDatabase {
         entries[`${this.keyPrefix}${QUARANTINE_PREFIX}${definition.key}@${createId()}`] = text;
       }
       const records = table.getRecords();
-      const chunks = serialiseRecords(this.keyPrefix + definition.key, records, stored.chunkCount);
+      const chunks = serializeRecords(this.keyPrefix + definition.key, records, stored.chunkCount);
       Object.assign(entries, chunks);
       const chunkCount = Object.keys(chunks).length;
       return { definition, stored: { records, chunkCount, corruptValues: [] } };

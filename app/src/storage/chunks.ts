@@ -92,7 +92,7 @@ function splitIntoChunks(records: readonly unknown[]): string[] {
  * Returns the storage entries for `records`. Chunks that are no longer needed are emptied instead
  * of removed, because only `setMany` is atomic.
  */
-export function serialiseRecords(
+export function serializeRecords(
   key: string,
   records: readonly unknown[],
   previousChunkCount = 0,

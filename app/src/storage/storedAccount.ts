@@ -1,6 +1,6 @@
 import { type Account, accountSchema } from '@katori/core/schemas/account.schemas';
 import type { KeyValueStorage } from '../types/services.types';
-import { readRecords, serialiseRecords } from './chunks';
+import { readRecords, serializeRecords } from './chunks';
 
 const ACCOUNT_KEY = 'signedInAccount';
 
@@ -15,7 +15,7 @@ export async function hasStoredAccount(storage: KeyValueStorage): Promise<boolea
 }
 
 export function saveStoredAccount(storage: KeyValueStorage, account: Account): Promise<void> {
-  return storage.setMany(serialiseRecords(ACCOUNT_KEY, [account]));
+  return storage.setMany(serializeRecords(ACCOUNT_KEY, [account]));
 }
 
 export function deleteStoredAccount(storage: KeyValueStorage): Promise<void> {

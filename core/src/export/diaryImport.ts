@@ -70,7 +70,7 @@ function describeIssue(issue: z.core.$ZodIssue | undefined): string {
 }
 
 /** Converts instants that another tool rewrote with an explicit UTC offset back to UTC. */
-function normaliseTimestamps(entry: Record<string, unknown>): Record<string, unknown> {
+function normalizeTimestamps(entry: Record<string, unknown>): Record<string, unknown> {
   const normalisedEntry = { ...entry };
   for (const field of TIMESTAMP_FIELDS) {
     const value = entry[field];
@@ -87,7 +87,7 @@ function parseCollection(collection: Collection, section: unknown): SyncRow[] {
     entriesSchema.safeParse(collection === 'profile' ? profileEntries : section).data ??
     refuseFile(`The "${collection}" section of that file is missing or damaged.`);
   const seenIds = new Set<string>();
-  return entries.map(normaliseTimestamps).map((entry, index) => {
+  return entries.map(normalizeTimestamps).map((entry, index) => {
     const { id, updatedAt } = entry;
     const result = syncRowSchema.safeParse({ collection, id, updatedAt, data: entry });
     const fault = `${ENTRY_LABELS[collection]} ${index + 1} in that file is damaged`;

@@ -17,7 +17,7 @@ export const emailSchema = z
   .regex(/@.+\.[^.]{2,}$/, EMAIL_MESSAGE);
 
 /** Removes separators and adds India's country code to a mobile number that has none. */
-function normalisePhoneNumber(text: string): string {
+function normalizePhoneNumber(text: string): string {
   return text
     .replace(/[\s().-]/g, '')
     .replace(/^00/, '+')
@@ -27,7 +27,7 @@ function normalisePhoneNumber(text: string): string {
 /** A phone number, output in E.164 format. */
 export const phoneSchema = z
   .string()
-  .overwrite(normalisePhoneNumber)
+  .overwrite(normalizePhoneNumber)
   .regex(/^\+[1-9]\d{7,14}$/, 'Enter a mobile number like +91 98765 43210.');
 
 export const newPasswordSchema = z

@@ -9,7 +9,7 @@ function compareStrings(first: string, second: string): number {
 }
 
 /** Serialises `data` with sorted keys, so that equal values give equal strings on every device. */
-function serialiseCanonically(data: unknown): string {
+function serializeCanonically(data: unknown): string {
   return JSON.stringify(data, (_key, value: unknown) => {
     if (value === null || typeof value !== 'object' || Array.isArray(value)) {
       return value;
@@ -28,7 +28,7 @@ export function compareRowVersions(first: RowVersion, second: RowVersion): numbe
   return (
     compareStrings(first.updatedAt, second.updatedAt) ||
     Number(first.data === null) - Number(second.data === null) ||
-    compareStrings(serialiseCanonically(first.data), serialiseCanonically(second.data))
+    compareStrings(serializeCanonically(first.data), serializeCanonically(second.data))
   );
 }
 

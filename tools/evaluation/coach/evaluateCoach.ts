@@ -3,7 +3,7 @@ import { dietSchema } from '@katori/core/schemas/common.schemas';
 import { goalSchema } from '@katori/core/schemas/profile.schemas';
 import { z } from 'zod';
 import { answerQuestion } from '../../../server/src/coach/answerQuestion';
-import { summariseDurations } from '../../bench/statistics';
+import { summarizeDurations } from '../../bench/statistics';
 import { formatShare } from '../formatShare';
 import { readJsonLines } from '../readJsonLines';
 import { FULL_CONTEXT, MINIMAL_CONTEXT } from './evaluationDiary';
@@ -66,6 +66,6 @@ for (const kind of [...new Set(checkedResults.map(result => result.kind)), 'all'
     `${kind}: ${formatShare(group.filter(result => result.isPassed).length, group.length)}`,
   );
 }
-const { p95Ms } = summariseDurations(results.map(result => result.elapsedMs));
+const { p95Ms } = summarizeDurations(results.map(result => result.elapsedMs));
 console.log(`Questions without expectations: ${results.length - checkedResults.length}`);
 console.log(`p95 answer time: ${p95Ms} ms`);

@@ -5,7 +5,7 @@ import { decodePhoto } from '../../../server/src/recognition/inference/bitmap';
 import { PhotoModel } from '../../../server/src/recognition/inference/PhotoModel';
 import type { TestUser } from '../../../test/support/apiClient';
 import { scanPhoto } from '../../../test/support/photoMeals';
-import { summariseDurations, type DurationSummary } from '../../bench/statistics';
+import { summarizeDurations, type DurationSummary } from '../../bench/statistics';
 import type { Figures } from './accuracyFigures';
 import type { LabelledPhoto } from './photoManifest';
 
@@ -37,8 +37,8 @@ export async function getSpeedFigures(user: TestUser, photos: LabelledPhoto[]): 
       await measureDuration(async () => analyseBitmap(model, await decodePhoto(upload))),
     );
   }
-  const http = summariseDurations(httpDurationsMs);
-  const bare = summariseDurations(bareDurationsMs);
+  const http = summarizeDurations(httpDurationsMs);
+  const bare = summarizeDurations(bareDurationsMs);
   return {
     'POST /meals/analyse': formatDurations(http),
     'Decoding and inference alone': formatDurations(bare),

@@ -58,7 +58,7 @@ export function ReviewPhoto({ review, markedItems }: ReviewPhotoProps): ReactEle
   const { items, photoKey } = review.draft;
   const isPointing = isExpanded && photoKey !== null;
 
-  function recognisePoint(request: AnalysePointRequest): Promise<void> {
+  function recognizePoint(request: AnalysePointRequest): Promise<void> {
     return sendRequest(async signal => {
       const { item } = await api.analysePoint(request, signal);
       if (!item) {
@@ -82,7 +82,7 @@ export function ReviewPhoto({ review, markedItems }: ReviewPhotoProps): ReactEle
     surfaceRef.current?.measure((_x, _y, width, height, left, top) => {
       const x = clampNumber((pageX - left) / width, 0, 1);
       const y = clampNumber((pageY - top) / height, 0, 1);
-      void recognisePoint({ photoKey, x, y });
+      void recognizePoint({ photoKey, x, y });
     });
   }
 

@@ -6,7 +6,6 @@ import type { CoachContext } from '../coach.types';
 import { findNumber } from '../language/patterns';
 
 export const SAFE_KG_PER_WEEK = 0.5;
-export const KCAL_PER_KG = 7700;
 
 const DAYS_PER_UNIT: Record<string, number> = { day: 1, week: 7, month: 30, year: 365 };
 
