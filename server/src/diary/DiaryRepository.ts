@@ -37,6 +37,7 @@ export class DiaryRepository {
   private readonly changedRowsQuery;
   private readonly dayRowsQuery;
   private readonly dateTotalsQuery;
+  private readonly profileAndFoodsQuery;
 
   constructor(private readonly database: Database) {
     this.writeRows = createRowWriter(database);
@@ -82,6 +83,11 @@ export class DiaryRepository {
       .groupBy(diaryRows.date)
       .orderBy(diaryRows.date)
       .prepare('select_diary_date_totals');
+    this.profileAndFoodsQuery = database
+      .select(syncRowColumns)
+      .from(diaryRows)
+      .where(and(isAccountRow, sql`${diaryRows.collection} in ('profile', 'userFoods')`))
+      .prepare('select_profile_and_foods');
   }
 
   findRowsByKey(accountId: string, keys: RowKey[]): Promise<StoredRow[]> {
@@ -105,6 +111,10 @@ export class DiaryRepository {
   /** Returns the dates with an entry from `from` to `to` inclusive, and all dates with targets. */
   findDateTotals(accountId: string, from: LocalDate, to: LocalDate): Promise<DateTotals[]> {
     return this.dateTotalsQuery.execute({ accountId, from, to });
+  }
+
+  findProfileAndFoodRows(accountId: string): Promise<SyncRow[]> {
+    return this.profileAndFoodsQuery.execute({ accountId }) as Promise<SyncRow[]>;
   }
 
   /** Returns the keys of the rows of `collection` that are not deleted, oldest date first. */

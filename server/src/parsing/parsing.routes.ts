@@ -2,12 +2,12 @@ import {
   parseTextRequestSchema,
   parseTextResponseSchema,
 } from '@katori/core/schemas/analysis.schemas';
-import type { Database } from '../database/database';
+import type { DiaryRepository } from '../diary/DiaryRepository';
 import { loadUserContext } from '../diary/userContext';
 import type { App } from '../http/http.types';
 import { parseMealForAccount } from './parseMealForAccount';
 
-export function registerParsingRoutes(app: App, { database }: { database: Database }): void {
+export function registerParsingRoutes(app: App, { diary }: { diary: DiaryRepository }): void {
   app.post(
     '/meals/parse-text',
     {
@@ -18,6 +18,6 @@ export function registerParsingRoutes(app: App, { database }: { database: Databa
       },
     },
     async ({ accountId, body }) =>
-      parseMealForAccount(body.text, await loadUserContext(database, accountId)),
+      parseMealForAccount(body.text, await loadUserContext(diary, accountId)),
   );
 }

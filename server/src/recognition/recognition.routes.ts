@@ -7,6 +7,7 @@ import {
 } from '@katori/core/schemas/analysis.schemas';
 import { z } from 'zod';
 import type { Database } from '../database/database';
+import type { DiaryRepository } from '../diary/DiaryRepository';
 import type { App } from '../http/http.types';
 import { HttpError } from '../http/HttpError';
 import { readUpload } from '../http/upload';
@@ -26,6 +27,7 @@ const RATE_LIMIT = { max: 120, timeWindow: '1 minute' };
 
 interface RecognitionDependencies {
   database: Database;
+  diary: DiaryRepository;
   photos: PhotoService;
   photoExamples: ExampleRepository;
   models: { photo: PhotoRecognizer | undefined };

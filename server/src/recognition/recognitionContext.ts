@@ -6,6 +6,7 @@ import type { PortionSizes } from '@katori/core/schemas/profile.schemas';
 import { convertUserFood } from '@katori/core/userFoods/convertUserFood';
 import { and, desc, eq, isNotNull } from 'drizzle-orm';
 import type { Database } from '../database/database';
+import type { DiaryRepository } from '../diary/DiaryRepository';
 import { diaryRows } from '../diary/diary.tables';
 import { selectEntries } from '../diary/selectEntries';
 import { loadUserContext } from '../diary/userContext';
@@ -42,13 +43,19 @@ async function findRecentMeals(database: Database, accountId: string): Promise<M
   );
 }
 
+interface ContextDependencies {
+  database: Database;
+  diary: DiaryRepository;
+  photoExamples: ExampleRepository;
+}
+
 export async function loadRecognitionContext(
-  { database, photoExamples }: { database: Database; photoExamples: ExampleRepository },
+  { database, diary, photoExamples }: ContextDependencies,
   accountId: string,
   mealType?: MealType,
 ): Promise<RecognitionContext> {
   const [userContext, recentMeals, examples] = await Promise.all([
-    loadUserContext(database, accountId),
+    loadUserContext(diary, accountId),
     findRecentMeals(database, accountId),
     photoExamples.findConfirmedExamples(accountId),
   ]);

@@ -5,7 +5,7 @@ import {
 } from '@katori/core/schemas/analysis.schemas';
 import { MAX_RECORDING_SECONDS } from '@katori/core/schemas/limits';
 import { z } from 'zod';
-import type { Database } from '../database/database';
+import type { DiaryRepository } from '../diary/DiaryRepository';
 import { loadUserContext, type UserContext } from '../diary/userContext';
 import type { App } from '../http/http.types';
 import { HttpError } from '../http/HttpError';
@@ -34,7 +34,7 @@ const PROBLEM_RESPONSES: Record<AudioProblem, { statusCode: number; message: str
 };
 
 interface SpeechDependencies {
-  database: Database;
+  diary: DiaryRepository;
   models: { speech: SpeechRecognizer | undefined };
 }
 
@@ -58,7 +58,7 @@ function parseTranscript(
   };
 }
 
-export function registerSpeechRoutes(app: App, { database, models }: SpeechDependencies): void {
+export function registerSpeechRoutes(app: App, { diary, models }: SpeechDependencies): void {
   app.post(
     '/meals/parse-voice',
     {
@@ -85,7 +85,7 @@ export function registerSpeechRoutes(app: App, { database, models }: SpeechDepen
         const { statusCode, message } = PROBLEM_RESPONSES[result.problem];
         throw new HttpError(statusCode, result.problem, message);
       }
-      return parseTranscript(result, await loadUserContext(database, request.accountId));
+      return parseTranscript(result, await loadUserContext(diary, request.accountId));
     },
   );
 }
